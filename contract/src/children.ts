@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { MAX_AMOUNT_KOPECKS } from './limits.ts';
+import {
+  cardNumberSchema,
+  dateSchema,
+  identifierSchema,
+  instantSchema,
+  nameSchema,
+  shortTextSchema,
+  unsignedKopecksSchema,
+} from './primitives.ts';
+import { createListSchema, idParamsSchema, NO_CONTENT, type Route } from './route.ts';
+
+const notificationTogglesSchema = z.object({
+  entryExit: z.boolean(),
+  spending: z.boolean(),
+  lowBalance: z.boolean(),
+  library: z.boolean(),
+});
+export type NotificationToggles = z.infer<typeof notificationTogglesSchema>;
+
+const childSchema = z.object({
+  id: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  birthDate: dateSchema,
+  schoolName: z.string(),
+  schoolUtcOffsetMinutes: z.int(),
+  className: z.string(),
+  cardLastDigits: z.string(),
+  balances: z.object({ wallet: z.int(), transport: z.int() }),
+  lowBalanceThreshold: z.int(),
+  notify: notificationTogglesSchema,
+  otherParents: z.array(z.object({ maskedPhone: z.string(), linkedAt: instantSchema })),
+});
+export type Child = z.infer<typeof childSchema>;
+
+export const cardCredentialsSchema = z.object({
+  cardNumber: cardNumberSchema,
+  birthDate: dateSchema,
+});
+export type CardCredentials = z.infer<typeof cardCredentialsSchema>;
+
+const linkResultSchema = z.object({ child: childSchema, linkedByAnotherParent: z.boolean() });
+export type LinkResult = z.infer<typeof linkResultSchema>;
+
+const childSettingsPatchSchema = z.object({
+  lowBalanceThreshold: unsignedKopecksSchema.optional(),
+  notify: notificationTogglesSchema.partial().optional(),
+});
+export type ChildSettingsPatch = z.infer<typeof childSettingsPatchSchema>;
+
+export const listChildrenRoute = {
+  method: 'GET',
+  url: '/children',
+  schema: { summary: 'List linked children', response: { 200: createListSchema(childSchema) } },
+} satisfies Route;
+
+export const linkChildRoute = {
+  method: 'POST',
+  url: '/children',
+  schema: {
+    summary: 'Link a child by card number and birth date',
+    body: cardCredentialsSchema,
+    response: { 201: linkResultSchema },
+  },
+} satisfies Route;
+
+export const updateChildSettingsRoute = {
+  method: 'PATCH',
+  url: '/children/:id',
+  schema: {
+    summary: "Change the caller's threshold and toggles for a child",
+    params: idParamsSchema,
+    body: childSettingsPatchSchema,
+    response: { 200: childSchema },
+  },
+} satisfies Route;
+
+export const unlinkChildRoute = {
+  method: 'DELETE',
+  url: '/children/:id',
+  schema: {
+    summary: 'Unlink a child from the caller',
+    params: idParamsSchema,
+    response: NO_CONTENT,
+  },
+} satisfies Route;
+
+function isTimeZoneName(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const schoolRecordSchema = z.object({
+  id: identifierSchema,
+  name: nameSchema,
+  timeZone: identifierSchema.refine(isTimeZoneName, 'must be an IANA time zone name'),
+});
+export type SchoolRecord = z.infer<typeof schoolRecordSchema>;
+
+const openingBalanceSchema = z.int().min(-MAX_AMOUNT_KOPECKS).max(MAX_AMOUNT_KOPECKS);
+
+export const childRecordSchema = z.object({
+  id: identifierSchema,
+  cardNumber: cardNumberSchema,
+  firstName: nameSchema,
+  lastName: shortTextSchema,
+  birthDate: dateSchema,
+  schoolId: identifierSchema,
+  className: shortTextSchema,
+  openingBalances: z.object({ wallet: openingBalanceSchema, transport: openingBalanceSchema }),
+});
+export type ChildRecord = z.infer<typeof childRecordSchema>;

@@ -1,0 +1,22 @@
+export const MAX_IDENTIFIER_LENGTH = 64;
+export const MAX_SHORT_TEXT_LENGTH = 255;
+export const MAX_LONG_TEXT_LENGTH = 10_000;
+export const MAX_URL_LENGTH = 2048;
+export const MIN_YEAR = 1970;
+export const MAX_YEAR = 2199;
+
+export const MIN_CARD_DIGIT_COUNT = 8;
+export const MAX_CARD_DIGIT_COUNT = 19;
+
+export const MAX_AMOUNT_KOPECKS = 100_000_000;
+export const MAX_PURCHASE_ITEM_COUNT = 100;
+export const MAX_ITEM_QUANTITY = 100;
+export const MIN_TOP_UP_KOPECKS = 10_000;
+export const MAX_TOP_UP_KOPECKS = 1_500_000;
+export const TOP_UP_FEE_KOPECKS = 0;
+export const DEFAULT_LOW_BALANCE_THRESHOLD_KOPECKS = 20_000;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const PAGE_SIZE = 50;
+export const MAX_FEED_RECORD_COUNT = 1000;
+export const MAX_FEED_BODY_BYTES = 4 * 1024 * 1024;

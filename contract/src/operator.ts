@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import {
+  accountKindSchema,
+  cardNumberSchema,
+  identifierSchema,
+  instantSchema,
+  nameSchema,
+  unsignedKopecksSchema,
+  urlSchema,
+} from './primitives.ts';
+
+// Bodies of the calls that the server makes to the operator.
+
+export const verifiedCardSchema = z.object({ childId: identifierSchema });
+
+export const paymentRequestSchema = z.object({
+  cardNumber: cardNumberSchema,
+  accountKind: accountKindSchema,
+  amount: unsignedKopecksSchema,
+  returnUrl: urlSchema,
+});
+export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
+
+export const createdPaymentSchema = z.object({ providerRef: nameSchema, paymentUrl: urlSchema });
+export type CreatedPayment = z.infer<typeof createdPaymentSchema>;
+
+export const paymentRecordSchema = z.object({
+  topUpId: identifierSchema,
+  status: z.enum(['succeeded', 'failed']),
+  amount: unsignedKopecksSchema,
+  occurredAt: instantSchema,
+});
+export type PaymentRecord = z.infer<typeof paymentRecordSchema>;
+
+export const paymentStateSchema = z.discriminatedUnion('status', [
+  paymentRecordSchema,
+  z.object({ topUpId: identifierSchema, status: z.literal('pending') }),
+]);
+export type PaymentState = z.infer<typeof paymentStateSchema>;
+
+export const banListSchema = z.object({ menuItemIds: z.array(identifierSchema), version: z.int() });
+export type BanList = z.infer<typeof banListSchema>;
+
+export const bookingRequestSchema = z.object({
+  slotId: identifierSchema,
+  childId: identifierSchema,
+  status: z.enum(['requested', 'cancelled']),
+});
+export type BookingRequest = z.infer<typeof bookingRequestSchema>;

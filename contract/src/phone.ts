@@ -1,0 +1,12 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+
+/** Returns the E.164 form of a mobile number, or null. A number without `+` is read as Russian. */
+export function normalizePhone(text: string): string | null {
+  const phoneNumber = parsePhoneNumberFromString(text, 'RU');
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+/** Groups the digits of an E.164 number for display. */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
