@@ -1,0 +1,9 @@
+import type { Migration } from 'kysely';
+import { parentsMigration } from './001-parents.ts';
+import { childrenMigration } from './002-children.ts';
+
+/** Applied in name order. A released migration is never edited. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-parents': parentsMigration,
+  '002-children': childrenMigration,
+};

@@ -1,0 +1,5 @@
+import type { ColumnType } from 'kysely';
+
+/** MySQL returns a BOOLEAN as 0 or 1. */
+export type BooleanColumn = ColumnType<0 | 1, boolean, boolean>;
+export type BooleanColumnWithDefault = ColumnType<0 | 1, boolean | undefined, boolean>;
