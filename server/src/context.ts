@@ -1,0 +1,31 @@
+import type { EventEmitter } from 'node:events';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './database/connection.ts';
+import type { OperatorGateway } from './gateways/operatorGateway.ts';
+import type { SmsGateway } from './gateways/smsGateway.ts';
+
+export interface Clock {
+  getNow: () => Date;
+}
+
+interface ServerSettings {
+  publicUrl: string;
+  authCodeSecret: string;
+  feedToken: string;
+  trustProxy: string;
+}
+
+/** Everything that an entry point hands to `createServer`. */
+export interface ServerDependencies {
+  database: Database;
+  clock: Clock;
+  logger: FastifyBaseLogger;
+  smsGateway: SmsGateway;
+  operatorGateway: OperatorGateway;
+  settings: ServerSettings;
+}
+
+/** What routes, feed streams and jobs of one server instance share. */
+export interface ServerContext extends ServerDependencies {
+  events: EventEmitter<{ feedBatchCommitted: [] }>;
+}

@@ -1,0 +1,39 @@
+import { urlSchema } from '@balam/contract/primitives';
+import { z } from 'zod';
+import { validateInput } from './validation.ts';
+
+const MIN_SECRET_LENGTH = 32;
+const secretSchema = z.string().min(MIN_SECRET_LENGTH);
+
+export const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: z
+    .url({
+      protocol: /^mysql$/,
+      abort: true,
+      error: 'must have the form mysql://user:password@host:port/database',
+    })
+    .refine((url) => new URL(url).pathname.length > 1, 'must name a database'),
+});
+
+export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  PUBLIC_URL: urlSchema,
+  AUTH_CODE_SECRET: secretSchema,
+  FEED_TOKEN: secretSchema,
+  OPERATOR_URL: urlSchema,
+  OPERATOR_TOKEN: z.string().min(1),
+  SMS_GATEWAY_URL: urlSchema,
+  TRUST_PROXY: z.string().min(1).default('loopback'),
+});
+
+/** Parses `process.env`, or exits naming each invalid variable. Values are secret and not printed. */
+export function readEnvironment<Environment>(schema: z.ZodType<Environment>): Environment {
+  const result = validateInput(schema, process.env, 'environment');
+  if (result.isValid) return result.value;
+
+  for (const { field, requirement } of result.violations) {
+    console.error(`Environment variable ${field} ${requirement}`);
+  }
+  process.exit(1);
+}

@@ -1,0 +1,11 @@
+import { connectDatabase } from './database/connection.ts';
+import { migrateDatabase } from './database/migrator.ts';
+import { databaseEnvironmentSchema, readEnvironment } from './environment.ts';
+
+const database = connectDatabase(readEnvironment(databaseEnvironmentSchema).DATABASE_URL);
+try {
+  const appliedNames = await migrateDatabase(database);
+  console.log(`Applied migrations: ${appliedNames.join(', ') || 'none'}`);
+} finally {
+  await database.destroy();
+}

@@ -1,0 +1,8 @@
+import type { Feature } from '../../feature.ts';
+import { attendanceStream } from './attendanceStream.ts';
+import { registerAttendanceRoutes } from './routes.ts';
+
+export const attendanceFeature: Feature = {
+  registerRoutes: registerAttendanceRoutes,
+  feedStreams: [attendanceStream],
+};

@@ -1,0 +1,33 @@
+import type { Selectable } from 'kysely';
+import { upsertRows } from '../../database/bulkWrite.ts';
+import type { Tables } from '../../database/tables/index.ts';
+import type { DatabaseTransaction } from '../../database/transaction.ts';
+import { hashText } from '../../hash.ts';
+
+export type SignInState = Selectable<Tables['signInCodes']>;
+
+/** Locks the phone's row, creating it if needed, so that parallel requests run one at a time. */
+export async function lockSignInState(
+  transaction: DatabaseTransaction,
+  phone: string,
+): Promise<SignInState> {
+  const phoneHash = hashText(phone);
+  await upsertRows(transaction, 'signInCodes', [{ phoneHash }], ['phoneHash']);
+  return transaction
+    .selectFrom('signInCodes')
+    .selectAll()
+    .where('phoneHash', '=', phoneHash)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateSignInState(
+  transaction: DatabaseTransaction,
+  phone: string,
+  changes: Partial<SignInState>,
+): Promise<void> {
+  await transaction
+    .updateTable('signInCodes')
+    .set(changes)
+    .where('phoneHash', '=', hashText(phone))
+    .execute();
+}

@@ -1,0 +1,57 @@
+import {
+  refreshSessionRoute,
+  requestCodeRoute,
+  revokeSessionRoute,
+  verifyCodeRoute,
+} from '@balam/contract/auth';
+import { normalizePhone } from '@balam/contract/phone';
+import type { ServerContext } from '../../context.ts';
+import type { HttpApp } from '../../http/app.ts';
+import { ApiError } from '../../http/errors.ts';
+import { getRequestLanguage } from '../../http/language.ts';
+import { RESEND_INTERVAL_SECONDS, sendSignInCode, verifySignInCode } from './codes.ts';
+import { INVALID_PHONE } from './errors.ts';
+import { refreshSession, revokeSession } from './sessions.ts';
+
+function requireMobilePhone(text: string): string {
+  const phone = normalizePhone(text);
+  if (phone === null) throw new ApiError(INVALID_PHONE);
+  return phone;
+}
+
+export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
+  app.route({
+    ...requestCodeRoute,
+    handler: async (request) => {
+      await sendSignInCode(context, {
+        phone: requireMobilePhone(request.body.phone),
+        language: getRequestLanguage(request),
+        clientAddress: request.ip,
+      });
+      return { resendAfterSeconds: RESEND_INTERVAL_SECONDS };
+    },
+  });
+
+  app.route({
+    ...verifyCodeRoute,
+    handler: (request) =>
+      verifySignInCode(context, {
+        phone: requireMobilePhone(request.body.phone),
+        language: getRequestLanguage(request),
+        code: request.body.code,
+      }),
+  });
+
+  app.route({
+    ...refreshSessionRoute,
+    handler: ({ body }) => refreshSession(context, body.refreshToken),
+  });
+
+  app.route({
+    ...revokeSessionRoute,
+    handler: async ({ body }, reply) => {
+      await revokeSession(context, body.refreshToken);
+      reply.code(204);
+    },
+  });
+}

@@ -1,0 +1,28 @@
+import type { Database } from '../../database/connection.ts';
+import { ApiError, NOT_FOUND } from '../../http/errors.ts';
+
+export interface LinkedChild {
+  id: string;
+  cardNumber: string;
+  birthDate: string;
+  schoolId: string;
+  timeZone: string;
+}
+
+/** The one access check for a child's data. Throws `NOT_FOUND` unless the parent is linked. */
+export async function requireLinkedChild(
+  database: Database,
+  parentId: number,
+  childId: string,
+): Promise<LinkedChild> {
+  const child = await database
+    .selectFrom('parentChildren')
+    .innerJoin('children', 'children.id', 'parentChildren.childId')
+    .innerJoin('schools', 'schools.id', 'children.schoolId')
+    .select(['children.id', 'cardNumber', 'birthDate', 'schoolId', 'timeZone'])
+    .where('childId', '=', childId)
+    .where('parentId', '=', parentId)
+    .executeTakeFirst();
+  if (!child) throw new ApiError(NOT_FOUND);
+  return child;
+}

@@ -1,0 +1,14 @@
+import type { Database } from '../../database/connection.ts';
+
+/** Maps each known card number, current or replaced, to its child's id. An owner never changes. */
+export async function findCardOwners(
+  database: Database,
+  cardNumbers: string[],
+): Promise<Map<string, string>> {
+  const cards = await database
+    .selectFrom('cards')
+    .selectAll()
+    .where('cardNumber', 'in', cardNumbers)
+    .execute();
+  return new Map(cards.map((card) => [card.cardNumber, card.childId]));
+}

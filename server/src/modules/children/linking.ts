@@ -1,0 +1,84 @@
+import type { CardCredentials, LinkResult } from '@balam/contract/children';
+import { DEFAULT_LOW_BALANCE_THRESHOLD_KOPECKS } from '@balam/contract/limits';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { ServerContext } from '../../context.ts';
+import { insertRows } from '../../database/bulkWrite.ts';
+import { runTransaction, type DatabaseTransaction } from '../../database/transaction.ts';
+import { ApiError, OPERATOR_UNAVAILABLE } from '../../http/errors.ts';
+import { getParent, type ParentRow } from '../profile/queries.ts';
+import { releaseQuotas, reserveQuotas, type Quota } from '../quotas/quotas.ts';
+import { getChild } from './children.ts';
+import { CARD_NOT_FOUND, CHILD_ALREADY_LINKED } from './errors.ts';
+import { lockChildren } from './locking.ts';
+import { listLinkedParents } from './queries.ts';
+
+const DAILY_FAILURE_LIMIT_PER_PHONE = 5;
+const DAILY_FAILURE_LIMIT_PER_CARD = 10;
+
+async function createLink(
+  transaction: DatabaseTransaction,
+  parent: ParentRow,
+  childId: string,
+  now: Date,
+): Promise<void> {
+  const knownChildIds = await lockChildren(transaction, [childId]);
+  if (!knownChildIds.has(childId)) {
+    const cause = new Error(`The feed has not sent the verified child ${childId}`);
+    throw new ApiError(OPERATOR_UNAVAILABLE, { cause });
+  }
+
+  const linkedParents = await listLinkedParents(transaction, [childId]);
+  if (linkedParents.some(({ parentId }) => parentId === parent.id))
+    throw new ApiError(CHILD_ALREADY_LINKED);
+
+  await insertRows(transaction, 'parentChildren', [
+    {
+      childId,
+      parentId: parent.id,
+      lowBalanceThreshold: DEFAULT_LOW_BALANCE_THRESHOLD_KOPECKS,
+      linkedAt: now,
+    },
+  ]);
+}
+
+export async function linkChild(
+  context: ServerContext,
+  parentId: number,
+  credentials: CardCredentials,
+): Promise<LinkResult> {
+  const { database, operatorGateway } = context;
+  const now = context.clock.getNow();
+  const parent = await getParent(database, parentId);
+  const failureQuotas: Quota[] = [
+    {
+      key: `link-phone:${parent.phone}`,
+      limit: DAILY_FAILURE_LIMIT_PER_PHONE,
+      windowMs: millisecondsInDay,
+    },
+    {
+      key: `link-card:${credentials.cardNumber}`,
+      limit: DAILY_FAILURE_LIMIT_PER_CARD,
+      windowMs: millisecondsInDay,
+    },
+  ];
+
+  // An attempt counts as a failure until it ends otherwise, so parallel guesses cannot exceed a limit.
+  await runTransaction(database, (transaction) => reserveQuotas(transaction, failureQuotas, now));
+  let isWrongGuess = false;
+  try {
+    const childId = await operatorGateway.verifyCard(credentials);
+    if (childId === null) throw new ApiError(CARD_NOT_FOUND);
+
+    await runTransaction(database, (transaction) => createLink(transaction, parent, childId, now));
+    const child = await getChild(context, { parentId, childId });
+    return { child, linkedByAnotherParent: child.otherParents.length > 0 };
+  } catch (error) {
+    isWrongGuess = error instanceof ApiError && error.definition === CARD_NOT_FOUND;
+    throw error;
+  } finally {
+    if (!isWrongGuess)
+      await runTransaction(database, (transaction) =>
+        releaseQuotas(transaction, failureQuotas, now),
+      );
+  }
+}

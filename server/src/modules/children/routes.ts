@@ -1,0 +1,20 @@
+import { linkChildRoute, listChildrenRoute } from '@balam/contract/children';
+import type { ServerContext } from '../../context.ts';
+import type { HttpApp } from '../../http/app.ts';
+import { listChildren } from './children.ts';
+import { linkChild } from './linking.ts';
+
+export function registerChildRoutes(app: HttpApp, context: ServerContext): void {
+  app.route({
+    ...listChildrenRoute,
+    handler: async ({ session }) => ({ items: await listChildren(context, session.parentId) }),
+  });
+
+  app.route({
+    ...linkChildRoute,
+    handler: ({ session, body }, reply) => {
+      reply.code(201);
+      return linkChild(context, session.parentId, body);
+    },
+  });
+}

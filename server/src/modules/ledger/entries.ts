@@ -1,0 +1,69 @@
+import {
+  calculateItemsTotal,
+  type RefusedPurchaseRecord,
+  type TransactionRecord,
+} from '@balam/contract/transactions';
+import { hashText } from '../../hash.ts';
+import type { LedgerEntry } from './queries.ts';
+
+type EntryContent = Omit<LedgerEntry, 'id' | 'childId' | 'contentHash'>;
+type Movement = Pick<LedgerEntry, 'kind' | 'accountKind' | 'amount'>;
+export type LedgerRecord = Exclude<TransactionRecord, RefusedPurchaseRecord>;
+
+const CONTENT_HASH_BYTE_COUNT = 16;
+
+function getMovement(record: LedgerRecord): Movement {
+  switch (record.type) {
+    case 'purchase':
+      return {
+        kind: 'cafeteria',
+        accountKind: 'wallet',
+        amount: -calculateItemsTotal(record.items),
+      };
+    case 'transit':
+      return {
+        kind: 'transport',
+        accountKind: record.accountKind ?? 'transport',
+        amount: -record.amount,
+      };
+    case 'topup':
+      return { kind: 'topup', accountKind: record.accountKind, amount: record.amount };
+    case 'refund':
+      return {
+        kind: record.refundedType === 'purchase' ? 'cafeteria' : 'transport',
+        accountKind: record.accountKind,
+        amount: record.amount,
+      };
+  }
+}
+
+/** Stored hashes identify repeated records, so the fields and their order must not change. */
+function hashContent(
+  cardNumber: string,
+  { type, kind, place, occurredAt, accountKind, amount, itemsJson }: EntryContent,
+): string {
+  const fields = [
+    type,
+    kind,
+    cardNumber,
+    place,
+    occurredAt.getTime(),
+    accountKind,
+    amount,
+    itemsJson,
+  ];
+  return hashText(JSON.stringify(fields)).toString('hex', 0, CONTENT_HASH_BYTE_COUNT);
+}
+
+/** A record without `id` is identified by its content. */
+export function buildLedgerEntry(record: LedgerRecord, childId: string): LedgerEntry {
+  const content: EntryContent = {
+    type: record.type,
+    place: record.place,
+    occurredAt: new Date(record.occurredAt),
+    itemsJson: JSON.stringify(record.type === 'purchase' ? record.items : []),
+    ...getMovement(record),
+  };
+  const contentHash = hashContent(record.cardNumber, content);
+  return { id: record.id ?? `content-${contentHash}`, childId, contentHash, ...content };
+}

@@ -1,0 +1,95 @@
+import { expect } from 'vitest';
+import {
+  BUCKWHEAT,
+  buildInstant,
+  buildPurchaseRecord,
+  buildRefundRecord,
+  buildTopUpRecord,
+  buildTransitRecord,
+  OTHER_CHILD,
+} from '../../../../tests/support/records.ts';
+import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
+
+const TRANSACTIONS_URL = `${CHILD_URL}/transactions`;
+
+function listIds({ items }) {
+  return items.map((item) => item.id);
+}
+
+it.for([
+  ['all', ['purchase-refund', 'purchase', 'top-up', 'ride-refund', 'ride']],
+  ['cafeteria', ['purchase-refund', 'purchase']],
+  ['transport', ['ride-refund', 'ride']],
+  ['topup', ['top-up']],
+])('lists kind %s newest first', async ([kind, expectedIds], { server, parent }) => {
+  await server.postFeed('transactions', [
+    buildPurchaseRecord({ id: 'purchase' }),
+    buildTransitRecord({ id: 'ride', accountKind: 'wallet' }),
+    buildTopUpRecord({ id: 'top-up' }),
+    buildRefundRecord({ id: 'purchase-refund' }),
+    buildRefundRecord({
+      id: 'ride-refund',
+      refundedType: 'transit',
+      occurredAt: buildInstant('08:00'),
+    }),
+  ]);
+
+  expect(listIds(await parent.getBody(`${TRANSACTIONS_URL}?kind=${kind}`))).toEqual(expectedIds);
+});
+
+it("filters by the school's month", async ({ server, parent }) => {
+  await server.postFeed('transactions', [
+    buildPurchaseRecord({ id: 'february', occurredAt: '2025-02-28T20:59:59Z' }),
+    buildPurchaseRecord({ id: 'march', occurredAt: '2025-02-28T21:00:00Z' }),
+  ]);
+
+  expect(listIds(await parent.getBody(`${TRANSACTIONS_URL}?month=2025-02`))).toEqual(['february']);
+});
+
+it('pages through transactions of one instant without a gap or a repeat', async ({
+  server,
+  parent,
+}) => {
+  const ids = Array.from({ length: 100 }, (_, index) => `t${index}`);
+  await server.postFeed(
+    'transactions',
+    ids.map((id) => buildPurchaseRecord({ id })),
+  );
+
+  const firstPage = await parent.getBody(TRANSACTIONS_URL);
+  const lastPage = await parent.getBody(`${TRANSACTIONS_URL}?cursor=${firstPage.nextCursor}`);
+
+  expect([...listIds(firstPage), ...listIds(lastPage)].sort()).toEqual(ids.sort());
+  expect(lastPage.nextCursor).toBeNull();
+});
+
+it('returns 400 for a malformed cursor', async ({ parent }) => {
+  expect(await parent.get(`${TRANSACTIONS_URL}?cursor=abc`)).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(/^cursor /) },
+  });
+});
+
+it('returns a purchase with its items', async ({ server, parent }) => {
+  await server.postFeed('transactions', buildPurchaseRecord({ id: 'a/b' }));
+
+  expect(await parent.getBody(`${TRANSACTIONS_URL}/a%2Fb`)).toEqual({
+    id: 'a/b',
+    type: 'purchase',
+    accountKind: 'wallet',
+    amount: -9500,
+    place: 'Canteen 2',
+    occurredAt: buildInstant('12:10'),
+    items: [BUCKWHEAT],
+    fee: null,
+  });
+});
+
+it("returns 404 for another child's transaction", async ({ server, parent }) => {
+  await server.postFeed(
+    'transactions',
+    buildPurchaseRecord({ id: 't1', cardNumber: OTHER_CHILD.cardNumber }),
+  );
+
+  expect((await parent.get(`${TRANSACTIONS_URL}/t1`)).status).toBe(404);
+});

@@ -1,0 +1,8 @@
+import type { Feature } from '../../feature.ts';
+import { registerLedgerRoutes } from './routes.ts';
+import { transactionsStream } from './transactionsStream.ts';
+
+export const ledgerFeature: Feature = {
+  registerRoutes: registerLedgerRoutes,
+  feedStreams: [transactionsStream],
+};

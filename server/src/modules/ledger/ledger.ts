@@ -1,0 +1,38 @@
+import type { AccountKind } from '@balam/contract/primitives';
+import { insertRows, upsertRows } from '../../database/bulkWrite.ts';
+import type { DatabaseTransaction } from '../../database/transaction.ts';
+import { listAccounts, type Account, type LedgerEntry } from './queries.ts';
+
+function getAccountKey(childId: string, kind: AccountKind): string {
+  return `${kind} ${childId}`;
+}
+
+/**
+ * The only writer of transactions and balances. Applies `entries` in array order.
+ * The caller holds the row lock of each entry's child.
+ */
+export async function appendLedgerEntries(
+  transaction: DatabaseTransaction,
+  entries: LedgerEntry[],
+  now: Date,
+): Promise<void> {
+  if (entries.length === 0) return;
+
+  const childIds = entries.map((entry) => entry.childId);
+  const accounts = await listAccounts(transaction, childIds);
+  const accountsByKey = new Map(
+    accounts.map((account) => [getAccountKey(account.childId, account.kind), account]),
+  );
+  const changedAccounts = new Set<Account>();
+
+  for (const entry of entries) {
+    const account = accountsByKey.get(getAccountKey(entry.childId, entry.accountKind));
+    if (!account) throw new Error(`Child ${entry.childId} has no ${entry.accountKind} account`);
+    account.balance += entry.amount;
+    account.updatedAt = now;
+    changedAccounts.add(account);
+  }
+
+  await insertRows(transaction, 'transactions', entries);
+  await upsertRows(transaction, 'accounts', [...changedAccounts], ['balance', 'updatedAt']);
+}

@@ -1,0 +1,81 @@
+import type { Database } from '../../database/connection.ts';
+import type { Tables } from '../../database/tables/index.ts';
+import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
+import type { InstantRange } from '../../schoolTime.ts';
+
+export type LedgerEntry = Tables['transactions'];
+export type Account = Tables['accounts'];
+
+interface EntryFilter {
+  kind?: LedgerEntry['kind'];
+  range?: InstantRange;
+  before?: Pick<LedgerEntry, 'occurredAt' | 'id'>;
+}
+
+export function listEntryPage(
+  database: Database,
+  childId: string,
+  { kind, range, before }: EntryFilter,
+): Promise<LedgerEntry[]> {
+  let query = database.selectFrom('transactions').selectAll().where('childId', '=', childId);
+  if (kind) query = query.where('kind', '=', kind);
+  if (range)
+    query = query.where('occurredAt', '>=', range.start).where('occurredAt', '<', range.end);
+  if (before) {
+    query = query
+      .where('occurredAt', '<=', before.occurredAt)
+      .where((builder) => builder('occurredAt', '<', before.occurredAt).or('id', '<', before.id));
+  }
+  return query
+    .orderBy('occurredAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+}
+
+/** Returns the purchases in `range`, oldest first. */
+export function listPurchases(
+  database: Database,
+  childId: string,
+  range: InstantRange,
+): Promise<LedgerEntry[]> {
+  return database
+    .selectFrom('transactions')
+    .selectAll()
+    .where('childId', '=', childId)
+    .where('occurredAt', '>=', range.start)
+    .where('occurredAt', '<', range.end)
+    .where('type', '=', 'purchase')
+    .orderBy('occurredAt')
+    .execute();
+}
+
+export function findEntry(
+  database: Database,
+  childId: string,
+  entryId: string,
+): Promise<LedgerEntry | undefined> {
+  return database
+    .selectFrom('transactions')
+    .selectAll()
+    .where('id', '=', entryId)
+    .where('childId', '=', childId)
+    .executeTakeFirst();
+}
+
+/** Maps each stored id among `entryIds` to its content hash. */
+export async function findContentHashes(
+  database: Database,
+  entryIds: string[],
+): Promise<Map<string, string>> {
+  const rows = await database
+    .selectFrom('transactions')
+    .select(['id', 'contentHash'])
+    .where('id', 'in', entryIds)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row.contentHash]));
+}
+
+export function listAccounts(database: Database, childIds: string[]): Promise<Account[]> {
+  return database.selectFrom('accounts').selectAll().where('childId', 'in', childIds).execute();
+}

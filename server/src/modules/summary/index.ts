@@ -1,0 +1,9 @@
+import { getSummaryRoute } from '@balam/contract/summary';
+import type { Feature } from '../../feature.ts';
+import { getSummary } from './summary.ts';
+
+export const summaryFeature: Feature = {
+  registerRoutes(app, context) {
+    app.route({ ...getSummaryRoute, handler: ({ child }) => getSummary(context, child) });
+  },
+};

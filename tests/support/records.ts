@@ -1,0 +1,84 @@
+// Feed records for tests. The current time of every test is NOW, a Tuesday in Moscow.
+
+export const TODAY = '2025-03-04';
+export const NOW = `${TODAY}T15:00:00+03:00`;
+
+export const SCHOOL = { id: 'school-1', name: 'Гимназия № 7', timeZone: 'Europe/Moscow' };
+
+export const CHILD = {
+  id: 'child-1',
+  cardNumber: '9643000012345678',
+  firstName: 'Алия',
+  lastName: 'Сафина',
+  birthDate: '2015-03-04',
+  schoolId: SCHOOL.id,
+  className: '5Б',
+  openingBalances: { wallet: 50_000, transport: 42_000 },
+};
+
+export const OTHER_CHILD = {
+  ...CHILD,
+  id: 'child-2',
+  cardNumber: '9643000087654321',
+  firstName: 'Тимур',
+};
+
+export const BUCKWHEAT = { menuItemId: 'm17', name: 'Buckwheat with chicken', qty: 1, price: 9500 };
+
+/** Returns the instant of a Moscow wall-clock `time`, given as `HH:mm` or `HH:mm:ss`. */
+export function buildInstant(time, date = TODAY) {
+  return `${date}T${time.padEnd(8, ':00')}+03:00`;
+}
+
+export function buildAttendanceRecord(direction, time, overrides = {}) {
+  const { date, ...fields } = overrides;
+  const at = buildInstant(time, date);
+  return { id: `${direction}-${at}`, childId: CHILD.id, direction, at, gate: 'Main', ...fields };
+}
+
+/** Without overrides this is the operator's sample purchase, which has no `id`. */
+export function buildPurchaseRecord(overrides = {}) {
+  const { price = BUCKWHEAT.price, ...fields } = overrides;
+  return {
+    type: 'purchase',
+    cardNumber: CHILD.cardNumber,
+    place: 'Canteen 2',
+    occurredAt: buildInstant('12:10'),
+    items: [{ ...BUCKWHEAT, price }],
+    ...fields,
+  };
+}
+
+export function buildTransitRecord(overrides = {}) {
+  return {
+    type: 'transit',
+    cardNumber: CHILD.cardNumber,
+    place: 'Bus 35',
+    occurredAt: buildInstant('07:31'),
+    amount: 4200,
+    ...overrides,
+  };
+}
+
+export function buildTopUpRecord(overrides = {}) {
+  return {
+    type: 'topup',
+    cardNumber: CHILD.cardNumber,
+    place: 'Bank',
+    occurredAt: buildInstant('09:00'),
+    amount: 30_000,
+    accountKind: 'wallet',
+    ...overrides,
+  };
+}
+
+export function buildRefundRecord(overrides = {}) {
+  return buildTopUpRecord({
+    type: 'refund',
+    refundedType: 'purchase',
+    place: 'Canteen 2',
+    occurredAt: buildInstant('12:20'),
+    amount: 9500,
+    ...overrides,
+  });
+}

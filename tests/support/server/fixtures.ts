@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { inject, test } from 'vitest';
+import { openDatabase } from '../../../dev/databases.ts';
+import { CHILD, OTHER_CHILD, SCHOOL } from '../records.ts';
+import { createTestServer, OTHER_PHONE, PHONE } from './testServer.ts';
+
+export const CHILD_URL = `/children/${CHILD.id}`;
+
+async function deleteAllRows(database) {
+  const { rows } = await sql`SELECT table_name AS name FROM information_schema.tables
+    WHERE table_schema = DATABASE() AND table_name NOT LIKE 'kysely%'`.execute(database);
+  await database.transaction().execute(async (transaction) => {
+    await sql`SET foreign_key_checks = 0`.execute(transaction);
+    for (const { name } of rows) await transaction.deleteFrom(name).execute();
+    await sql`SET foreign_key_checks = 1`.execute(transaction);
+  });
+}
+
+/**
+ * `server` starts with SCHOOL, CHILD and OTHER_CHILD. `parent` and `otherParent` are signed in,
+ * use English and have linked CHILD.
+ */
+export const it = test
+  // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructured first parameter.
+  .extend('database', { scope: 'worker' }, async ({}, { onCleanup }) => {
+    const database = await openDatabase(
+      `${inject('databaseUrlPrefix')}_${process.env.VITEST_POOL_ID}`,
+    );
+    onCleanup(() => database.destroy());
+    return database;
+  })
+  .extend('server', async ({ database }, { onCleanup }) => {
+    await deleteAllRows(database);
+    const server = createTestServer(database);
+    onCleanup(() => server.app.close());
+    await server.postFeed('schools', SCHOOL);
+    await server.postFeed('children', [CHILD, OTHER_CHILD]);
+    return server;
+  })
+  .extend('parent', ({ server }) => server.signInParent(PHONE, [CHILD]))
+  .extend('otherParent', ({ server }) => server.signInParent(OTHER_PHONE, [CHILD]));
+
+/** Calls `callback` with each index below `callCount`, concurrently. */
+export function runConcurrently(callCount, callback) {
+  return Promise.all(Array.from({ length: callCount }, (_, index) => callback(index)));
+}
