@@ -1,3 +1,4 @@
+import { delay, randomInt } from 'es-toolkit';
 import type { Transaction } from 'kysely';
 import type { Database } from './connection.ts';
 import type { Tables } from './tables/index.ts';
@@ -5,6 +6,7 @@ import type { Tables } from './tables/index.ts';
 export type DatabaseTransaction = Transaction<Tables>;
 
 const MAX_ATTEMPT_COUNT = 8;
+const BASE_RETRY_DELAY_MS = 5;
 
 // ER_DUP_ENTRY means that a concurrent writer inserted the key first; the retry reads its row.
 const RETRYABLE_ERROR_CODES: unknown[] = ['ER_LOCK_DEADLOCK', 'ER_DUP_ENTRY'];
@@ -23,6 +25,8 @@ export async function runTransaction<Result>(
       return await database.transaction().execute(callback);
     } catch (error) {
       if (attemptCount === MAX_ATTEMPT_COUNT || !isRetryableError(error)) throw error;
+      // The jitter keeps the victims of one deadlock from colliding again.
+      await delay(randomInt(BASE_RETRY_DELAY_MS * 2 ** attemptCount));
     }
   }
 }
