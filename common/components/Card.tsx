@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { CARD_SHADOW, createStylesHook, RADII } from '@/common/theme';
+
+interface CardProps extends ViewProps {
+  /** For a card of `ListRow`s, which bring their own padding. */
+  isList?: boolean;
+}
+
+export function Card({ isList, style, ...viewProps }: CardProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.card, isList ? styles.list : styles.padded, style]} {...viewProps} />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { backgroundColor: colors.card, borderRadius: RADII.card, boxShadow: CARD_SHADOW },
+  padded: { padding: 16, gap: 8 },
+  list: { paddingVertical: 4 },
+}));

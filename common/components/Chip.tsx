@@ -1,0 +1,47 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { createStylesHook, RADII } from '@/common/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+
+  function handlePress(): void {
+    void selectionAsync();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={handlePress}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      <Text variant="detailStrong" color={isSelected ? 'textOnPrimary' : 'text'} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    maxWidth: 240,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '@/common/theme';
+import { Chip } from './Chip';
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  selectedValue: Value | null;
+  onSelect: (value: Value) => void;
+}
+
+interface ChipGroupProps<Value> extends ChoiceProps<Value> {
+  /** `scroll` keeps one line that extends over the screen's margins. */
+  layout?: 'wrap' | 'center' | 'scroll';
+  children?: ReactNode;
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+  layout = 'wrap',
+  children,
+}: ChipGroupProps<Value>): ReactNode {
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.row, styles[layout]]}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          isSelected={option.value === selectedValue}
+          onPress={() => onSelect(option.value)}
+        />
+      ))}
+      {children}
+    </View>
+  );
+
+  if (layout !== 'scroll') return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  wrap: { flexWrap: 'wrap' },
+  center: { flexWrap: 'wrap', justifyContent: 'center' },
+  scroll: { paddingHorizontal: SCREEN_MARGIN },
+  scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+});

@@ -1,0 +1,39 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomPadding } from '@/common/hooks/useBottomPadding';
+import { SCREEN_MARGIN } from '@/common/theme';
+
+interface FormScreenProps {
+  children: ReactNode;
+  /** The main action, which stays above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function FormScreen({ children, footer }: FormScreenProps): ReactNode {
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={[styles.screen, headerHeight === 0 && { paddingTop: top }]}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+});

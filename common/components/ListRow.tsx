@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/common/theme';
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  titleLineCount?: number;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Defaults to a chevron when the row can be pressed. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleLineCount,
+  subtitle,
+  icon,
+  tone,
+  trailing,
+  onPress,
+  children,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon && <IconBadge icon={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <Text numberOfLines={titleLineCount}>{title}</Text>
+        {subtitle ? (
+          <Text variant="detail" color="secondaryText">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" color="secondaryText" size={18} />)}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  texts: { flex: 1 },
+});

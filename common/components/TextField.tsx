@@ -1,0 +1,79 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createStylesHook, RADII, TEXT_VARIANTS, useColors } from '@/common/theme';
+import { FieldNote } from './FieldNote';
+import { Text } from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** An empty string marks the field invalid without a message. */
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="label" color="secondaryText">
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={TEXT_VARIANTS.heading.maxScale}
+        placeholderTextColor={colors.secondaryText}
+        cursorColor={colors.primary}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
+        {...inputProps}
+      />
+      <FieldNote hint={hint} error={error} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: { gap: 4 },
+  input: {
+    ...TEXT_VARIANTS.body.font,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    color: colors.text,
+    backgroundColor: colors.card,
+  },
+  focused: {
+    borderColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colors.primary,
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+}));

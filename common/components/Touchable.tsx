@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { DISABLED_OPACITY, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/common/theme';
+
+interface TouchableProps extends PressableProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a minimum target size, and pressed and disabled feedback. */
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  isTotal?: boolean;
+}
+
+export function ValueRow({ label, value, isTotal }: ValueRowProps): ReactNode {
+  const variant = isTotal ? 'bodyStrong' : 'detail';
+  return (
+    <View accessible style={styles.row}>
+      <Text variant={variant} color={isTotal ? 'text' : 'secondaryText'} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant={variant} isTabular style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12 },
+  label: { flex: 1 },
+  value: { maxWidth: '65%', textAlign: 'right' },
+});

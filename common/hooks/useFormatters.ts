@@ -1,0 +1,37 @@
+import { formatKopecks } from '@balam/contract/money';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { shiftDate } from '@/common/utils/calendar';
+import { DATE_LOCALES, DATE_PATTERNS, type DateStyle } from '@/i18n/dateFormats';
+import { useLanguage } from './useLanguage';
+
+interface Formatters {
+  formatMoney: (amountKopecks: number) => string;
+  /** Formats a `YYYY-MM-DD` date or a `YYYY-MM` month, the same in every time zone. */
+  formatDate: (date: string, style: DateStyle) => string;
+  /** Returns "Today", "Yesterday" or the date. */
+  formatRelativeDate: (date: string, today: string) => string;
+}
+
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  function formatDate(date: string, style: DateStyle): string {
+    const text = format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] });
+    return text.charAt(0).toUpperCase() + text.slice(1);
+  }
+
+  function formatRelativeDate(date: string, today: string): string {
+    if (date === today) return t('today');
+    if (date === shiftDate(today, -1)) return t('yesterday');
+    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'weekdayDayMonth' : 'full');
+  }
+
+  return {
+    formatMoney: (amountKopecks) => formatKopecks(amountKopecks, language),
+    formatDate,
+    formatRelativeDate,
+  };
+}

@@ -1,0 +1,50 @@
+import type { Page } from '@balam/contract/route';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { ApiRequest } from './apiRequest';
+import { setIsOffline } from './connectionSlice';
+import type { RequestError } from './requestError';
+import type { ThunkDependencies } from './thunks';
+
+export const CACHE_TAGS = ['Children', 'Attendance', 'Money'] as const;
+export type CacheTag = (typeof CACHE_TAGS)[number];
+
+/**
+ * The part of a query hook's result that screens use. It omits `data`, which keeps the previous
+ * child's response after the argument changes.
+ */
+export interface QueryResult<Data> {
+  currentData?: Data;
+  /** When `currentData` arrived from the server, also after a restart. */
+  fulfilledTimeStamp?: number;
+  error?: unknown;
+  isError: boolean;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+export type Cursor = string | null;
+
+export const CURSOR_PAGINATION = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: Page<unknown>): Cursor => lastPage.nextCursor,
+};
+
+const sendQueryRequest: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
+  request,
+  { dispatch, extra },
+) => {
+  const result = await (extra as ThunkDependencies).apiClient.sendRequest(request);
+  dispatch(setIsOffline(result.error?.code === 'UNREACHABLE'));
+  return result;
+};
+
+/** Each feature injects its own endpoints. */
+export const api = createApi({
+  baseQuery: sendQueryRequest,
+  tagTypes: CACHE_TAGS,
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,111 @@
+import { refreshSessionRoute, type TokenPair } from '@balam/contract/auth';
+import type { ErrorResponse } from '@balam/contract/errors';
+import {
+  create as createAxios,
+  isAxiosError,
+  type AxiosInstance,
+  type CreateAxiosDefaults,
+} from 'axios';
+import { buildRequest, type ApiRequest } from './apiRequest';
+import type { RequestError } from './requestError';
+import type { SessionStore, StoredSession } from './sessionStore';
+
+export type ApiOptions = Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>;
+export type ApiResult<Data = unknown> = { data: Data; error?: undefined } | { error: RequestError };
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+interface ApiClientDependencies {
+  sessionStore: SessionStore;
+  getLanguage: () => string;
+  /** Called when the server refuses the current session's refresh token. */
+  onSessionRefused: () => void;
+}
+
+/** Any failure without the API's own error body, such as a proxy's 502, means it is unreachable. */
+function buildRequestError(error: unknown): RequestError {
+  const response = isAxiosError<ErrorResponse | null>(error) ? error.response : undefined;
+  if (response?.data?.code) return { ...response.data, status: response.status };
+  return { code: 'UNREACHABLE', status: 0, message: 'The API did not answer' };
+}
+
+/** Sends requests with the session's access token, and refreshes it once after a 401. */
+export class ApiClient {
+  private readonly http: AxiosInstance;
+  private readonly refreshesByToken = new Map<string, Promise<ApiResult>>();
+
+  constructor(
+    options: ApiOptions,
+    private readonly dependencies: ApiClientDependencies,
+  ) {
+    this.http = createAxios({
+      ...options,
+      timeout: REQUEST_TIMEOUT_MS,
+      responseType: 'json',
+      transitional: { silentJSONParsing: false },
+    });
+  }
+
+  async sendRequest(request: ApiRequest): Promise<ApiResult> {
+    const { sessionStore } = this.dependencies;
+    const session = request.isPublic ? null : sessionStore.getSession();
+    const result = await this.sendOnce(request, session?.accessToken);
+    if (!session || result.error?.status !== 401) return result;
+
+    // A different current token means that another request has already refreshed it.
+    if (sessionStore.getSession()?.accessToken === session.accessToken) {
+      const refreshResult = await this.joinRefresh(session);
+      if (refreshResult.error) return refreshResult;
+    }
+    const currentSession = sessionStore.getSession();
+    return currentSession?.id === session.id
+      ? this.sendOnce(request, currentSession.accessToken)
+      : result;
+  }
+
+  private joinRefresh(session: StoredSession): Promise<ApiResult> {
+    const { refreshToken } = session;
+    const refresh =
+      this.refreshesByToken.get(refreshToken) ??
+      this.refreshTokens(session).finally(() => this.refreshesByToken.delete(refreshToken));
+    this.refreshesByToken.set(refreshToken, refresh);
+    return refresh;
+  }
+
+  private async refreshTokens({ id, refreshToken }: StoredSession): Promise<ApiResult> {
+    const { sessionStore, onSessionRefused } = this.dependencies;
+    const result = await this.sendOnce<TokenPair>(
+      buildRequest(refreshSessionRoute, { body: { refreshToken } }),
+    );
+    if (!result.error) {
+      await sessionStore.updateSession(id, result.data);
+    } else if (result.error.status === 401 && sessionStore.getSession()?.id === id) {
+      onSessionRefused();
+    }
+    return result;
+  }
+
+  private async sendOnce<Data>(
+    request: ApiRequest,
+    accessToken?: string,
+  ): Promise<ApiResult<Data>> {
+    try {
+      const { data } = await this.http.request<Data>({
+        method: request.method,
+        url: request.url,
+        params: request.querystring,
+        data: request.body,
+        headers: {
+          ...request.headers,
+          // `false` stops axios from declaring a form body on a request that has none.
+          'Content-Type': request.body === undefined ? false : 'application/json',
+          'Accept-Language': this.dependencies.getLanguage(),
+          Authorization: accessToken && `Bearer ${accessToken}`,
+        },
+      });
+      return { data };
+    } catch (error) {
+      return { error: buildRequestError(error) };
+    }
+  }
+}

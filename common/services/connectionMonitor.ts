@@ -1,0 +1,55 @@
+import { getHealthRoute } from '@balam/contract/health';
+import type { Store } from '@reduxjs/toolkit';
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { AppState } from 'react-native';
+import { buildRequest } from './apiRequest';
+import { selectIsOffline, setIsOffline } from './connectionSlice';
+import type { Unsubscribe } from './deviceServices';
+import type { ThunkDependencies } from './thunks';
+
+const PROBE_INTERVAL_MS = 5000;
+
+type ConnectionStore = Store<Parameters<typeof selectIsOffline>[0]>;
+
+/**
+ * Probes the API while it is unreachable, and refetches mounted queries when it answers again or
+ * the app returns to the foreground.
+ */
+export function startConnectionMonitor(
+  store: ConnectionStore,
+  { apiClient, services }: ThunkDependencies,
+): Unsubscribe {
+  async function probeServer(): Promise<void> {
+    if (!selectIsOffline(store.getState())) return;
+    const { error } = await apiClient.sendRequest(buildRequest(getHealthRoute, {}));
+    if (!error) store.dispatch(setIsOffline(false));
+  }
+
+  return setupListeners(
+    store.dispatch,
+    (dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
+      let wasOffline = false;
+      const unsubscribeFromStore = store.subscribe(() => {
+        const isOffline = selectIsOffline(store.getState());
+        if (isOffline === wasOffline) return;
+        wasOffline = isOffline;
+        dispatch(isOffline ? onOffline() : onOnline());
+      });
+      const unsubscribeFromNetwork = services.connectivity.onChange((isConnected) => {
+        if (isConnected) void probeServer();
+        else dispatch(setIsOffline(true));
+      });
+      const appStateSubscription = AppState.addEventListener('change', (state) => {
+        dispatch(state === 'active' ? onFocus() : onFocusLost());
+      });
+      const probeTimer = setInterval(() => void probeServer(), PROBE_INTERVAL_MS);
+
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromNetwork();
+        appStateSubscription.remove();
+        clearInterval(probeTimer);
+      };
+    },
+  );
+}

@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Transaction } from '@balam/contract/transactions';
+
+export type AuthStackParams = {
+  PhoneSignIn: undefined;
+  CodeEntry: { phone: string; resendAt: number };
+};
+
+export type TabParams = {
+  Home: undefined;
+  Attendance: { monthOffset: number } | undefined;
+  Expenses: { monthOffset: number } | undefined;
+};
+
+export type MainStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  AddChild: undefined;
+  /** A transaction never changes, so its detail screen needs no request and works offline. */
+  TransactionDetail: { transaction: Transaction };
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<
+  AuthStackParams,
+  Name
+>;
+export type MainScreenProps<Name extends keyof MainStackParams> = NativeStackScreenProps<
+  MainStackParams,
+  Name
+>;

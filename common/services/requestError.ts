@@ -1,0 +1,13 @@
+import type { ErrorCode, ErrorResponse } from '@balam/contract/errors';
+
+export interface RequestError extends Omit<ErrorResponse, 'code'> {
+  code: ErrorCode | 'UNREACHABLE';
+  /** The HTTP status, or 0 when the API did not answer. */
+  status: number;
+}
+
+/** Narrows the `error` of a query or mutation, which can also be a thrown exception. */
+export function getRequestError(error: unknown): RequestError | undefined {
+  const isRequestError = typeof error === 'object' && error !== null && 'status' in error;
+  return isRequestError ? (error as RequestError) : undefined;
+}

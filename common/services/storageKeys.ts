@@ -1,0 +1,13 @@
+/** Keys of `KeyValueStorage`. Installed apps hold data under them, so none may be renamed. */
+export const STORAGE_KEYS = {
+  installationMarker: 'installed',
+  language: 'language',
+  gradesView: 'grades-view',
+  responsePrefix: 'response:',
+};
+
+/** Keys of `SecureStorage`. The suffix is the format version of the JSON value. */
+export const SECURE_STORAGE_KEYS = {
+  session: 'session.v1',
+  pendingRevocations: 'pending-revocations.v1',
+};

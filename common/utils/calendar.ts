@@ -1,0 +1,28 @@
+import { getDatePart } from '@balam/contract/wallClock';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the date of `instant` on the phone's clock as `YYYY-MM-DD`. */
+export function formatIsoDate(instant: Date | number): string {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns ISO text whose date and time parts are the wall clock at `utcOffsetMinutes`. */
+export function getWallClock(epochMs: number, utcOffsetMinutes: number): string {
+  return addMinutes(epochMs, utcOffsetMinutes).toISOString();
+}
+
+export function getDateAtOffset(epochMs: number, utcOffsetMinutes: number): string {
+  return getDatePart(getWallClock(epochMs, utcOffsetMinutes));
+}
+
+export function shiftDate(date: string, dayCount: number): string {
+  return formatIsoDate(addDays(parseISO(date), dayCount));
+}
+
+export function shiftMonth(month: string, monthCount: number): string {
+  return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}

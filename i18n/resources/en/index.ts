@@ -1,0 +1,9 @@
+import attendance from './attendance.json';
+import auth from './auth.json';
+import children from './children.json';
+import common from './common.json';
+import expenses from './expenses.json';
+import home from './home.json';
+import navigation from './navigation.json';
+
+export const en = { attendance, auth, children, common, expenses, home, navigation };
