@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import type { TabParams } from '@/common/services/navigationTypes';
+import { AttendanceScreen } from '@/modules/attendance/screens/AttendanceScreen';
+import { ExpensesScreen } from '@/modules/expenses/screens/ExpensesScreen';
+import { HomeScreen } from '@/modules/home/screens/HomeScreen';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Attendance" component={AttendanceScreen} />
+      <Tabs.Screen name="Expenses" component={ExpensesScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+import type { i18n as I18n } from 'i18next';
+import { api } from '@/common/services/api';
+import { ApiClient, type ApiOptions } from '@/common/services/apiClient';
+import { startConnectionMonitor } from '@/common/services/connectionMonitor';
+import type { DeviceServices } from '@/common/services/deviceServices';
+import { SessionStore } from '@/common/services/sessionStore';
+import { STORAGE_KEYS } from '@/common/services/storageKeys';
+import { createI18n } from '@/i18n/createI18n';
+import { endSession, restoreSession } from '@/modules/auth/services/sessionLifecycle';
+import { createStore, type AppStore } from './store';
+
+/** The long-lived objects of one app launch. */
+export interface Runtime {
+  store: AppStore;
+  i18n: I18n;
+  stop: () => void;
+}
+
+/** Reads only the phone's storage, so the first screen waits for no request. */
+export async function startRuntime(
+  services: DeviceServices,
+  apiOptions: ApiOptions,
+): Promise<Runtime> {
+  const i18n = await createI18n(await services.keyValueStorage.getItem(STORAGE_KEYS.language));
+  const sessionStore = new SessionStore(services.secureStorage);
+  const apiClient = new ApiClient(apiOptions, {
+    sessionStore,
+    getLanguage: () => i18n.language,
+    onSessionRefused: () => void store.dispatch(endSession()),
+  });
+  const dependencies = { services, sessionStore, apiClient };
+  const store = createStore(dependencies);
+
+  await store.dispatch(restoreSession());
+  const stopConnectionMonitor = startConnectionMonitor(store, dependencies);
+
+  return {
+    store,
+    i18n,
+    stop: () => {
+      stopConnectionMonitor();
+      store.dispatch(api.util.resetApiState());
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { nanoid } from '@reduxjs/toolkit';
+import type { DeviceServices } from '@/common/services/deviceServices';
+import { FakeConnectivity } from './fakeConnectivity';
+import { FakeStorage } from './fakeStorage';
+
+interface FakeDeviceServices extends DeviceServices {
+  secureStorage: FakeStorage;
+  keyValueStorage: FakeStorage;
+  connectivity: FakeConnectivity;
+}
+
+export function createFakeDeviceServices(): FakeDeviceServices {
+  return {
+    secureStorage: new FakeStorage(),
+    keyValueStorage: new FakeStorage(),
+    connectivity: new FakeConnectivity(),
+    createUuid: () => nanoid(),
+  };
+}

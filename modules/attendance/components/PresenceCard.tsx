@@ -1,0 +1,78 @@
+import { getTimePart } from '@balam/contract/wallClock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/common/components/Card';
+import { IconBadge } from '@/common/components/IconBadge';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
+import { useMainNavigation } from '@/common/hooks/useMainNavigation';
+import { createStylesHook, RADII, type Tone } from '@/common/theme';
+import { getWallClock } from '@/common/utils/calendar';
+import { describeSchool } from '@/modules/children/utils/childText';
+import { usePresenceStatus, type FetchedDay } from '../hooks/usePresenceStatus';
+import { formatPassageTime } from '../utils/attendanceText';
+import type { PresenceStatus } from '../utils/presence';
+
+const STATUS_TONES: Partial<Record<PresenceStatus, Tone>> = {
+  atSchool: 'success',
+  left: 'primary',
+};
+
+export function PresenceCard({ child, day, fetchedAt }: FetchedDay): ReactNode {
+  const { t } = useTranslation('attendance');
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+  const status = usePresenceStatus({ child, day, fetchedAt });
+  // Without events, the status names the time up to which none was recorded.
+  const time = getTimePart(
+    day.events.at(-1)?.at ?? getWallClock(fetchedAt, child.schoolUtcOffsetMinutes),
+  );
+  const passages = [
+    { label: t('firstEntry'), instant: day.firstEntryAt },
+    { label: t('lastExit'), instant: day.lastExitAt },
+  ];
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Attendance' })}>
+      <Card style={styles.card}>
+        <View style={styles.status}>
+          <IconBadge icon="school" tone={STATUS_TONES[status] ?? 'neutral'} />
+          <View style={styles.statusTexts}>
+            <Text variant="heading">{t(`status.${status}`, { time })}</Text>
+            <Text variant="detail" color="secondaryText" numberOfLines={2}>
+              {describeSchool(child)}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.passages}>
+          {passages.map(({ label, instant }) => (
+            <View key={label} style={styles.passage}>
+              <Text variant="label" color="secondaryText">
+                {label}
+              </Text>
+              <Text variant="heading" isTabular>
+                {formatPassageTime(status === 'unknown' ? null : instant)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { gap: 12 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  statusTexts: { flex: 1 },
+  passages: { flexDirection: 'row', gap: 8 },
+  passage: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADII.control,
+    backgroundColor: colors.background,
+  },
+}));

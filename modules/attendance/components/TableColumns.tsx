@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, type TextProps } from '@/common/components/Text';
+
+/** Four columns fit a narrow phone only up to this font scale; the day sheet scales fully. */
+const MAX_CELL_FONT_SCALE = 1.15;
+
+export function CellText(textProps: TextProps): ReactNode {
+  return <Text maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} {...textProps} />;
+}
+
+type TableColumnsProps = Record<'day' | 'entry' | 'exit' | 'duration', ReactNode>;
+
+/** The column widths that the table's header and rows share. */
+export function TableColumns({ day, entry, exit, duration }: TableColumnsProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <View style={styles.day}>{day}</View>
+      <View style={styles.time}>{entry}</View>
+      <View style={styles.time}>{exit}</View>
+      <View style={styles.duration}>{duration}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 16, paddingVertical: 4 },
+  day: { flex: 26, minWidth: 78 },
+  time: { flex: 22, minWidth: 54 },
+  duration: { flex: 30, alignItems: 'flex-end' },
+});

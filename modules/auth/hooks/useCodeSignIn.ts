@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useAppDispatch } from '@/common/hooks/useAppDispatch';
+import { useClockValue } from '@/common/hooks/useClockValue';
+import { getRequestError } from '@/common/services/requestError';
+import { useRequestCodeMutation, useVerifyCodeMutation } from '../services/authApi';
+import { startSession } from '../services/sessionLifecycle';
+import { formatCountdown, getDeadline } from '../utils/countdown';
+
+interface CodeSignIn {
+  submitCode: (code: string) => Promise<void>;
+  resendCode: () => Promise<void>;
+  isResending: boolean;
+  error: unknown;
+  /** Each countdown is `m:ss`, or empty when it is not running. */
+  resendCountdown: string;
+  lockCountdown: string;
+}
+
+export function useCodeSignIn(phone: string, initialResendAt: number): CodeSignIn {
+  const dispatch = useAppDispatch();
+  const [verifyCode] = useVerifyCodeMutation();
+  const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
+  const [error, setError] = useState<unknown>();
+  const [resendAt, setResendAt] = useState(initialResendAt);
+  const [lockedUntil, setLockedUntil] = useState(0);
+  const resendCountdown = useClockValue((now) => formatCountdown(resendAt, now));
+  const lockCountdown = useClockValue((now) => formatCountdown(lockedUntil, now));
+
+  function handleFailure(failure: unknown): void {
+    const requestError = getRequestError(failure);
+    if (requestError?.code === 'PHONE_LOCKED')
+      setLockedUntil(getDeadline(requestError.retryAfterSeconds));
+    else setError(failure);
+  }
+
+  async function submitCode(code: string): Promise<void> {
+    setError(undefined);
+    try {
+      await dispatch(startSession(await verifyCode({ phone, code }).unwrap()));
+    } catch (failure) {
+      handleFailure(failure);
+    }
+  }
+
+  async function resendCode(): Promise<void> {
+    setError(undefined);
+    const result = await requestCode(phone);
+    if (result.data) setResendAt(getDeadline(result.data.resendAfterSeconds));
+    else handleFailure(result.error);
+  }
+
+  return { submitCode, resendCode, isResending, error, resendCountdown, lockCountdown };
+}

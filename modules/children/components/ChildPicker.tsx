@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '@/common/components/BottomSheet';
+import { Icon } from '@/common/components/Icon';
+import { RadioRow } from '@/common/components/RadioRow';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
+import { createStylesHook, RADII } from '@/common/theme';
+import { useChildSelection } from '../hooks/useChildSelection';
+import { describeSchool, getFullName } from '../utils/childText';
+
+/** A header button that names the selected child and opens a sheet of all children. */
+export function ChildPicker(): ReactNode {
+  const { t } = useTranslation('children');
+  const styles = useStyles();
+  const { linkedChildren, selectedChild, selectChild } = useChildSelection();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!selectedChild) return null;
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('selectedChild', { name: selectedChild.firstName })}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Text variant="detailStrong" numberOfLines={1} style={styles.name}>
+          {selectedChild.firstName}
+        </Text>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      {isOpen && (
+        <BottomSheet title={t('chooseChild')} onClose={() => setIsOpen(false)}>
+          {linkedChildren.map((child) => (
+            <RadioRow
+              key={child.id}
+              title={getFullName(child)}
+              subtitle={describeSchool(child)}
+              isSelected={child.id === selectedChild.id}
+              onSelect={() => {
+                selectChild(child.id);
+                setIsOpen(false);
+              }}
+            />
+          ))}
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    flexShrink: 1,
+    maxWidth: 148,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 16,
+    paddingRight: 12,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,51 @@
+import { getDatePart, getTimePart } from '@balam/contract/wallClock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/common/components/Card';
+import { IconBadge } from '@/common/components/IconBadge';
+import { ScrollScreen } from '@/common/components/ScrollScreen';
+import { Text } from '@/common/components/Text';
+import { ValueRow } from '@/common/components/ValueRow';
+import { useFormatters } from '@/common/hooks/useFormatters';
+import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { PurchaseItems } from '../components/PurchaseItems';
+import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
+
+export function TransactionDetailScreen({
+  route,
+}: MainScreenProps<'TransactionDetail'>): ReactNode {
+  const { transaction } = route.params;
+  const { t } = useTranslation(['expenses', 'common']);
+  const { formatDate, formatMoney } = useFormatters();
+  const { icon, tone, typeName, amountText, amountColor } = useTransactionDisplay(transaction);
+  const { items, amount, place, occurredAt, accountKind, fee } = transaction;
+
+  return (
+    <ScrollScreen>
+      <View style={styles.summary}>
+        <IconBadge icon={icon} tone={tone} isLarge />
+        <Text variant="amount" color={amountColor}>
+          {amountText}
+        </Text>
+        <Text color="secondaryText">{typeName}</Text>
+      </View>
+      {items.length > 0 && (
+        <Card>
+          <PurchaseItems items={items} total={Math.abs(amount)} />
+        </Card>
+      )}
+      <Card>
+        {place !== '' && <ValueRow label={t('detail.place')} value={place} />}
+        <ValueRow label={t('detail.date')} value={formatDate(getDatePart(occurredAt), 'full')} />
+        <ValueRow label={t('detail.time')} value={getTimePart(occurredAt)} />
+        <ValueRow label={t('detail.account')} value={t(`common:accounts.${accountKind}`)} />
+        {fee !== null && <ValueRow label={t('common:fee')} value={formatMoney(fee)} />}
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: 4, paddingVertical: 16 },
+});

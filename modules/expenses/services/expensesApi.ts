@@ -1,0 +1,31 @@
+import type { Page } from '@balam/contract/route';
+import {
+  listTransactionsRoute,
+  type Transaction,
+  type TransactionKind,
+} from '@balam/contract/transactions';
+import { api, CURSOR_PAGINATION, type Cursor } from '@/common/services/api';
+import { buildRequest } from '@/common/services/apiRequest';
+
+interface ChildMonth {
+  childId: string;
+  month: string;
+}
+
+export const { useListTransactionsInfiniteQuery } = api.injectEndpoints({
+  endpoints: (builder) => ({
+    listTransactions: builder.infiniteQuery<
+      Page<Transaction>,
+      ChildMonth & { kind: TransactionKind },
+      Cursor
+    >({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: { childId, month, kind }, pageParam }) =>
+        buildRequest(listTransactionsRoute, {
+          params: { id: childId },
+          querystring: { month, kind, cursor: pageParam ?? undefined },
+        }),
+      providesTags: ['Money'],
+    }),
+  }),
+});

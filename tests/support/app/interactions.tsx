@@ -1,0 +1,43 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '@/app/App';
+import { SessionStore } from '@/common/services/sessionStore';
+import { STORAGE_KEYS } from '@/common/services/storageKeys';
+
+/** Mounts the whole app. Returns a function that ends it and starts it again on the same phone. */
+export function launchApp(services, apiOptions) {
+  AppState.addEventListener.mockClear();
+  render(<App services={services} apiOptions={apiOptions} />);
+  return async function restartApp() {
+    await screen.unmountAsync();
+    launchApp(services, apiOptions);
+  };
+}
+
+/** Leaves the phone's storage as a completed sign-in does. */
+export async function storeSession(services, session) {
+  await services.keyValueStorage.setItem(STORAGE_KEYS.installationMarker, '1');
+  await new SessionStore(services.secureStorage).saveSession({
+    id: 'session-1',
+    parentId: '1',
+    isBiometricEnabled: false,
+    ...session,
+  });
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function changeAppState(state) {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  return act(async () => listeners.forEach((listener) => listener(state)));
+}

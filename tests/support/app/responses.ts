@@ -1,0 +1,71 @@
+// API responses for screen tests.
+import { BUCKWHEAT, buildInstant, TODAY } from '../records.ts';
+
+export const PARENT = { id: '1', phone: '+79123456789', language: 'en', biometricEnabled: false };
+export const TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
+
+export const ALIYA = {
+  id: 'child-1',
+  firstName: 'Aliya',
+  lastName: 'Safina',
+  birthDate: '2015-03-04',
+  schoolName: 'School 7',
+  schoolUtcOffsetMinutes: 180,
+  className: '5B',
+  cardLastDigits: '5678',
+  balances: { wallet: 50_000, transport: 42_000 },
+  lowBalanceThreshold: 20_000,
+  notify: { entryExit: true, spending: true, lowBalance: true, library: true },
+  otherParents: [],
+};
+
+export const TIMUR = {
+  ...ALIYA,
+  id: 'child-2',
+  firstName: 'Timur',
+  lastName: 'Safin',
+  balances: { wallet: 77_700, transport: 1000 },
+};
+
+export const PURCHASE = {
+  id: 't1',
+  type: 'purchase',
+  accountKind: 'wallet',
+  amount: -9500,
+  place: 'Canteen 2',
+  occurredAt: buildInstant('12:10'),
+  items: [BUCKWHEAT],
+  fee: null,
+};
+
+export const LUNCH = { items: [BUCKWHEAT], total: 9500, paidAt: buildInstant('12:10') };
+
+/** Builds a day from passages such as `['in 07:58', 'out 14:10']`. */
+export function buildDay(passages = [], { date = TODAY, durationMinutes = null } = {}) {
+  const events = passages
+    .map((passage) => passage.split(' '))
+    .map(([direction, time]) => ({ direction, at: buildInstant(time, date), gate: 'Main gate' }));
+  return {
+    date,
+    events,
+    durationMinutes,
+    firstEntryAt: events.find(({ direction }) => direction === 'in')?.at ?? null,
+    lastExitAt: events.findLast(({ direction }) => direction === 'out')?.at ?? null,
+    lastDirection: events.at(-1)?.direction ?? null,
+  };
+}
+
+export function buildMonth(days) {
+  return { month: '2025-03', days, attendedDayCount: 9, medianEntryTime: '07:55' };
+}
+
+export function buildSummary(overrides = {}) {
+  return {
+    date: TODAY,
+    attendance: buildDay(),
+    lunch: null,
+    pendingTopUps: [],
+    estimatedRemainingDayCount: null,
+    ...overrides,
+  };
+}

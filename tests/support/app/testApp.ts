@@ -1,0 +1,42 @@
+import { getAttendanceRoute } from '@balam/contract/attendance';
+import { requestCodeRoute, revokeSessionRoute, verifyCodeRoute } from '@balam/contract/auth';
+import { listChildrenRoute } from '@balam/contract/children';
+import { getHealthRoute } from '@balam/contract/health';
+import { getProfileRoute, updateProfileRoute } from '@balam/contract/profile';
+import { getSummaryRoute } from '@balam/contract/summary';
+import { listTransactionsRoute } from '@balam/contract/transactions';
+import { FakeApi } from '@/dev/fakes/fakeApi';
+import { createFakeDeviceServices } from '@/dev/fakes/fakeDeviceServices';
+import { launchApp, storeSession } from './interactions';
+import { ALIYA, buildDay, buildMonth, buildSummary, PARENT, TIMUR, TOKENS } from './responses';
+
+function createDefaultApi() {
+  const api = new FakeApi();
+  api.setResponse(getHealthRoute, { status: 'ok' });
+  api.setResponse(requestCodeRoute, { resendAfterSeconds: 60 });
+  api.setResponse(verifyCodeRoute, { ...TOKENS, parent: PARENT });
+  api.setResponse(revokeSessionRoute);
+  api.setResponse(getProfileRoute, PARENT);
+  api.setHandler(updateProfileRoute, ({ body }) => ({ ...PARENT, ...body }));
+  api.setResponse(listChildrenRoute, { items: [ALIYA, TIMUR] });
+  api.setResponse(getSummaryRoute, buildSummary());
+  api.setResponse(getAttendanceRoute, buildMonth([buildDay()]));
+  api.setResponse(listTransactionsRoute, { items: [], nextCursor: null });
+  return api;
+}
+
+/** The whole app in English on fakes, for a parent of ALIYA and TIMUR. */
+export function createTestApp() {
+  const app = {
+    api: createDefaultApi(),
+    services: createFakeDeviceServices(),
+    launch() {
+      app.restart = launchApp(app.services, { adapter: app.api.adapter });
+    },
+    async launchSignedIn(session = {}) {
+      await storeSession(app.services, { ...TOKENS, ...session });
+      app.launch();
+    },
+  };
+  return app;
+}
