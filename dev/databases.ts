@@ -45,11 +45,15 @@ async function runOnServer(
 }
 
 /** Creates the database if it is missing, migrates it and connects to it. */
-export async function openDatabase(databaseUrl: string): Promise<Database> {
+export async function openDatabase(
+  databaseUrl: string,
+  checkBeforeMigration?: (database: Database) => Promise<void>,
+): Promise<Database> {
   await runOnServer(databaseUrl, (connection, name) =>
     connection.query('CREATE DATABASE IF NOT EXISTS ??', [name]),
   );
   const database = connectDatabase(databaseUrl);
+  await checkBeforeMigration?.(database);
   await migrateDatabase(database);
   return database;
 }

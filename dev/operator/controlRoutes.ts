@@ -1,0 +1,38 @@
+import { dateSchema, timeSchema } from '@balam/contract/primitives';
+import type { HttpApp } from '@balam/server/http/app';
+import { z } from 'zod';
+import { buildSchoolInstant } from '../sample-data/calendar.ts';
+import { renderControlPage } from './controlPage.ts';
+import { sendPage } from './html.ts';
+import type { Simulator } from './simulator.ts';
+import { sendPassage, sendPurchase, sendRide } from './terminals.ts';
+
+const eventFormSchema = z.object({
+  action: z.enum(['entry', 'exit', 'purchase', 'ride']),
+  childId: z.string(),
+  date: dateSchema,
+  time: timeSchema,
+  menuItemId: z.string(),
+});
+
+/** Registers the simulator's page and the targets of its forms. */
+export function registerControlRoutes(app: HttpApp, simulator: Simulator): void {
+  app.get('/', (_request, reply) =>
+    sendPage(reply, 'Operator simulator', renderControlPage(simulator)),
+  );
+
+  app.post('/events', { schema: { body: eventFormSchema } }, async ({ body }, reply) => {
+    const pupil = simulator.pupils.find(({ id }) => id === body.childId);
+    if (!pupil) return reply.code(404).send(`childId ${body.childId} is not a known pupil`);
+
+    const tap = { pupil, instant: buildSchoolInstant(body.date, body.time) };
+    const actions: Record<typeof body.action, () => Promise<void>> = {
+      entry: () => sendPassage(simulator, tap, 'in'),
+      exit: () => sendPassage(simulator, tap, 'out'),
+      purchase: () => sendPurchase(simulator, tap, [body.menuItemId]),
+      ride: () => sendRide(simulator, tap),
+    };
+    await actions[body.action]();
+    return reply.redirect('/', 303);
+  });
+}

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '@/app/App';
+import { createFakeDeviceServices } from '../fakes/fakeDeviceServices';
+import { FakeStorage } from '../fakes/fakeStorage';
+
+const storage = new FakeStorage(localStorage);
+const services = {
+  ...createFakeDeviceServices(),
+  secureStorage: storage,
+  keyValueStorage: storage,
+};
+const apiOptions = { baseURL: process.env.EXPO_PUBLIC_API_URL };
+
+registerRootComponent(() => createElement(App, { services, apiOptions }));

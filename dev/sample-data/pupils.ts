@@ -1,0 +1,44 @@
+import type { ChildRecord, SchoolRecord } from '@balam/contract/children';
+
+export const SAMPLE_PHONE = '+7 900 000-00-01';
+
+export const SAMPLE_SCHOOL: SchoolRecord = {
+  id: 'sample-school',
+  name: 'Гимназия № 7',
+  timeZone: 'Europe/Moscow',
+};
+
+const COMMON_FIELDS = {
+  schoolId: SAMPLE_SCHOOL.id,
+  openingBalances: { wallet: 30_000, transport: 25_000 },
+};
+
+export const SAMPLE_PUPILS: [ChildRecord, ...ChildRecord[]] = [
+  {
+    ...COMMON_FIELDS,
+    id: 'sample-aliya',
+    cardNumber: '9643000012345678',
+    firstName: 'Алия',
+    lastName: 'Сафина',
+    birthDate: '2015-03-04',
+    className: '5Б',
+  },
+  {
+    ...COMMON_FIELDS,
+    id: 'sample-timur',
+    cardNumber: '9643000087654321',
+    firstName: 'Тимур',
+    lastName: 'Сафин',
+    birthDate: '2018-09-12',
+    className: '2А',
+  },
+  {
+    ...COMMON_FIELDS,
+    id: 'sample-maria',
+    cardNumber: '9643000011223344',
+    firstName: 'Мария',
+    lastName: 'Орлова',
+    birthDate: '2011-11-23',
+    className: '9В',
+  },
+];

@@ -1,0 +1,82 @@
+import type { AttendanceRecord, Direction } from '@balam/contract/attendance';
+import type { ChildRecord } from '@balam/contract/children';
+import { accountKindSchema } from '@balam/contract/primitives';
+import { calculateItemsTotal, type TransactionRecord } from '@balam/contract/transactions';
+import { addMinutes } from 'date-fns';
+import { sumBy } from 'es-toolkit';
+import { createRandom } from '../random.ts';
+import { buildSchoolInstant } from './calendar.ts';
+import { buildPurchaseItem, SAMPLE_MENU } from './menu.ts';
+
+export const MAIN_GATE = 'Главный вход';
+export const CANTEEN = 'Столовая 2';
+export const BUS_RIDE = { type: 'transit', place: 'Автобус 35', amount: 4200 } as const;
+
+interface Activity {
+  attendance: AttendanceRecord[];
+  transactions: TransactionRecord[];
+}
+
+/** Seeded by pupil and date, so every run generates the same records. */
+function generateSchoolDay({ id: childId, cardNumber }: ChildRecord, date: string): Activity {
+  const random = createRandom(`${childId} ${date}`);
+  const activity: Activity = { attendance: [], transactions: [] };
+
+  function pickInstant(time: string, maxDelayMinutes: number): string {
+    return addMinutes(
+      buildSchoolInstant(date, time),
+      random.pickInteger(0, maxDelayMinutes),
+    ).toISOString();
+  }
+
+  function addPassage(direction: Direction, at: string, gate = MAIN_GATE): void {
+    activity.attendance.push({ id: `${childId}-${at}`, childId, direction, at, gate });
+  }
+
+  function addPurchase(occurredAt: string, categories: string[]): void {
+    const items = categories.map((category) =>
+      buildPurchaseItem(random.pickItem(SAMPLE_MENU.filter((item) => item.category === category))),
+    );
+    activity.transactions.push({ type: 'purchase', cardNumber, place: CANTEEN, occurredAt, items });
+  }
+
+  const isAbsent = random.pickBoolean(0.05);
+  if (isAbsent) return activity;
+
+  activity.transactions.push({ ...BUS_RIDE, cardNumber, occurredAt: pickInstant('07:20', 12) });
+  addPassage('in', pickInstant('07:46', 18));
+  if (random.pickBoolean(0.3)) addPurchase(pickInstant('09:35', 10), ['Буфет']);
+  if (random.pickBoolean(0.15)) {
+    addPassage('out', pickInstant('11:00', 5), 'Спортзал');
+    addPassage('in', pickInstant('11:35', 5), 'Спортзал');
+  }
+  addPurchase(pickInstant('12:00', 20), ['Горячее', 'Напитки']);
+  if (random.pickBoolean(0.93)) addPassage('out', pickInstant('13:40', 60));
+  if (random.pickBoolean(0.7))
+    activity.transactions.push({ ...BUS_RIDE, cardNumber, occurredAt: pickInstant('14:45', 15) });
+  return activity;
+}
+
+/** The week starts with top-ups of about what it will cost, which keeps the balances steady. */
+export function generateSchoolWeek(pupil: ChildRecord, dates: string[]): Activity {
+  const days = dates.map((date) => generateSchoolDay(pupil, date));
+  const debits = days.flatMap((day) => day.transactions);
+  const costs = {
+    wallet: sumBy(debits, (record) =>
+      record.type === 'purchase' ? calculateItemsTotal(record.items) : 0,
+    ),
+    transport: sumBy(debits, (record) => (record.type === 'transit' ? record.amount : 0)),
+  };
+  const topUps = accountKindSchema.options.map((accountKind): TransactionRecord => ({
+    type: 'topup',
+    cardNumber: pupil.cardNumber,
+    place: 'Онлайн-банк',
+    occurredAt: buildSchoolInstant(dates[0] ?? '', '07:00'),
+    accountKind,
+    amount: Math.round(costs[accountKind] / 10_000) * 10_000,
+  }));
+  return {
+    attendance: days.flatMap((day) => day.attendance),
+    transactions: [...topUps, ...debits],
+  };
+}

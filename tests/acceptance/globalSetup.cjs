@@ -1,0 +1,5 @@
+const { startBackend } = require('../support/backend/process.cjs');
+
+module.exports = async () => {
+  globalThis.stopBackend = await startBackend();
+};

@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+if (!executablePath)
+  throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+
+export default defineConfig({
+  globalSetup: './globalSetup.ts',
+  outputDir: '../../test-results/browser',
+  reporter: 'list',
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    timezoneId: 'Europe/Moscow',
+    launchOptions: { executablePath },
+  },
+});

@@ -1,0 +1,106 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect } from '@playwright/test';
+import { get } from 'es-toolkit/compat';
+import { createParent, getBackendUrls } from '../support/backend/client.ts';
+
+/** A Thursday after lunch, late enough in the month to fill the tables. */
+export const PREVIEW_NOW = '2027-01-21T12:41:00+03:00';
+
+const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
+export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
+const MIN_TARGET_SIZE = 44;
+
+/** Serves the exported files, and forwards `/<service>/…` to that service of the backend. */
+async function handleRoute(route) {
+  const { pathname, search } = new URL(route.request().url());
+  const [, service, ...segments] = pathname.split('/');
+  const serviceUrl = getBackendUrls()[service];
+  if (serviceUrl) {
+    // A request that is in flight when the test ends fails with its page.
+    return route
+      .fetch({ url: `${serviceUrl}/${segments.join('/')}${search}` })
+      .then((response) => route.fulfill({ response }))
+      .catch(() => {});
+  }
+  return route.fulfill({
+    path: path.join(
+      PREVIEW_DIRECTORY,
+      'dist',
+      service ? decodeURIComponent(pathname) : 'index.html',
+    ),
+  });
+}
+
+/** Opens the preview, signed in as a new parent of `pupils` when they are given. */
+export async function openPreview(page, language, pupils) {
+  const { control: origin } = getBackendUrls();
+  const storage = { language };
+  if (pupils) {
+    const { session } = await createParent(pupils, language);
+    Object.assign(storage, {
+      installed: '1',
+      'session.v1': JSON.stringify({ ...session, id: 'session-1', isBiometricEnabled: false }),
+    });
+  }
+  await page.addInitScript(
+    (items) => localStorage.length === 0 && Object.assign(localStorage, items),
+    storage,
+  );
+  await page.clock.setSystemTime(PREVIEW_NOW);
+  await page.route(`${origin}/**`, handleRoute);
+  await page.goto(origin);
+
+  /** Returns a pattern for the text of a key such as `auth:phone.title`. */
+  function buildPattern(key) {
+    const [namespace, keyPath] = key.split(':');
+    const resource = JSON.parse(
+      readFileSync(path.join(ROOT_DIRECTORY, `i18n/resources/${language}/${namespace}.json`)),
+    );
+    return new RegExp(
+      `^${get(resource, keyPath)
+        .replace(/{{\w+}}/g, '.*')
+        .replace(/\s/g, '\\s')}`,
+    );
+  }
+
+  return {
+    buildPattern,
+    pressControl: (role, key) =>
+      page
+        .getByRole(role, { name: key instanceof RegExp ? key : buildPattern(key) })
+        .first()
+        .click(),
+    typeText: (key, text) => page.getByRole('textbox', { name: buildPattern(key) }).fill(text),
+    goBack: () => page.getByLabel(/back$/).filter({ visible: true }).click(),
+  };
+}
+
+/** Returns the markup of each visible control that is too small or has no name. */
+function findInaccessibleControls(page) {
+  return page
+    .locator('[role=button], [role=tab], [role=radio], input:not([type=checkbox])')
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter((control) => !/back$/.test(control.ariaLabel))
+          .filter(
+            (control) =>
+              Math.min(control.offsetWidth, control.offsetHeight) < minSize ||
+              !(control.ariaLabel || /[\p{L}\d]/u.test(control.textContent)),
+          )
+          .map((control) => control.outerHTML),
+      MIN_TARGET_SIZE,
+    );
+}
+
+/** Waits for the screen to load, saves its picture and checks its controls. */
+export async function captureScreen(page, name) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, `test-results/screens/${name}.png`),
+    animations: 'disabled',
+  });
+  expect.soft(await findInaccessibleControls(page), name).toEqual([]);
+}

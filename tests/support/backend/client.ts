@@ -1,0 +1,71 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { create as createAxios } from 'axios';
+import { SAMPLE_PUPILS } from '../../../dev/sample-data/pupils.ts';
+
+// Tests share one backend, so each creates its own pupils and phones.
+
+export function getBackendUrls() {
+  return JSON.parse(process.env.BACKEND_URLS);
+}
+
+export function createClient(service, headers) {
+  return createAxios({
+    baseURL: getBackendUrls()[service],
+    adapter: 'http',
+    proxy: false,
+    headers,
+  });
+}
+
+export function postFeed(stream, ...records) {
+  return createClient('control').post(`/feed/${stream}`, records);
+}
+
+export function runJob(name) {
+  return createClient('control').post(`/jobs/${name}`, {});
+}
+
+export function generatePhone() {
+  return `+7917${randomInt(1_000_000, 10_000_000)}`;
+}
+
+export async function createPupil({ wallet = 50_000, ...overrides } = {}) {
+  const pupil = {
+    ...SAMPLE_PUPILS[0],
+    id: randomUUID(),
+    cardNumber: String(randomInt(10 ** 13, 10 ** 14)),
+    openingBalances: { wallet, transport: 42_000 },
+    ...overrides,
+  };
+  await postFeed('children', pupil);
+  return pupil;
+}
+
+export async function readSmsCode(phone) {
+  const { data: messages } = await createClient('control').get('/sms');
+  return /\d{6}/.exec(messages.findLast((message) => message.phone === phone).text)[0];
+}
+
+/** Signs a new parent in over HTTP and links `pupils`. Returns the session and an API client. */
+export async function createParent(pupils, language = 'en') {
+  const phone = generatePhone();
+  // A distinct client address for each parent keeps the suite under the limit on codes.
+  const anonymous = createClient('api', {
+    'Accept-Language': language,
+    'X-Forwarded-For': `127.1.${randomInt(256)}.${randomInt(256)}`,
+  });
+  await anonymous.post('/auth/code', { phone });
+  const { data } = await anonymous.post('/auth/verify', { phone, code: await readSmsCode(phone) });
+
+  const client = createClient('api', { Authorization: `Bearer ${data.accessToken}` });
+  for (const { cardNumber, birthDate } of pupils)
+    await client.post('/children', { cardNumber, birthDate });
+  return {
+    client,
+    session: {
+      accessToken: data.accessToken,
+      refreshToken: data.refreshToken,
+      parentId: data.parent.id,
+    },
+  };
+}
