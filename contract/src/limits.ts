@@ -18,5 +18,7 @@ export const DEFAULT_LOW_BALANCE_THRESHOLD_KOPECKS = 20_000;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const PAGE_SIZE = 50;
+export const MAX_PUSH_TOKEN_LENGTH = 1024;
+export const MAX_READ_NOTIFICATION_COUNT = 1000;
 export const MAX_FEED_RECORD_COUNT = 1000;
 export const MAX_FEED_BODY_BYTES = 4 * 1024 * 1024;

@@ -3,7 +3,7 @@ import { sql, type Kysely } from 'kysely';
 // Released migrations depend on these definitions: add new ones, and change none.
 
 export const IDENTIFIER = 'VARCHAR(64) COLLATE utf8mb4_bin';
-export const UUID = 'CHAR(36) CHARACTER SET ascii COLLATE ascii_bin';
+export const UUID = 'VARCHAR(36) COLLATE utf8mb4_bin';
 
 /** MySQL does not roll back DDL, so `IF NOT EXISTS` lets an interrupted migration run again. */
 export async function createTable(

@@ -1,5 +1,6 @@
 import type { ChildTables } from './children.ts';
+import type { NotificationTables } from './notifications.ts';
 import type { ParentTables } from './parents.ts';
 
 /** Names are camelCase here and snake_case in MySQL. Every `Date` is stored in UTC. */
-export interface Tables extends ParentTables, ChildTables {}
+export interface Tables extends ParentTables, ChildTables, NotificationTables {}

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { MAX_PUSH_TOKEN_LENGTH, MAX_READ_NOTIFICATION_COUNT } from './limits.ts';
+import { identifierSchema, instantSchema } from './primitives.ts';
+import { createPageSchema, cursorQuerySchema, NO_CONTENT, type Route } from './route.ts';
+
+/** The Android notification channel that the app creates and the server addresses. */
+export const ANDROID_CHANNEL_ID = 'default';
+
+/** What a push carries besides its text. `id` is the id of its inbox item. */
+export const pushDataSchema = z.object({
+  id: z.string(),
+  type: z.enum(['entry', 'exit', 'spend', 'lowBalance', 'libraryDue', 'topup', 'parentLinked']),
+  childId: z.string(),
+});
+export type PushData = z.infer<typeof pushDataSchema>;
+export type NotificationType = PushData['type'];
+
+const notificationSchema = pushDataSchema.extend({
+  text: z.string(),
+  createdAt: instantSchema,
+  read: z.boolean(),
+});
+export type NotificationItem = z.infer<typeof notificationSchema>;
+
+const inboxPageSchema = createPageSchema(notificationSchema).extend({ unreadCount: z.int() });
+export type InboxPage = z.infer<typeof inboxPageSchema>;
+
+export const pushPlatformSchema = z.enum(['ios', 'android']);
+export type PushPlatform = z.infer<typeof pushPlatformSchema>;
+
+const deviceTokenSchema = z.object({
+  platform: pushPlatformSchema,
+  token: z
+    .string()
+    .max(MAX_PUSH_TOKEN_LENGTH)
+    .regex(/^[!-~]+$/, 'must be printable ASCII'),
+});
+export type DeviceToken = z.infer<typeof deviceTokenSchema>;
+
+export const listNotificationsRoute = {
+  method: 'GET',
+  url: '/notifications',
+  schema: {
+    summary: 'List the inbox, newest first',
+    querystring: cursorQuerySchema,
+    response: { 200: inboxPageSchema },
+  },
+} satisfies Route;
+
+export const markNotificationsReadRoute = {
+  method: 'POST',
+  url: '/notifications/read',
+  schema: {
+    summary: 'Mark inbox items as read',
+    body: z.object({ ids: z.array(identifierSchema).max(MAX_READ_NOTIFICATION_COUNT) }),
+    response: NO_CONTENT,
+  },
+} satisfies Route;
+
+export const markInboxReadRoute = {
+  method: 'POST',
+  url: '/notifications/read-all',
+  schema: {
+    summary: 'Mark an inbox item and all older ones as read',
+    body: z.object({ newestId: identifierSchema }),
+    response: NO_CONTENT,
+  },
+} satisfies Route;
+
+export const registerPushTokenRoute = {
+  method: 'PUT',
+  url: '/me/push-token',
+  schema: {
+    summary: "Send pushes to this session's device",
+    body: deviceTokenSchema,
+    response: NO_CONTENT,
+  },
+} satisfies Route;
