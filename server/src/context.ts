@@ -2,6 +2,7 @@ import type { EventEmitter } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './database/connection.ts';
 import type { OperatorGateway } from './gateways/operatorGateway.ts';
+import type { PushSenders } from './gateways/pushSender.ts';
 import type { SmsGateway } from './gateways/smsGateway.ts';
 
 export interface Clock {
@@ -22,6 +23,7 @@ export interface ServerDependencies {
   logger: FastifyBaseLogger;
   smsGateway: SmsGateway;
   operatorGateway: OperatorGateway;
+  pushSenders: PushSenders;
   settings: ServerSettings;
 }
 

@@ -1,9 +1,17 @@
+import { createPrivateKey } from 'node:crypto';
 import { urlSchema } from '@balam/contract/primitives';
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { validateInput } from './validation.ts';
 
 const MIN_SECRET_LENGTH = 32;
 const secretSchema = z.string().min(MIN_SECRET_LENGTH);
+
+/** Accepts `\n` for a line break, as a service account file and most secret stores write it. */
+export const privateKeySchema = z
+  .string()
+  .overwrite((pem) => pem.replaceAll('\\n', '\n'))
+  .refine((pem) => attempt(() => createPrivateKey(pem))[0] === null, 'must be a PEM private key');
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z

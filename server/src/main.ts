@@ -1,37 +1,6 @@
-import closeWithGrace from 'close-with-grace';
-import { createServer } from './createServer.ts';
-import { connectDatabase } from './database/connection.ts';
-import { readEnvironment, serverEnvironmentSchema } from './environment.ts';
-import { createOperatorGateway } from './gateways/operatorGateway.ts';
-import { createKannelGateway } from './gateways/smsGateway.ts';
-import { startBackgroundTasks } from './jobs/backgroundTasks.ts';
+import { configurePushSenders } from './gateways/configurePushSenders.ts';
 import { createLogger } from './logger.ts';
+import { runServer } from './runServer.ts';
 
-const SHUTDOWN_TIMEOUT_MS = 20_000;
-
-const environment = readEnvironment(serverEnvironmentSchema);
 const logger = createLogger('info');
-const database = connectDatabase(environment.DATABASE_URL);
-
-const { app, context } = createServer({
-  database,
-  logger,
-  clock: { getNow: () => new Date() },
-  smsGateway: createKannelGateway(environment.SMS_GATEWAY_URL),
-  operatorGateway: createOperatorGateway(environment.OPERATOR_URL, environment.OPERATOR_TOKEN),
-  settings: {
-    publicUrl: environment.PUBLIC_URL,
-    authCodeSecret: environment.AUTH_CODE_SECRET,
-    feedToken: environment.FEED_TOKEN,
-    trustProxy: environment.TRUST_PROXY,
-  },
-});
-
-await app.listen({ host: environment.HOST, port: environment.PORT });
-const backgroundTasks = startBackgroundTasks(context);
-
-closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
-  logger[err ? 'fatal' : 'info']({ signal, err }, 'Shutting down');
-  await Promise.all([app.close(), backgroundTasks.stop()]);
-  await database.destroy();
-});
+await runServer(logger, configurePushSenders(logger));

@@ -82,3 +82,11 @@ export function buildRefundRecord(overrides = {}) {
     ...overrides,
   });
 }
+
+export const PUSH = {
+  token: 'token-1',
+  title: 'Balam',
+  text: 'Text',
+  ttlSeconds: 86_400,
+  data: { id: 'n1', type: 'entry', childId: CHILD.id },
+};

@@ -9,6 +9,8 @@ export interface Job {
   run: (context: ServerContext) => Promise<void>;
 }
 
+export const HOURLY = '0 0 * * * *';
+
 export interface BackgroundTask {
   /** Resolves when the work in progress has finished. */
   stop: () => Promise<void>;

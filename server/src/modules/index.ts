@@ -1,9 +1,12 @@
+import type { ServerContext } from '../context.ts';
 import type { Feature } from '../feature.ts';
+import type { OutboxConsumer } from '../outbox/worker.ts';
 import { attendanceFeature } from './attendance/index.ts';
 import { authFeature } from './auth/index.ts';
 import { childrenFeature } from './children/index.ts';
 import { healthFeature } from './health/index.ts';
 import { ledgerFeature } from './ledger/index.ts';
+import { notificationsFeature } from './notifications/index.ts';
 import { profileFeature } from './profile/index.ts';
 import { summaryFeature } from './summary/index.ts';
 
@@ -15,7 +18,12 @@ export const FEATURES: Feature[] = [
   attendanceFeature,
   ledgerFeature,
   summaryFeature,
+  notificationsFeature,
 ];
 
 export const FEED_STREAMS = FEATURES.flatMap((feature) => feature.feedStreams ?? []);
 export const JOBS = FEATURES.flatMap((feature) => feature.jobs ?? []);
+
+export function listOutboxConsumers(context: ServerContext): OutboxConsumer[] {
+  return FEATURES.flatMap((feature) => feature.createOutboxConsumers?.(context) ?? []);
+}

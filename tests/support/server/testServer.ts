@@ -1,6 +1,7 @@
 import { createServer } from '@balam/server/createServer';
 import { createLogger } from '@balam/server/logger';
-import { JOBS } from '@balam/server/modules/index';
+import { JOBS, listOutboxConsumers } from '@balam/server/modules/index';
+import { OutboxWorker } from '@balam/server/outbox/worker';
 import { milliseconds } from 'date-fns';
 import { expect, vi } from 'vitest';
 import { CHILD, NOW, OTHER_CHILD } from '../records.ts';
@@ -74,7 +75,9 @@ function createClient(app, token) {
 /** The real server on `database`, with a fake clock and fake gateways and no background tasks. */
 export function createTestServer(database) {
   const logLines = [];
+  const sendPush = vi.fn(async () => ({ status: 'sent' }));
   const dependencies = {
+    pushSenders: { ios: { sendPush }, android: { sendPush } },
     database,
     clock: createFakeClock(),
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
@@ -111,6 +114,12 @@ export function createTestServer(database) {
       { 'accept-language': 'en' },
     );
     const parent = { ...body, ...createClient(app, body.accessToken) };
+    parent.listNotificationTexts = async (type) => {
+      const { items } = await parent.getBody('/notifications');
+      return items
+        .filter((item) => item.type === type)
+        .map((item) => item.text.replaceAll('\u00a0', ' '));
+    };
     for (const { cardNumber, birthDate } of children) {
       expect(await parent.post('/children', { cardNumber, birthDate })).toMatchObject({
         status: 201,
@@ -129,6 +138,14 @@ export function createTestServer(database) {
     postFeed,
     requestCode,
     signInParent,
+    sendPush,
+    /** Runs one pass of every outbox worker. */
+    deliverDueRows: () =>
+      Promise.all(
+        listOutboxConsumers(context).map((consumer) =>
+          new OutboxWorker(consumer, context).start().stop(),
+        ),
+      ),
     createClient: (token) => createClient(app, token),
     runJob: (name) => JOBS.find((job) => job.name === name).run(context),
     listRows: (table) => database.selectFrom(table).selectAll().execute(),

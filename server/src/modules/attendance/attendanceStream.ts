@@ -9,12 +9,17 @@ import {
   type FeedStream,
   type RecordOutcome,
 } from '../feed/stream.ts';
+import { notifyLinkedParents, type ChildEvent } from '../notifications/creation.ts';
 import { listOverlappingRows, type AttendanceRow } from './queries.ts';
 import { getEpochMinute } from './rules.ts';
 
 function buildRow({ childId, direction, at, gate }: AttendanceRecord): AttendanceRow {
   const occurredAt = new Date(at);
   return { childId, direction, gate, occurredAt, epochMinute: getEpochMinute(occurredAt) };
+}
+
+function buildChildEvent({ childId, direction, at }: AttendanceRecord): ChildEvent {
+  return { childId, details: { type: direction === 'in' ? 'entry' : 'exit', at } };
 }
 
 function getMergeKey({ childId, epochMinute, direction }: AttendanceRow): string {
@@ -57,6 +62,8 @@ async function ingestAttendanceEvents(
     [...changedRowsByKey.values()],
     ['occurredAt', 'gate'],
   );
+  const acceptedRecords = records.filter((_, index) => outcomes[index] === 'accepted');
+  await notifyLinkedParents(transaction, acceptedRecords.map(buildChildEvent), now);
   return outcomes;
 }
 

@@ -1,8 +1,13 @@
-import { linkChildRoute, listChildrenRoute } from '@balam/contract/children';
+import {
+  linkChildRoute,
+  listChildrenRoute,
+  updateChildSettingsRoute,
+} from '@balam/contract/children';
 import type { ServerContext } from '../../context.ts';
 import type { HttpApp } from '../../http/app.ts';
 import { listChildren } from './children.ts';
 import { linkChild } from './linking.ts';
+import { updateChildSettings } from './settings.ts';
 
 export function registerChildRoutes(app: HttpApp, context: ServerContext): void {
   app.route({
@@ -16,5 +21,11 @@ export function registerChildRoutes(app: HttpApp, context: ServerContext): void 
       reply.code(201);
       return linkChild(context, session.parentId, body);
     },
+  });
+
+  app.route({
+    ...updateChildSettingsRoute,
+    handler: ({ session, child, body }) =>
+      updateChildSettings(context, { parentId: session.parentId, childId: child.id }, body),
   });
 }

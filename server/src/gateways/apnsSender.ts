@@ -1,0 +1,101 @@
+import apn, {
+  type Notification,
+  type ProviderOptions,
+  type ResponseFailure,
+} from '@parse/node-apn';
+import { getUnixTime } from 'date-fns';
+import { withTimeout } from 'es-toolkit';
+import { PUSH_TIMEOUT_MS, type Push, type PushResult, type PushSender } from './pushSender.ts';
+
+interface ApnsOptions extends Pick<ProviderOptions, 'token' | 'ca'> {
+  url: string;
+  bundleId: string;
+  timeoutMs?: number;
+}
+
+const MAX_CONSECUTIVE_TIMEOUT_COUNT = 3;
+
+function buildNotification(
+  { title, text, data, ttlSeconds }: Push,
+  bundleId: string,
+): Notification {
+  return new apn.Notification({
+    topic: bundleId,
+    pushType: 'alert',
+    expiry: getUnixTime(Date.now()) + ttlSeconds,
+    // A push that is delivered twice replaces itself on the phone.
+    collapseId: data.id,
+    alert: { title, body: text },
+    sound: 'default',
+    // expo-notifications exposes only a top-level `body` object as the notification's data.
+    payload: { body: data },
+  });
+}
+
+function classifyFailure({ status = 0, response, error }: ResponseFailure): PushResult {
+  if (status === 410) {
+    return {
+      status: 'tokenInvalid',
+      invalidSince: response?.timestamp ? new Date(Number(response.timestamp)) : undefined,
+    };
+  }
+  // node-apn omits `response` for network errors, and for ExpiredProviderToken after re-signing.
+  const isTemporary = !response || status < 400 || status === 429 || status >= 500;
+  return {
+    status: isTemporary ? 'retry' : 'refused',
+    reason: `${status} ${response?.reason ?? error?.message}`,
+  };
+}
+
+export function createApnsSender({
+  url,
+  bundleId,
+  timeoutMs = PUSH_TIMEOUT_MS,
+  ...credentials
+}: ApnsOptions): PushSender {
+  const address = new URL(url).hostname;
+  const port = Number(new URL(url).port || 443);
+  const providerOptions: ProviderOptions = {
+    ...credentials,
+    address,
+    port,
+    manageChannelsAddress: address,
+    manageChannelsPort: port,
+    // Without this, node-apn repeats a 429 or 500 at once.
+    connectionRetryLimit: 0,
+    // It does not cover connecting, so it only releases streams that `withTimeout` has abandoned.
+    requestTimeout: timeoutMs * 2,
+  };
+  let connection = { provider: new apn.Provider(providerOptions), timeoutCount: 0 };
+
+  return {
+    async sendPush(push) {
+      const usedConnection = connection;
+      try {
+        const {
+          failed: [failure],
+        } = await withTimeout(
+          () =>
+            usedConnection.provider.send(
+              buildNotification(push, bundleId),
+              encodeURIComponent(push.token),
+            ),
+          timeoutMs,
+        );
+        usedConnection.timeoutCount = 0;
+        return failure ? classifyFailure(failure) : { status: 'sent' };
+      } catch (error) {
+        // node-apn never replaces a hung HTTP/2 session.
+        usedConnection.timeoutCount++;
+        if (
+          usedConnection === connection &&
+          usedConnection.timeoutCount >= MAX_CONSECUTIVE_TIMEOUT_COUNT
+        ) {
+          connection = { provider: new apn.Provider(providerOptions), timeoutCount: 0 };
+          void usedConnection.provider.shutdown();
+        }
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { ANDROID_CHANNEL_ID } from '@balam/contract/notifications';
+import { attempt, withTimeout } from 'es-toolkit';
+import { Pool } from 'undici';
+import { z } from 'zod';
+import { PUSH_TIMEOUT_MS, type Push, type PushResult, type PushSender } from './pushSender.ts';
+
+interface FcmOptions {
+  url: string;
+  projectId: string;
+  getAccessToken: () => Promise<string>;
+  timeoutMs?: number;
+}
+
+const DEFAULT_RETRY_AFTER_SECONDS = 60;
+
+const errorBodySchema = z.object({
+  error: z.object({
+    details: z.array(z.object({ '@type': z.string(), errorCode: z.string().optional() })),
+  }),
+});
+
+/** expo-notifications reads this shape in the foreground, in the background and when killed. */
+function buildMessage({ token, title, text, data, ttlSeconds }: Push): object {
+  return {
+    token,
+    notification: { title, body: text },
+    // The tag makes a push that is delivered twice replace itself on the phone.
+    data: { body: JSON.stringify(data), tag: data.id },
+    android: {
+      priority: 'HIGH',
+      ttl: `${ttlSeconds}s`,
+      notification: { channelId: ANDROID_CHANNEL_ID, tag: data.id },
+    },
+  };
+}
+
+function classifyFailure(statusCode: number, body: string, retryAfterHeader: unknown): PushResult {
+  const [, details] = attempt(() => errorBodySchema.parse(JSON.parse(body)).error.details);
+  const errorCode = details?.find((detail) => detail['@type'].endsWith('.FcmError'))?.errorCode;
+  const isPayloadInvalid = details?.some((detail) => detail['@type'].endsWith('.BadRequest'));
+  if (errorCode === 'UNREGISTERED' || (errorCode === 'INVALID_ARGUMENT' && !isPayloadInvalid)) {
+    return { status: 'tokenInvalid' };
+  }
+
+  const reason = `${statusCode} ${errorCode ?? 'without an FCM error code'}`;
+  if (statusCode === 429) {
+    return {
+      status: 'retry',
+      reason,
+      retryAfterSeconds: Number(retryAfterHeader) || DEFAULT_RETRY_AFTER_SECONDS,
+    };
+  }
+  return { status: [400, 401, 403].includes(statusCode) ? 'refused' : 'retry', reason };
+}
+
+export function createFcmSender({
+  url,
+  projectId,
+  getAccessToken,
+  timeoutMs = PUSH_TIMEOUT_MS,
+}: FcmOptions): PushSender {
+  const pool = new Pool(url, { headersTimeout: timeoutMs, bodyTimeout: timeoutMs });
+
+  async function postMessage(push: Push): Promise<PushResult> {
+    const { statusCode, headers, body } = await pool.request({
+      method: 'POST',
+      path: `/v1/projects/${encodeURIComponent(projectId)}/messages:send`,
+      headers: {
+        authorization: `Bearer ${await getAccessToken()}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify({ message: buildMessage(push) }),
+    });
+    const text = await body.text();
+    // FCM acknowledges with the message's name; any other 200 came from something in between.
+    const isAcknowledged = statusCode === 200 && text.includes('"name"');
+    return isAcknowledged
+      ? { status: 'sent' }
+      : classifyFailure(statusCode, text, headers['retry-after']);
+  }
+
+  return { sendPush: (push) => withTimeout(() => postMessage(push), timeoutMs) };
+}

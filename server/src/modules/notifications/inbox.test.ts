@@ -1,0 +1,148 @@
+import { range } from 'es-toolkit';
+import { expect } from 'vitest';
+import {
+  buildAttendanceRecord,
+  CHILD,
+  NOW,
+  OTHER_CHILD,
+} from '../../../../tests/support/records.ts';
+import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
+
+const ENTRY = buildAttendanceRecord('in', '07:58');
+const EXIT = buildAttendanceRecord('out', '14:10');
+
+it('creates an unread item for an entry', async ({ server, parent }) => {
+  await server.postFeed('attendance', ENTRY);
+
+  expect(await parent.getBody('/notifications')).toEqual({
+    items: [
+      {
+        id: expect.any(String),
+        type: 'entry',
+        childId: CHILD.id,
+        text: 'Алия entered school at 07:58',
+        createdAt: NOW,
+        read: false,
+      },
+    ],
+    nextCursor: null,
+    unreadCount: 1,
+  });
+});
+
+it.for([
+  ['ru', 'Алия: вход в школу 3 марта в 07:58'],
+  ['tt', 'Алия мәктәпкә керде: 3 март, 07:58'],
+])(
+  'renders an event of another day in %s, with its date, after the language changes',
+  async ([language, expectedText], { server, parent }) => {
+    await server.postFeed(
+      'attendance',
+      buildAttendanceRecord('in', '07:58', { date: '2025-03-03' }),
+    );
+
+    await parent.patch('/me', { language });
+
+    expect(await parent.listNotificationTexts('entry')).toEqual([expectedText]);
+  },
+);
+
+it('keeps placeholder syntax in a name as text', async ({ server, parent }) => {
+  await server.postFeed('children', { ...CHILD, firstName: '{time} $&' });
+  await server.postFeed('attendance', ENTRY);
+
+  expect(await parent.listNotificationTexts('entry')).toEqual([
+    '{time} $& entered school at 07:58',
+  ]);
+});
+
+it('gives a late entry its own time', async ({ server, parent }) => {
+  await server.postFeed('attendance', EXIT);
+  await server.postFeed('attendance', ENTRY);
+
+  expect(await parent.listNotificationTexts('entry')).toEqual(['Алия entered school at 07:58']);
+});
+
+it('notifies once for two entries within a minute', async ({ server, parent }) => {
+  await server.postFeed('attendance', buildAttendanceRecord('in', '07:58:05'));
+  await server.postFeed('attendance', buildAttendanceRecord('in', '07:58:40'));
+
+  expect(await parent.listNotificationTexts('entry')).toHaveLength(1);
+});
+
+it('creates nothing when a month of known events is sent again', async ({ server, parent }) => {
+  const records = range(1, 29).map((day) =>
+    buildAttendanceRecord('in', '07:58', { date: `2025-02-${String(day).padStart(2, '0')}` }),
+  );
+  await server.postFeed('attendance', records);
+
+  expect(await server.postFeed('attendance', records)).toMatchObject({ duplicateCount: 28 });
+  expect(await parent.listNotificationTexts('entry')).toHaveLength(28);
+});
+
+it('notifies only the parents whose toggle is on', async ({ server, parent, otherParent }) => {
+  await parent.patch(CHILD_URL, { notify: { entryExit: false } });
+
+  await server.postFeed('attendance', EXIT);
+
+  expect(await parent.listNotificationTexts('exit')).toEqual([]);
+  expect(await otherParent.listNotificationTexts('exit')).toEqual(['Алия left school at 14:10']);
+});
+
+it('keeps the toggles that a patch omits', async ({ parent }) => {
+  await parent.patch(CHILD_URL, { notify: { library: false } });
+
+  const { body } = await parent.patch(CHILD_URL, { notify: { spending: false } });
+
+  expect(body.notify).toEqual({
+    entryExit: true,
+    spending: false,
+    lowBalance: true,
+    library: false,
+  });
+});
+
+it('does not notify about an unlinked child', async ({ server, parent }) => {
+  await server.postFeed('attendance', { ...ENTRY, childId: OTHER_CHILD.id });
+
+  expect(await parent.listNotificationTexts('entry')).toEqual([]);
+});
+
+it('pages newest first', async ({ server, parent }) => {
+  await server.postFeed(
+    'attendance',
+    range(51).map((minute) => buildAttendanceRecord('in', `08:${String(minute).padStart(2, '0')}`)),
+  );
+
+  const firstPage = await parent.getBody('/notifications');
+  const lastPage = await parent.getBody(`/notifications?cursor=${firstPage.nextCursor}`);
+
+  expect(firstPage.items[0].text).toContain('08:50');
+  expect(lastPage).toMatchObject({
+    items: [{ text: 'Алия entered school at 08:00' }],
+    nextCursor: null,
+  });
+});
+
+it("marks only the caller's own items as read", async ({ server, parent, otherParent }) => {
+  await server.postFeed('attendance', ENTRY);
+  const ids = (await server.listRows('notifications')).map((row) => row.id);
+
+  await parent.post('/notifications/read', { ids });
+
+  expect((await parent.getBody('/notifications')).unreadCount).toBe(0);
+  expect((await otherParent.getBody('/notifications')).unreadCount).toBe(1);
+});
+
+it('leaves an item that is newer than newestId unread', async ({ server, parent }) => {
+  await server.postFeed('attendance', ENTRY);
+  const { items } = await parent.getBody('/notifications');
+  await server.postFeed('attendance', EXIT);
+
+  await parent.post('/notifications/read-all', { newestId: items[0].id });
+
+  expect((await parent.getBody('/notifications')).items).toMatchObject([
+    { read: false },
+    { read: true },
+  ]);
+});

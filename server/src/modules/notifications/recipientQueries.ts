@@ -1,0 +1,40 @@
+import type { PushPlatform } from '@balam/contract/notifications';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import type { Tables } from '../../database/tables/index.ts';
+
+/** A parent's link to a child, with that parent's devices. */
+export interface Recipient extends Omit<Selectable<Tables['parentChildren']>, 'linkedAt'> {
+  devices: { sessionId: number; platform: PushPlatform }[];
+}
+
+export async function findRecipientsByChild(
+  database: Database,
+  childIds: string[],
+): Promise<Map<string, Recipient[]>> {
+  const rows = await database
+    .selectFrom('parentChildren')
+    .leftJoin('pushTokens', 'pushTokens.parentId', 'parentChildren.parentId')
+    .select([
+      'childId',
+      'parentChildren.parentId',
+      'sessionId',
+      'platform',
+      'lowBalanceThreshold',
+      'isLowBalanceAlerted',
+    ])
+    .select(['notifyEntryExit', 'notifySpending', 'notifyLowBalance', 'notifyLibrary'])
+    .where('childId', 'in', childIds)
+    .execute();
+
+  const recipientsByChild = new Map<string, Recipient[]>();
+  for (const { sessionId, platform, ...link } of rows) {
+    const recipients = recipientsByChild.get(link.childId) ?? [];
+    const devices = sessionId !== null && platform !== null ? [{ sessionId, platform }] : [];
+    const recipient = recipients.find(({ parentId }) => parentId === link.parentId);
+    if (recipient) recipient.devices.push(...devices);
+    else recipients.push({ ...link, devices });
+    recipientsByChild.set(link.childId, recipients);
+  }
+  return recipientsByChild;
+}
