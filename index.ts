@@ -1,8 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/app/App';
-import { deviceServices } from '@/device';
+import { baseDeviceServices } from '@/device';
+import { pushChannel } from '@/device/pushChannel';
 
+const services = { ...baseDeviceServices, pushChannel };
 const apiOptions = { baseURL: process.env.EXPO_PUBLIC_API_URL };
 
-registerRootComponent(() => createElement(App, { services: deviceServices, apiOptions }));
+registerRootComponent(() => createElement(App, { services, apiOptions }));

@@ -9,6 +9,7 @@ import { allowPreviewOrigin, createSimulatorApp, LOOPBACK_HOST } from './httpApp
 import { registerControlRoutes } from './operator/controlRoutes.ts';
 import { createFeedClient } from './operator/feedClient.ts';
 import { registerOperatorApi } from './operator/operatorApi.ts';
+import { createPushService } from './operator/pushService.ts';
 import { createSimulator, type Simulator, type SmsMessage } from './operator/simulator.ts';
 import { registerSmsRoute, SEND_SMS_PATH } from './operator/smsRoute.ts';
 
@@ -48,12 +49,18 @@ export async function startStack({
     clock,
     postFeed: createFeedClient(`http://${LOOPBACK_HOST}:${ports.api}`, feedToken),
   });
+
+  const phoneServicesApp = createSimulatorApp();
+  const pushSender = createPushService(phoneServicesApp);
+  allowPreviewOrigin(phoneServicesApp);
+
   const { app: apiApp, context } = createServer({
     database,
     clock,
     logger: createLogger('warn'),
     smsGateway: createKannelGateway(urls.simulator + SEND_SMS_PATH),
     operatorGateway: createOperatorGateway(`${urls.simulator}/api`, operatorToken),
+    pushSenders: { ios: pushSender, android: pushSender },
     settings: {
       publicUrl: urls.api,
       authCodeSecret: crypto.randomUUID(),
@@ -69,9 +76,6 @@ export async function startStack({
   });
   registerSmsRoute(simulatorApp, simulator, onSms);
   registerControlRoutes(simulatorApp, simulator);
-
-  const phoneServicesApp = createSimulatorApp();
-  allowPreviewOrigin(phoneServicesApp);
 
   const publicInterface = publicHost === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0';
   await simulatorApp.listen({ host: LOOPBACK_HOST, port: ports.simulator });

@@ -4,7 +4,8 @@ import type { DeviceServices } from '@/common/services/deviceServices';
 import { connectivity } from './connectivity';
 import { secureStorage } from './secureStorage';
 
-export const deviceServices: DeviceServices = {
+/** The push channel is separate, because Expo Go supports every service but that one. */
+export const baseDeviceServices: Omit<DeviceServices, 'pushChannel'> = {
   secureStorage,
   keyValueStorage: AsyncStorage,
   connectivity,

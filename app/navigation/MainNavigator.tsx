@@ -1,10 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainStackParams } from '@/common/services/navigationTypes';
 import { AddChildScreen } from '@/modules/children/screens/AddChildScreen';
 import { TransactionDetailScreen } from '@/modules/expenses/screens/TransactionDetailScreen';
+import { PushListener } from '@/modules/notifications/components/PushListener';
+import { InboxScreen } from '@/modules/notifications/screens/InboxScreen';
 import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -12,8 +14,9 @@ const Stack = createNativeStackNavigator<MainStackParams>();
 
 export function MainNavigator(): ReactNode {
   const { t } = useTranslation('navigation');
+  const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
+    <NavigationContainer theme={useNavigationTheme()} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         screenOptions={({ route }) => ({
           ...STACK_SCREEN_OPTIONS,
@@ -23,7 +26,9 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
         <Stack.Screen name="AddChild" component={AddChildScreen} />
         <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
       </Stack.Navigator>
+      {isReady && <PushListener />}
     </NavigationContainer>
   );
 }

@@ -1,3 +1,5 @@
+import type { DeviceToken, PushData } from '@balam/contract/notifications';
+
 export type Unsubscribe = () => void;
 
 export interface SecureStorage {
@@ -18,10 +20,33 @@ export interface Connectivity {
   onChange: (handler: (isConnected: boolean) => void) => Unsubscribe;
 }
 
+export type PushPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface PushMessage extends PushData {
+  text: string;
+}
+
+export interface PushChannel {
+  /** Names the Android channel, which must exist before the permission is requested. */
+  configureChannel: (name: string) => Promise<void>;
+  permission: () => Promise<PushPermission>;
+  requestPermission: () => Promise<PushPermission>;
+  /** Rejects where push is unavailable. */
+  register: () => Promise<DeviceToken>;
+  /** Removes delivered notifications and invalidates the token. It can reject while offline. */
+  unregister: () => Promise<void>;
+  onTokenChange: (handler: (token: DeviceToken) => void) => Unsubscribe;
+  /** Fires only while the app is in the foreground. */
+  onMessage: (handler: (message: PushMessage) => void) => Unsubscribe;
+  /** Also delivers the last tap from before the subscription, such as one that started the app. */
+  onTap: (handler: (data: PushData) => void) => Unsubscribe;
+}
+
 /** Everything that needs native code. An entry point hands an implementation to `<App>`. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   connectivity: Connectivity;
+  pushChannel: PushChannel;
   createUuid: () => string;
 }

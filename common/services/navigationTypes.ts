@@ -16,6 +16,7 @@ export type TabParams = {
 export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   AddChild: undefined;
+  Inbox: undefined;
   /** A transaction never changes, so its detail screen needs no request and works offline. */
   TransactionDetail: { transaction: Transaction };
 };

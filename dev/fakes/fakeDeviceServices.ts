@@ -1,12 +1,14 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { DeviceServices } from '@/common/services/deviceServices';
 import { FakeConnectivity } from './fakeConnectivity';
+import { FakePushChannel } from './fakePushChannel';
 import { FakeStorage } from './fakeStorage';
 
 interface FakeDeviceServices extends DeviceServices {
   secureStorage: FakeStorage;
   keyValueStorage: FakeStorage;
   connectivity: FakeConnectivity;
+  pushChannel: FakePushChannel;
 }
 
 export function createFakeDeviceServices(): FakeDeviceServices {
@@ -14,6 +16,7 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     secureStorage: new FakeStorage(),
     keyValueStorage: new FakeStorage(),
     connectivity: new FakeConnectivity(),
+    pushChannel: new FakePushChannel(),
     createUuid: () => nanoid(),
   };
 }

@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/app/App';
-import { deviceServices } from '@/device';
+import { baseDeviceServices } from '@/device';
+import { SimulatorPushChannel } from '../fakes/simulatorPushChannel';
 
-const services = deviceServices;
+const services = {
+  ...baseDeviceServices,
+  pushChannel: new SimulatorPushChannel(process.env.EXPO_PUBLIC_PHONE_SERVICES_URL),
+};
 const apiOptions = { baseURL: process.env.EXPO_PUBLIC_API_URL };
 
 registerRootComponent(() => createElement(App, { services, apiOptions }));

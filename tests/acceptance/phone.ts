@@ -1,31 +1,41 @@
+import { waitFor } from '@testing-library/react-native';
 import { getAdapter } from 'axios';
 import { createFakeDeviceServices } from '@/dev/fakes/fakeDeviceServices';
+import { SimulatorPushChannel } from '@/dev/fakes/simulatorPushChannel';
 import { launchApp, storeSession } from '../support/app/interactions';
 import { createParent, getBackendUrls } from '../support/backend/client';
 
 /** A phone with fake device services whose app talks to the real server over HTTP. */
 export function createPhone() {
-  const sendRequest = getAdapter('http');
+  const urls = getBackendUrls();
+
+  async function sendRequest(config) {
+    if (phone.isInAirplaneMode) throw new Error('Network Error');
+    const response = await getAdapter('http')({ ...config, proxy: false });
+    phone.answeredUrls.push(config.url);
+    return response;
+  }
+
   const phone = {
-    services: createFakeDeviceServices(),
+    services: {
+      ...createFakeDeviceServices(),
+      pushChannel: new SimulatorPushChannel(urls.phoneServices),
+    },
     isInAirplaneMode: false,
+    answeredUrls: [],
     launchApp() {
-      phone.restartApp = launchApp(phone.services, {
-        baseURL: getBackendUrls().api,
-        adapter: (config) =>
-          phone.isInAirplaneMode
-            ? Promise.reject(new Error('Network Error'))
-            : sendRequest({ ...config, proxy: false }),
-      });
+      phone.restartApp = launchApp(phone.services, { baseURL: urls.api, adapter: sendRequest });
     },
   };
   return phone;
 }
 
-/** Opens the app for a signed-in parent of `pupils`. */
-export async function launchAsParentOf(pupils, phone = createPhone()) {
+/** Opens the app for a signed-in parent of `pupils` and waits until it can receive pushes. */
+export async function launchAsParentOf(pupils) {
+  const phone = createPhone();
   const { session, client } = await createParent(pupils);
   await storeSession(phone.services, session);
   phone.launchApp();
+  await waitFor(() => expect(phone.answeredUrls).toContain('/me/push-token'));
   return Object.assign(phone, { client });
 }

@@ -5,5 +5,6 @@ import common from './common.json';
 import expenses from './expenses.json';
 import home from './home.json';
 import navigation from './navigation.json';
+import notifications from './notifications.json';
 
-export const ru = { attendance, auth, children, common, expenses, home, navigation };
+export const ru = { attendance, auth, children, common, expenses, home, navigation, notifications };

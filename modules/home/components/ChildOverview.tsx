@@ -8,6 +8,7 @@ import { PresenceCard } from '@/modules/attendance/components/PresenceCard';
 import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { useListChildrenQuery } from '@/modules/children/services/childrenApi';
 import { useGetSummaryQuery } from '@/modules/children/services/summaryApi';
+import { PushPermissionPrompt } from '@/modules/notifications/components/PushPermissionPrompt';
 import { BalanceCard } from './BalanceCard';
 import { LunchCard } from './LunchCard';
 
@@ -31,6 +32,7 @@ export function ChildOverview({ child }: { child: Child }): ReactNode {
       ) : (
         <QueryPlaceholder query={summaryQuery} cardCount={1} />
       )}
+      <PushPermissionPrompt />
       <BalanceCard child={child} />
       {summary && <LunchCard summary={summary} today={today} />}
     </ScrollScreen>

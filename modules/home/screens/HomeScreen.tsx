@@ -4,6 +4,7 @@ import { TabScreen } from '@/common/components/TabScreen';
 import { ChildScope } from '@/modules/children/components/ChildScope';
 import { ChildSwitcher } from '@/modules/children/components/ChildSwitcher';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
+import { InboxButton } from '@/modules/notifications/components/InboxButton';
 import { ChildOverview } from '../components/ChildOverview';
 
 export function HomeScreen(): ReactNode {
@@ -12,7 +13,12 @@ export function HomeScreen(): ReactNode {
   return (
     <TabScreen
       title={selectedChild ? undefined : t('appName')}
-      headerControls={selectedChild && <ChildSwitcher />}
+      headerControls={
+        <>
+          {selectedChild && <ChildSwitcher />}
+          <InboxButton />
+        </>
+      }
     >
       <ChildScope>{(child) => <ChildOverview child={child} />}</ChildScope>
     </TabScreen>

@@ -2,6 +2,12 @@ import { getAttendanceRoute } from '@balam/contract/attendance';
 import { requestCodeRoute, revokeSessionRoute, verifyCodeRoute } from '@balam/contract/auth';
 import { listChildrenRoute } from '@balam/contract/children';
 import { getHealthRoute } from '@balam/contract/health';
+import {
+  listNotificationsRoute,
+  markInboxReadRoute,
+  markNotificationsReadRoute,
+  registerPushTokenRoute,
+} from '@balam/contract/notifications';
 import { getProfileRoute, updateProfileRoute } from '@balam/contract/profile';
 import { getSummaryRoute } from '@balam/contract/summary';
 import { listTransactionsRoute } from '@balam/contract/transactions';
@@ -22,6 +28,10 @@ function createDefaultApi() {
   api.setResponse(getSummaryRoute, buildSummary());
   api.setResponse(getAttendanceRoute, buildMonth([buildDay()]));
   api.setResponse(listTransactionsRoute, { items: [], nextCursor: null });
+  api.setResponse(listNotificationsRoute, { items: [], nextCursor: null, unreadCount: 0 });
+  api.setResponse(markNotificationsReadRoute);
+  api.setResponse(markInboxReadRoute);
+  api.setResponse(registerPushTokenRoute);
   return api;
 }
 

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Banner } from '@/common/components/Banner';
+import { usePushPermission } from '../hooks/usePushPermission';
+
+/** Asks for the push permission while it is undetermined, and can explain a denial. */
+export function PushPermissionPrompt({ explainsDenial }: { explainsDenial?: boolean }): ReactNode {
+  const { t } = useTranslation('notifications');
+  const { permission, requestPermission } = usePushPermission();
+
+  if (permission === 'undetermined') {
+    return (
+      <Banner
+        icon="notifications"
+        tone="primary"
+        text={t('permission.request')}
+        onPress={requestPermission}
+      />
+    );
+  }
+  if (permission === 'denied' && explainsDenial) {
+    return (
+      <Banner
+        icon="notifications-off"
+        tone="warning"
+        text={t('permission.denied')}
+        onPress={() => Linking.openSettings()}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,23 @@
+import type { PushData } from '@balam/contract/notifications';
+import { useAppDispatch } from '@/common/hooks/useAppDispatch';
+import { useMainNavigation } from '@/common/hooks/useMainNavigation';
+import { api } from '@/common/services/api';
+import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
+import { useMarkNotificationReadMutation } from '../services/notificationsApi';
+import { NOTIFICATION_KINDS } from '../utils/notificationKinds';
+
+/** Returns the one action behind a tapped push, a tapped banner and a tapped inbox row. */
+export function useOpenNotification(): (notification: PushData) => void {
+  const dispatch = useAppDispatch();
+  const navigation = useMainNavigation();
+  const { selectChild } = useChildSelection();
+  const [markRead] = useMarkNotificationReadMutation();
+
+  return ({ id, type, childId }) => {
+    const { tag, target } = NOTIFICATION_KINDS[type];
+    void markRead(id);
+    dispatch(api.util.invalidateTags([tag]));
+    selectChild(childId);
+    navigation.navigate('Tabs', { screen: target.tab }, { pop: true });
+  };
+}
