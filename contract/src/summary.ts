@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attendanceDaySchema } from './attendance.ts';
 import { dateSchema, instantSchema } from './primitives.ts';
 import { idParamsSchema, type Route } from './route.ts';
+import { topUpSchema } from './topUps.ts';
 import { purchaseItemSchema } from './transactions.ts';
 
 const lunchSchema = z.object({
@@ -15,6 +16,8 @@ const summarySchema = z.object({
   date: dateSchema,
   attendance: attendanceDaySchema,
   lunch: lunchSchema.nullable(),
+  pendingTopUps: z.array(topUpSchema),
+  estimatedRemainingDayCount: z.int().nullable(),
 });
 export type Summary = z.infer<typeof summarySchema>;
 

@@ -14,3 +14,10 @@ export function getDatePart(instant: string): string {
 export function getTimePart(instant: string): string {
   return instant.slice(11, 16);
 }
+
+/** Returns the `YYYY-MM-DD` date that is `dayCount` days after `date`. */
+export function shiftDate(date: string, dayCount: number): string {
+  const utcMidnight = new Date(date);
+  utcMidnight.setUTCDate(utcMidnight.getUTCDate() + dayCount);
+  return getDatePart(utcMidnight.toISOString());
+}

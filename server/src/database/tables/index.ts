@@ -1,6 +1,7 @@
 import type { ChildTables } from './children.ts';
+import type { MoneyTables } from './money.ts';
 import type { NotificationTables } from './notifications.ts';
 import type { ParentTables } from './parents.ts';
 
 /** Names are camelCase here and snake_case in MySQL. Every `Date` is stored in UTC. */
-export interface Tables extends ParentTables, ChildTables, NotificationTables {}
+export interface Tables extends ParentTables, ChildTables, NotificationTables, MoneyTables {}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { dateSchema, monthSchema } from './primitives.ts';
+import { idParamsSchema, type Route } from './route.ts';
+
+/** Amounts are positive and net of refunds. `days` has every date of the month, ascending. */
+const spendingSchema = z.object({
+  month: monthSchema,
+  cafeteriaTotal: z.int(),
+  transportTotal: z.int(),
+  topUpTotal: z.int(),
+  days: z.array(z.object({ date: dateSchema, cafeteria: z.int(), transport: z.int() })),
+});
+export type Spending = z.infer<typeof spendingSchema>;
+
+export const getSpendingRoute = {
+  method: 'GET',
+  url: '/children/:id/spending',
+  schema: {
+    summary: "Read a month's totals by day",
+    params: idParamsSchema,
+    querystring: z.object({ month: monthSchema.optional() }),
+    response: { 200: spendingSchema },
+  },
+} satisfies Route;
