@@ -90,3 +90,12 @@ export const PUSH = {
   ttlSeconds: 86_400,
   data: { id: 'n1', type: 'entry', childId: CHILD.id },
 };
+
+export const MENU_ITEM = {
+  id: 'm17',
+  schoolId: SCHOOL.id,
+  name: BUCKWHEAT.name,
+  category: 'Hot dishes',
+  price: 9500,
+  active: true,
+};

@@ -4,11 +4,13 @@ import type { OutboxConsumer } from '../outbox/worker.ts';
 import { attendanceFeature } from './attendance/index.ts';
 import { authFeature } from './auth/index.ts';
 import { childrenFeature } from './children/index.ts';
+import { foodBansFeature } from './food-bans/index.ts';
 import { healthFeature } from './health/index.ts';
 import { ledgerFeature } from './ledger/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { profileFeature } from './profile/index.ts';
 import { summaryFeature } from './summary/index.ts';
+import { topUpsFeature } from './top-ups/index.ts';
 
 export const FEATURES: Feature[] = [
   healthFeature,
@@ -19,6 +21,8 @@ export const FEATURES: Feature[] = [
   ledgerFeature,
   summaryFeature,
   notificationsFeature,
+  topUpsFeature,
+  foodBansFeature,
 ];
 
 export const FEED_STREAMS = FEATURES.flatMap((feature) => feature.feedStreams ?? []);

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import { runTransaction } from '../database/transaction.ts';
 
-export type OutboxTable = 'pushOutbox';
+export type OutboxTable = 'pushOutbox' | 'operatorOutbox';
 
 export interface OutboxQueue {
   table: OutboxTable;

@@ -6,22 +6,30 @@ export interface Refusal extends RefusedPurchaseRecord {
   childId: string;
 }
 
-/** Stores one row for each item of a refused purchase. A refusal moves no money. */
+/** Stores a refused purchase and notes its time on the bans that caused it. It moves no money. */
 export async function recordRefusal(
   transaction: DatabaseTransaction,
-  { childId, items, reason, occurredAt }: Refusal,
+  refusal: Refusal,
 ): Promise<RecordOutcome> {
+  const { childId, reason } = refusal;
+  const occurredAt = new Date(refusal.occurredAt);
+  const menuItemIds = refusal.items.map((item) => item.menuItemId);
+
   const { numInsertedOrUpdatedRows } = await transaction
     .insertInto('refusedItems')
     .ignore()
-    .values(
-      items.map(({ menuItemId }) => ({
-        childId,
-        menuItemId,
-        reason,
-        occurredAt: new Date(occurredAt),
-      })),
-    )
+    .values(menuItemIds.map((menuItemId) => ({ childId, menuItemId, reason, occurredAt })))
     .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows ? 'accepted' : 'duplicate';
+  if (!numInsertedOrUpdatedRows) return 'duplicate';
+
+  if (reason === 'banned') {
+    await transaction
+      .updateTable('foodBans')
+      .set({ lastRefusedAt: occurredAt })
+      .where('childId', '=', childId)
+      .where('menuItemId', 'in', menuItemIds)
+      .where((builder) => builder('lastRefusedAt', 'is', null).or('lastRefusedAt', '<', occurredAt))
+      .execute();
+  }
+  return 'accepted';
 }

@@ -1,13 +1,13 @@
 import {
   calculateItemsTotal,
+  type PurchaseItem,
   type RefusedPurchaseRecord,
   type TransactionRecord,
 } from '@balam/contract/transactions';
 import { hashText } from '../../hash.ts';
-import type { LedgerEntry } from './queries.ts';
+import type { LedgerEntry, Movement } from './queries.ts';
 
 type EntryContent = Omit<LedgerEntry, 'id' | 'childId' | 'contentHash'>;
-type Movement = Pick<LedgerEntry, 'kind' | 'accountKind' | 'amount'>;
 export type LedgerRecord = Exclude<TransactionRecord, RefusedPurchaseRecord>;
 
 const CONTENT_HASH_BYTE_COUNT = 16;
@@ -66,4 +66,8 @@ export function buildLedgerEntry(record: LedgerRecord, childId: string): LedgerE
   };
   const contentHash = hashContent(record.cardNumber, content);
   return { id: record.id ?? `content-${contentHash}`, childId, contentHash, ...content };
+}
+
+export function parseItems({ itemsJson }: LedgerEntry): PurchaseItem[] {
+  return JSON.parse(itemsJson) as PurchaseItem[];
 }

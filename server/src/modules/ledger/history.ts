@@ -1,13 +1,14 @@
 import { TOP_UP_FEE_KOPECKS } from '@balam/contract/limits';
 import { identifierSchema, instantSchema } from '@balam/contract/primitives';
 import type { Page } from '@balam/contract/route';
-import type { PurchaseItem, Transaction, TransactionFilter } from '@balam/contract/transactions';
+import type { Transaction, TransactionFilter } from '@balam/contract/transactions';
 import { z } from 'zod';
 import type { Database } from '../../database/connection.ts';
 import { ApiError, NOT_FOUND } from '../../http/errors.ts';
 import { buildPage, decodeCursor } from '../../http/pagination.ts';
 import { formatInstant, getMonthRange } from '../../schoolTime.ts';
 import type { LinkedChild } from '../children/access.ts';
+import { parseItems } from './entries.ts';
 import { findEntry, listEntryPage, type LedgerEntry } from './queries.ts';
 
 const sortKeySchema = z.object({
@@ -23,7 +24,7 @@ export function buildTransaction(entry: LedgerEntry, timeZone: string): Transact
     amount: entry.amount,
     place: entry.place,
     occurredAt: formatInstant(entry.occurredAt, timeZone),
-    items: JSON.parse(entry.itemsJson) as PurchaseItem[],
+    items: parseItems(entry),
     fee: entry.type === 'topup' ? TOP_UP_FEE_KOPECKS : null,
   };
 }

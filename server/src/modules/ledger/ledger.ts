@@ -1,6 +1,7 @@
 import type { AccountKind } from '@balam/contract/primitives';
 import { insertRows, upsertRows } from '../../database/bulkWrite.ts';
 import type { DatabaseTransaction } from '../../database/transaction.ts';
+import { notifyAboutEntries, type AppliedEntry } from './ledgerNotifications.ts';
 import { listAccounts, type Account, type LedgerEntry } from './queries.ts';
 
 function getAccountKey(childId: string, kind: AccountKind): string {
@@ -8,8 +9,8 @@ function getAccountKey(childId: string, kind: AccountKind): string {
 }
 
 /**
- * The only writer of transactions and balances. Applies `entries` in array order.
- * The caller holds the row lock of each entry's child.
+ * The only writer of transactions and balances. Applies `entries` in array order and notifies the
+ * parents. The caller holds the row lock of each entry's child.
  */
 export async function appendLedgerEntries(
   transaction: DatabaseTransaction,
@@ -24,6 +25,7 @@ export async function appendLedgerEntries(
     accounts.map((account) => [getAccountKey(account.childId, account.kind), account]),
   );
   const changedAccounts = new Set<Account>();
+  const appliedEntries: AppliedEntry[] = [];
 
   for (const entry of entries) {
     const account = accountsByKey.get(getAccountKey(entry.childId, entry.accountKind));
@@ -31,8 +33,10 @@ export async function appendLedgerEntries(
     account.balance += entry.amount;
     account.updatedAt = now;
     changedAccounts.add(account);
+    appliedEntries.push({ entry, balanceAfter: account.balance });
   }
 
   await insertRows(transaction, 'transactions', entries);
   await upsertRows(transaction, 'accounts', [...changedAccounts], ['balance', 'updatedAt']);
+  await notifyAboutEntries(transaction, appliedEntries, now);
 }

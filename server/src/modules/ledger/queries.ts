@@ -5,6 +5,8 @@ import type { InstantRange } from '../../schoolTime.ts';
 
 export type LedgerEntry = Tables['transactions'];
 export type Account = Tables['accounts'];
+export type Movement = Pick<LedgerEntry, 'kind' | 'accountKind' | 'amount'>;
+export type DatedMovement = Movement & { occurredAt: Date };
 
 interface EntryFilter {
   kind?: LedgerEntry['kind'];
@@ -78,4 +80,28 @@ export async function findContentHashes(
 
 export function listAccounts(database: Database, childIds: string[]): Promise<Account[]> {
   return database.selectFrom('accounts').selectAll().where('childId', 'in', childIds).execute();
+}
+
+export function listMovements(
+  database: Database,
+  childId: string,
+  range: InstantRange,
+): Promise<DatedMovement[]> {
+  return database
+    .selectFrom('transactions')
+    .select(['occurredAt', 'kind', 'accountKind', 'amount'])
+    .where('childId', '=', childId)
+    .where('occurredAt', '>=', range.start)
+    .where('occurredAt', '<', range.end)
+    .execute();
+}
+
+export async function getWalletBalance(database: Database, childId: string): Promise<number> {
+  const { balance } = await database
+    .selectFrom('accounts')
+    .select('balance')
+    .where('childId', '=', childId)
+    .where('kind', '=', 'wallet')
+    .executeTakeFirstOrThrow();
+  return balance;
 }

@@ -1,9 +1,13 @@
+import { getSpendingRoute } from '@balam/contract/spending';
 import { getTransactionRoute, listTransactionsRoute } from '@balam/contract/transactions';
 import type { ServerContext } from '../../context.ts';
 import type { HttpApp } from '../../http/app.ts';
+import { getLocalMonth, getMonthRange } from '../../schoolTime.ts';
 import { getTransaction, listTransactions } from './history.ts';
+import { listMovements } from './queries.ts';
+import { buildSpending } from './spending.ts';
 
-export function registerLedgerRoutes(app: HttpApp, { database }: ServerContext): void {
+export function registerLedgerRoutes(app: HttpApp, { database, clock }: ServerContext): void {
   app.route({
     ...listTransactionsRoute,
     handler: ({ child, query }) => listTransactions(database, child, query),
@@ -12,5 +16,18 @@ export function registerLedgerRoutes(app: HttpApp, { database }: ServerContext):
   app.route({
     ...getTransactionRoute,
     handler: ({ child, params }) => getTransaction(database, child, params.transactionId),
+  });
+
+  app.route({
+    ...getSpendingRoute,
+    handler: async ({ child, query }) => {
+      const month = query.month ?? getLocalMonth(clock.getNow(), child.timeZone);
+      const movements = await listMovements(
+        database,
+        child.id,
+        getMonthRange(month, child.timeZone),
+      );
+      return buildSpending(month, movements, child.timeZone);
+    },
   });
 }

@@ -4,6 +4,9 @@ import { getSummary } from './summary.ts';
 
 export const summaryFeature: Feature = {
   registerRoutes(app, context) {
-    app.route({ ...getSummaryRoute, handler: ({ child }) => getSummary(context, child) });
+    app.route({
+      ...getSummaryRoute,
+      handler: ({ child, session }) => getSummary(context, child, session.parentId),
+    });
   },
 };

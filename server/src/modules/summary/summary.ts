@@ -1,27 +1,39 @@
 import type { Summary } from '@balam/contract/summary';
+import { shiftDate } from '@balam/contract/wallClock';
 import type { ServerContext } from '../../context.ts';
 import { getDayRange, getLocalDate } from '../../schoolTime.ts';
 import { listAttendanceEvents } from '../attendance/queries.ts';
 import { buildAttendanceDay } from '../attendance/rules.ts';
 import type { LinkedChild } from '../children/access.ts';
 import { buildTransaction } from '../ledger/history.ts';
-import { listPurchases } from '../ledger/queries.ts';
+import { getWalletBalance, listMovements, listPurchases } from '../ledger/queries.ts';
+import { ESTIMATE_WINDOW_DAY_COUNT, estimateRemainingDayCount } from '../ledger/spending.ts';
+import { listPendingTopUps } from '../top-ups/queries.ts';
+import { buildTopUp } from '../top-ups/topUps.ts';
 import { buildLunch } from './lunch.ts';
 
 export async function getSummary(
   { database, clock }: ServerContext,
   child: LinkedChild,
+  parentId: number,
 ): Promise<Summary> {
-  const date = getLocalDate(clock.getNow(), child.timeZone);
-  const today = getDayRange(date, child.timeZone);
-  const [events, purchases] = await Promise.all([
+  const { timeZone } = child;
+  const date = getLocalDate(clock.getNow(), timeZone);
+  const today = getDayRange(date, timeZone);
+  const windowStart = getDayRange(shiftDate(date, -ESTIMATE_WINDOW_DAY_COUNT), timeZone).start;
+  const [events, purchases, recentMovements, walletBalance, pendingTopUps] = await Promise.all([
     listAttendanceEvents(database, child, today),
     listPurchases(database, child.id, today),
+    listMovements(database, child.id, { start: windowStart, end: today.start }),
+    getWalletBalance(database, child.id),
+    listPendingTopUps(database, child.id),
   ]);
 
   return {
     date,
     attendance: buildAttendanceDay(date, events),
-    lunch: buildLunch(purchases.map((entry) => buildTransaction(entry, child.timeZone))),
+    lunch: buildLunch(purchases.map((entry) => buildTransaction(entry, timeZone))),
+    pendingTopUps: pendingTopUps.map((row) => buildTopUp(row, parentId, timeZone)),
+    estimatedRemainingDayCount: estimateRemainingDayCount(walletBalance, recentMovements, timeZone),
   };
 }

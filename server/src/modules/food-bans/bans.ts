@@ -1,0 +1,104 @@
+import type { Ban, MenuItem } from '@balam/contract/foodBans';
+import type { ServerContext } from '../../context.ts';
+import { insertRows, upsertRows } from '../../database/bulkWrite.ts';
+import type { Database } from '../../database/connection.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { ApiError, NOT_FOUND, type ErrorDefinition } from '../../http/errors.ts';
+import type { OperatorCall } from '../../outbox/operatorOutbox.ts';
+import { formatInstant } from '../../schoolTime.ts';
+import type { LinkedChild } from '../children/access.ts';
+import { lockChildren } from '../children/locking.ts';
+import {
+  deleteBan,
+  findMenuItem,
+  getBanList,
+  listBans,
+  listMenuItems,
+  markBanListSynced,
+  type BanRow,
+} from './queries.ts';
+
+const MENU_ITEM_INACTIVE: ErrorDefinition = {
+  statusCode: 422,
+  code: 'MENU_ITEM_INACTIVE',
+  message: {
+    ru: 'Этого блюда больше нет в меню',
+    tt: 'Бу ризык инде менюда юк',
+    en: 'This item is no longer on the menu',
+  },
+};
+
+interface BanChange {
+  child: LinkedChild;
+  parentId: number;
+  menuItemId: string;
+  isBanned: boolean;
+}
+
+function buildBan(row: BanRow, parentId: number, timeZone: string): Ban {
+  return {
+    isSynced: row.listVersion <= row.syncedVersion,
+    isCreatedByCurrentParent: row.createdBy === parentId,
+    createdAt: formatInstant(row.createdAt, timeZone),
+    lastRefusedAt: row.lastRefusedAt && formatInstant(row.lastRefusedAt, timeZone),
+  };
+}
+
+export async function listMenu(
+  database: Database,
+  child: LinkedChild,
+  parentId: number,
+): Promise<MenuItem[]> {
+  const [items, banRows] = await Promise.all([
+    listMenuItems(database, child.schoolId),
+    listBans(database, child.id),
+  ]);
+  const bansByItemId = new Map(
+    banRows.map((row) => [row.menuItemId, buildBan(row, parentId, child.timeZone)]),
+  );
+  return items
+    .map((item) => ({
+      ...item,
+      active: Boolean(item.active),
+      ban: bansByItemId.get(item.id) ?? null,
+    }))
+    .filter((item) => item.active || item.ban);
+}
+
+export function setBan(
+  { database, clock }: ServerContext,
+  { child, parentId, menuItemId, isBanned }: BanChange,
+): Promise<void> {
+  const childId = child.id;
+  return runTransaction(database, async (transaction) => {
+    await lockChildren(transaction, [childId]);
+    const item = await findMenuItem(transaction, menuItemId);
+    if (item?.schoolId !== child.schoolId) throw new ApiError(NOT_FOUND);
+    if (isBanned && !item.active) throw new ApiError(MENU_ITEM_INACTIVE);
+
+    const banList = await getBanList(transaction, childId);
+    if (banList.menuItemIds.includes(menuItemId) === isBanned) return;
+
+    const now = clock.getNow();
+    // Derived from the clock, so that it still grows after a restore from an older backup.
+    const version = Math.max(banList.version + 1, now.getTime());
+    await upsertRows(transaction, 'banLists', [{ childId, version }], ['version']);
+    await insertRows(transaction, 'operatorOutbox', [
+      { channel: 'bans', subjectId: childId, dueAt: now },
+    ]);
+    if (isBanned) {
+      await insertRows(transaction, 'foodBans', [
+        { childId, menuItemId, listVersion: version, createdBy: parentId, createdAt: now },
+      ]);
+    } else {
+      await deleteBan(transaction, childId, menuItemId);
+    }
+  });
+}
+
+export const sendBanList: OperatorCall = async ({ database, operatorGateway }, childId) => {
+  const banList = await getBanList(database, childId);
+  await operatorGateway.sendBans(childId, banList);
+  await markBanListSynced(database, childId, banList.version);
+  return 'done';
+};

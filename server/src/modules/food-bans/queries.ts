@@ -1,0 +1,78 @@
+import type { BanList } from '@balam/contract/operator';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import type { Tables } from '../../database/tables/index.ts';
+
+type MenuItemRow = Selectable<Tables['menuItems']>;
+export type BanRow = Tables['foodBans'] & { syncedVersion: number };
+
+export function listMenuItems(database: Database, schoolId: string): Promise<MenuItemRow[]> {
+  return database
+    .selectFrom('menuItems')
+    .selectAll()
+    .where('schoolId', '=', schoolId)
+    .orderBy('category')
+    .orderBy('name')
+    .execute();
+}
+
+export function findMenuItem(
+  database: Database,
+  menuItemId: string,
+): Promise<MenuItemRow | undefined> {
+  return database
+    .selectFrom('menuItems')
+    .selectAll()
+    .where('id', '=', menuItemId)
+    .executeTakeFirst();
+}
+
+export function listBans(database: Database, childId: string): Promise<BanRow[]> {
+  return database
+    .selectFrom('foodBans')
+    .innerJoin('banLists', 'banLists.childId', 'foodBans.childId')
+    .selectAll('foodBans')
+    .select('syncedVersion')
+    .where('foodBans.childId', '=', childId)
+    .execute();
+}
+
+/** One statement reads the items and the version, so they belong together without a lock. */
+export async function getBanList(database: Database, childId: string): Promise<BanList> {
+  const rows = await database
+    .selectFrom('banLists')
+    .leftJoin('foodBans', 'foodBans.childId', 'banLists.childId')
+    .select(['version', 'menuItemId'])
+    .where('banLists.childId', '=', childId)
+    .orderBy('menuItemId')
+    .execute();
+  return {
+    version: rows[0]?.version ?? 0,
+    menuItemIds: rows.flatMap((row) => row.menuItemId ?? []),
+  };
+}
+
+export async function deleteBan(
+  database: Database,
+  childId: string,
+  menuItemId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('foodBans')
+    .where('childId', '=', childId)
+    .where('menuItemId', '=', menuItemId)
+    .execute();
+}
+
+export async function markBanListSynced(
+  database: Database,
+  childId: string,
+  version: number,
+): Promise<void> {
+  await database
+    .updateTable('banLists')
+    .set({ syncedVersion: version })
+    .where('childId', '=', childId)
+    .where('syncedVersion', '<', version)
+    .execute();
+}

@@ -1,0 +1,11 @@
+import type { Feature } from '../../feature.ts';
+import { createOperatorConsumer } from '../../outbox/operatorOutbox.ts';
+import { paymentsStream } from './paymentsStream.ts';
+import { reconcileTopUp } from './reconciliation.ts';
+import { registerTopUpRoutes } from './routes.ts';
+
+export const topUpsFeature: Feature = {
+  registerRoutes: registerTopUpRoutes,
+  feedStreams: [paymentsStream],
+  createOutboxConsumers: () => [createOperatorConsumer('payment', reconcileTopUp)],
+};

@@ -1,0 +1,36 @@
+import { createTopUpRoute, getTopUpRoute, paymentReturnRoute } from '@balam/contract/topUps';
+import type { ServerContext } from '../../context.ts';
+import type { HttpApp } from '../../http/app.ts';
+import { createTopUp, getTopUp } from './topUps.ts';
+
+const PAYMENT_RETURN_PAGE = `<!doctype html>
+<html lang="ru">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>Балам</title>
+<body style="padding: 48px 20px; font: 18px system-ui; text-align: center">
+<p>Результат оплаты появится в приложении «Балам».</p>
+<p lang="tt">Түләү нәтиҗәсе «Балам» кушымтасында күренәчәк.</p>
+<p lang="en">The result of the payment will appear in the Balam app.</p>`;
+
+export function registerTopUpRoutes(app: HttpApp, context: ServerContext): void {
+  app.route({
+    ...createTopUpRoute,
+    handler: ({ session, body, headers }, reply) => {
+      reply.code(201);
+      return createTopUp(context, session.parentId, body, headers['idempotency-key']);
+    },
+  });
+
+  app.route({
+    ...getTopUpRoute,
+    handler: ({ session, params }) => getTopUp(context.database, session.parentId, params.id),
+  });
+
+  app.route({
+    ...paymentReturnRoute,
+    handler: (_request, reply) => {
+      reply.type('text/html; charset=utf-8');
+      return PAYMENT_RETURN_PAGE;
+    },
+  });
+}

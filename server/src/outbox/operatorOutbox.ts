@@ -1,0 +1,51 @@
+import type { ServerContext } from '../context.ts';
+import type { Tables } from '../database/tables/index.ts';
+import { calculateRetryTime, type BackoffPolicy } from './backoff.ts';
+import type { OutboxConsumer } from './worker.ts';
+
+/** Resolves with `repeat` when the operator answered but the call has to be made again. */
+export type OperatorCall = (
+  context: ServerContext,
+  subjectId: string,
+) => Promise<'done' | 'repeat'>;
+
+const MAX_CONCURRENT_CALL_COUNT = 20;
+const BACKOFF: BackoffPolicy = { initialDelayMs: 2000, maxDelayMs: 120_000 };
+
+/** Creates a consumer that repeats `callOperator` with backoff until it is done; it never gives up. */
+export function createOperatorConsumer(
+  channel: Tables['operatorOutbox']['channel'],
+  callOperator: OperatorCall,
+): OutboxConsumer {
+  async function deliverRow(
+    context: ServerContext,
+    subjectId: string,
+    attemptCount: number,
+  ): Promise<Date | null> {
+    try {
+      if ((await callOperator(context, subjectId)) === 'done') return null;
+    } catch (error) {
+      context.logger.warn(
+        { err: error, channel, subjectId, attemptCount },
+        'Operator call failed and will be retried',
+      );
+    }
+    return calculateRetryTime(BACKOFF, attemptCount, context.clock.getNow());
+  }
+
+  return {
+    table: 'operatorOutbox',
+    channel,
+    maxConcurrency: MAX_CONCURRENT_CALL_COUNT,
+    async loadDeliveries(context, rowIds) {
+      const rows = await context.database
+        .selectFrom('operatorOutbox')
+        .selectAll()
+        .where('id', 'in', rowIds)
+        .execute();
+      return new Map(
+        rows.map((row) => [row.id, () => deliverRow(context, row.subjectId, row.attemptCount)]),
+      );
+    },
+  };
+}
