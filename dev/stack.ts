@@ -9,7 +9,9 @@ import { allowPreviewOrigin, createSimulatorApp, LOOPBACK_HOST } from './httpApp
 import { registerControlRoutes } from './operator/controlRoutes.ts';
 import { createFeedClient } from './operator/feedClient.ts';
 import { registerOperatorApi } from './operator/operatorApi.ts';
+import { registerPaymentPage } from './operator/payments.ts';
 import { createPushService } from './operator/pushService.ts';
+import { restoreSimulatorState } from './operator/restoreState.ts';
 import { createSimulator, type Simulator, type SmsMessage } from './operator/simulator.ts';
 import { registerSmsRoute, SEND_SMS_PATH } from './operator/smsRoute.ts';
 
@@ -47,11 +49,14 @@ export async function startStack({
 
   const simulator = createSimulator({
     clock,
+    publicUrl: urls.phoneServices,
     postFeed: createFeedClient(`http://${LOOPBACK_HOST}:${ports.api}`, feedToken),
   });
+  await restoreSimulatorState(simulator, database);
 
   const phoneServicesApp = createSimulatorApp();
   const pushSender = createPushService(phoneServicesApp);
+  registerPaymentPage(phoneServicesApp, simulator);
   allowPreviewOrigin(phoneServicesApp);
 
   const { app: apiApp, context } = createServer({

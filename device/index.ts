@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '@/common/services/deviceServices';
 import { connectivity } from './connectivity';
+import { PaymentView } from './PaymentView';
 import { secureStorage } from './secureStorage';
 
 /** The push channel is separate, because Expo Go supports every service but that one. */
@@ -10,4 +11,5 @@ export const baseDeviceServices: Omit<DeviceServices, 'pushChannel'> = {
   keyValueStorage: AsyncStorage,
   connectivity,
   createUuid: randomUUID,
+  PaymentView,
 };

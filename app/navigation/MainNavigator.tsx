@@ -3,10 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainStackParams } from '@/common/services/navigationTypes';
+import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { AddChildScreen } from '@/modules/children/screens/AddChildScreen';
 import { TransactionDetailScreen } from '@/modules/expenses/screens/TransactionDetailScreen';
+import { FoodBansScreen } from '@/modules/food-bans/screens/FoodBansScreen';
 import { PushListener } from '@/modules/notifications/components/PushListener';
 import { InboxScreen } from '@/modules/notifications/screens/InboxScreen';
+import { PaymentScreen } from '@/modules/top-ups/screens/PaymentScreen';
+import { TopUpScreen } from '@/modules/top-ups/screens/TopUpScreen';
 import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -27,6 +31,11 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="AddChild" component={AddChildScreen} />
         <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="TopUp" component={TopUpScreen} />
+        <Stack.Screen name="Payment" component={PaymentScreen} />
+        <Stack.Group screenOptions={{ headerRight: () => <ChildPicker /> }}>
+          <Stack.Screen name="FoodBans" component={FoodBansScreen} />
+        </Stack.Group>
       </Stack.Navigator>
       {isReady && <PushListener />}
     </NavigationContainer>

@@ -12,6 +12,7 @@ const TAB_ICONS = {
   Home: 'home',
   Attendance: 'time',
   Expenses: 'wallet',
+  More: 'grid',
 } satisfies Record<keyof TabParams, IconName>;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {

@@ -4,6 +4,7 @@ import type { TabParams } from '@/common/services/navigationTypes';
 import { AttendanceScreen } from '@/modules/attendance/screens/AttendanceScreen';
 import { ExpensesScreen } from '@/modules/expenses/screens/ExpensesScreen';
 import { HomeScreen } from '@/modules/home/screens/HomeScreen';
+import { MoreScreen } from '@/modules/home/screens/MoreScreen';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactNode {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Attendance" component={AttendanceScreen} />
       <Tabs.Screen name="Expenses" component={ExpensesScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,8 +1,8 @@
 import { formatKopecks } from '@balam/contract/money';
+import { getDatePart, getTimePart, shiftDate } from '@balam/contract/wallClock';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { shiftDate } from '@/common/utils/calendar';
 import { DATE_LOCALES, DATE_PATTERNS, type DateStyle } from '@/i18n/dateFormats';
 import { useLanguage } from './useLanguage';
 
@@ -10,6 +10,8 @@ interface Formatters {
   formatMoney: (amountKopecks: number) => string;
   /** Formats a `YYYY-MM-DD` date or a `YYYY-MM` month, the same in every time zone. */
   formatDate: (date: string, style: DateStyle) => string;
+  /** Formats a response instant on the clock of its own offset. */
+  formatDateTime: (instant: string, style: DateStyle) => string;
   /** Returns "Today", "Yesterday" or the date. */
   formatRelativeDate: (date: string, today: string) => string;
 }
@@ -32,6 +34,8 @@ export function useFormatters(): Formatters {
   return {
     formatMoney: (amountKopecks) => formatKopecks(amountKopecks, language),
     formatDate,
+    formatDateTime: (instant, style) =>
+      `${formatDate(getDatePart(instant), style)}, ${getTimePart(instant)}`,
     formatRelativeDate,
   };
 }

@@ -5,7 +5,7 @@ import { setIsOffline } from './connectionSlice';
 import type { RequestError } from './requestError';
 import type { ThunkDependencies } from './thunks';
 
-export const CACHE_TAGS = ['Children', 'Attendance', 'Money', 'Notifications'] as const;
+export const CACHE_TAGS = ['Children', 'Attendance', 'Money', 'Notifications', 'Menu'] as const;
 export type CacheTag = (typeof CACHE_TAGS)[number];
 
 /**

@@ -1,4 +1,5 @@
 import type { DeviceToken, PushData } from '@balam/contract/notifications';
+import type { ComponentType } from 'react';
 
 export type Unsubscribe = () => void;
 
@@ -42,6 +43,15 @@ export interface PushChannel {
   onTap: (handler: (data: PushData) => void) => Unsubscribe;
 }
 
+export type PaymentProblem = 'loadFailed' | 'bankAppMissing';
+
+export interface PaymentViewProps {
+  paymentUrl: string;
+  /** The page reached the return URL, which says nothing about the result. */
+  onReturn: () => void;
+  onProblem: (problem: PaymentProblem) => void;
+}
+
 /** Everything that needs native code. An entry point hands an implementation to `<App>`. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
@@ -49,4 +59,5 @@ export interface DeviceServices {
   connectivity: Connectivity;
   pushChannel: PushChannel;
   createUuid: () => string;
+  PaymentView: ComponentType<PaymentViewProps>;
 }

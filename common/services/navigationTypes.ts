@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TopUpRequest } from '@balam/contract/topUps';
 import type { Transaction } from '@balam/contract/transactions';
 
 export type AuthStackParams = {
@@ -11,12 +12,16 @@ export type TabParams = {
   Home: undefined;
   Attendance: { monthOffset: number } | undefined;
   Expenses: { monthOffset: number } | undefined;
+  More: undefined;
 };
 
 export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   AddChild: undefined;
   Inbox: undefined;
+  TopUp: Partial<TopUpRequest> & { childId: string };
+  Payment: { topUpId: string };
+  FoodBans: undefined;
   /** A transaction never changes, so its detail screen needs no request and works offline. */
   TransactionDetail: { transaction: Transaction };
 };

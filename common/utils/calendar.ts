@@ -1,5 +1,4 @@
 import { getDatePart } from '@balam/contract/wallClock';
-import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -17,10 +16,6 @@ export function getWallClock(epochMs: number, utcOffsetMinutes: number): string 
 
 export function getDateAtOffset(epochMs: number, utcOffsetMinutes: number): string {
   return getDatePart(getWallClock(epochMs, utcOffsetMinutes));
-}
-
-export function shiftDate(date: string, dayCount: number): string {
-  return formatIsoDate(addDays(parseISO(date), dayCount));
 }
 
 export function shiftMonth(month: string, monthCount: number): string {

@@ -3,6 +3,7 @@ import type { DeviceServices } from '@/common/services/deviceServices';
 import { FakeConnectivity } from './fakeConnectivity';
 import { FakePushChannel } from './fakePushChannel';
 import { FakeStorage } from './fakeStorage';
+import { FakePaymentView } from './fakeViews';
 
 interface FakeDeviceServices extends DeviceServices {
   secureStorage: FakeStorage;
@@ -18,5 +19,6 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     connectivity: new FakeConnectivity(),
     pushChannel: new FakePushChannel(),
     createUuid: () => nanoid(),
+    PaymentView: FakePaymentView,
   };
 }

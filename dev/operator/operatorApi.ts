@@ -1,5 +1,8 @@
 import { cardCredentialsSchema } from '@balam/contract/children';
+import { banListSchema } from '@balam/contract/operator';
+import { idParamsSchema } from '@balam/contract/route';
 import type { HttpApp } from '@balam/server/http/app';
+import { registerPaymentApi } from './payments.ts';
 import type { Simulator } from './simulator.ts';
 
 /** Registers the operator's side of the calls that the server makes. */
@@ -14,4 +17,16 @@ export function registerOperatorApi(app: HttpApp, simulator: Simulator, token: s
     );
     return pupil ? { childId: pupil.id } : reply.code(404).send();
   });
+
+  app.put(
+    '/children/:id/bans',
+    { schema: { params: idParamsSchema, body: banListSchema } },
+    ({ params, body }, reply) => {
+      const currentVersion = simulator.banLists.get(params.id)?.version ?? 0;
+      if (body.version >= currentVersion) simulator.banLists.set(params.id, body);
+      return reply.code(204).send();
+    },
+  );
+
+  registerPaymentApi(app, simulator);
 }

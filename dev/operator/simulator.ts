@@ -1,4 +1,5 @@
 import type { ChildRecord } from '@balam/contract/children';
+import type { BanList, PaymentRecord, PaymentRequest } from '@balam/contract/operator';
 import type { Clock } from '@balam/server/context';
 import type { PostFeed } from './feedClient.ts';
 
@@ -13,8 +14,14 @@ export interface Simulator {
   postFeed: PostFeed;
   pupils: ChildRecord[];
   smsMessages: SmsMessage[];
+  /** The address of the payment page and the images, as a phone reaches it. */
+  publicUrl: string;
+  payments: Map<string, PaymentRequest & { expiresAt: Date; result?: PaymentRecord }>;
+  banLists: Map<string, BanList>;
 }
 
-export function createSimulator(options: Pick<Simulator, 'clock' | 'postFeed'>): Simulator {
-  return { ...options, pupils: [], smsMessages: [] };
+export function createSimulator(
+  options: Pick<Simulator, 'clock' | 'postFeed' | 'publicUrl'>,
+): Simulator {
+  return { ...options, pupils: [], smsMessages: [], payments: new Map(), banLists: new Map() };
 }

@@ -52,6 +52,11 @@ export async function sendPurchase(
     occurredAt: instant,
     items,
   };
-  const record: TransactionRecord = { ...purchase, type: 'purchase' };
+  const hasBannedItem = simulator.banLists
+    .get(pupil.id)
+    ?.menuItemIds.some((id) => menuItemIds.includes(id));
+  const record: TransactionRecord = hasBannedItem
+    ? { ...purchase, type: 'refusedPurchase', reason: 'banned' }
+    : { ...purchase, type: 'purchase' };
   await simulator.postFeed('transactions', [record]);
 }

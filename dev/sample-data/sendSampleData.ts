@@ -2,6 +2,7 @@ import { getLocalDate } from '@balam/server/schoolTime';
 import { range } from 'es-toolkit';
 import type { Simulator } from '../operator/simulator.ts';
 import { listSchoolDates } from './calendar.ts';
+import { SAMPLE_MENU } from './menu.ts';
 import { SAMPLE_PUPILS, SAMPLE_SCHOOL } from './pupils.ts';
 import { generateSchoolWeek } from './schoolDays.ts';
 
@@ -21,6 +22,10 @@ export async function sendSampleData({ clock, postFeed, pupils }: Simulator): Pr
   pupils.push(...SAMPLE_PUPILS);
   await postFeed('schools', [SAMPLE_SCHOOL]);
   await postFeed('children', SAMPLE_PUPILS);
+  await postFeed(
+    'menu-items',
+    SAMPLE_MENU.map((item) => ({ ...item, schoolId: SAMPLE_SCHOOL.id, active: true })),
+  );
   await postFeed(
     'attendance',
     activity.flatMap((week) => week.attendance).filter(({ at }) => new Date(at) <= now),

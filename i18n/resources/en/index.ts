@@ -3,8 +3,21 @@ import auth from './auth.json';
 import children from './children.json';
 import common from './common.json';
 import expenses from './expenses.json';
+import foodBans from './foodBans.json';
 import home from './home.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
+import topUps from './topUps.json';
 
-export const en = { attendance, auth, children, common, expenses, home, navigation, notifications };
+export const en = {
+  attendance,
+  auth,
+  children,
+  common,
+  expenses,
+  foodBans,
+  home,
+  navigation,
+  notifications,
+  topUps,
+};

@@ -80,3 +80,9 @@ it('opens a purchase with quantities, prices, place and time', async () => {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });
+
+it('gives the chart a text equivalent', async () => {
+  await openExpenses(() => ({ items: [] }));
+
+  expect(await screen.findByLabelText('Spending by day. 4 March: 157 ₽')).toBeOnTheScreen();
+});

@@ -3,9 +3,12 @@ import { transactionKindSchema, type TransactionKind } from '@balam/contract/tra
 import { getDatePart } from '@balam/contract/wallClock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/common/components/Card';
 import { ChipGroup } from '@/common/components/ChipGroup';
 import { PeriodNavigator } from '@/common/components/PeriodNavigator';
 import { QueryList } from '@/common/components/QueryList';
+import { QueryPlaceholder } from '@/common/components/QueryPlaceholder';
 import { StateMessage } from '@/common/components/StateMessage';
 import { TabScreen } from '@/common/components/TabScreen';
 import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
@@ -14,9 +17,12 @@ import { useMonthSelection } from '@/common/hooks/useMonthSelection';
 import { groupIntoSections } from '@/common/utils/sections';
 import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { ChildScope } from '@/modules/children/components/ChildScope';
+import { PendingTopUps } from '@/modules/children/components/PendingTopUps';
 import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
+import { useGetSummaryQuery } from '@/modules/children/services/summaryApi';
+import { SpendingSummary } from '../components/SpendingSummary';
 import { TransactionRow } from '../components/TransactionRow';
-import { useListTransactionsInfiniteQuery } from '../services/expensesApi';
+import { useGetSpendingQuery, useListTransactionsInfiniteQuery } from '../services/expensesApi';
 
 function ChildExpenses({ child }: { child: Child }): ReactNode {
   const { t } = useTranslation('expenses');
@@ -26,7 +32,11 @@ function ChildExpenses({ child }: { child: Child }): ReactNode {
   const [kind, setKind] = useState<TransactionKind>('all');
   const query = useListTransactionsInfiniteQuery({ childId: child.id, month, kind });
   const transactions = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const spendingQuery = useGetSpendingQuery({ childId: child.id, month });
+  const summaryQuery = useGetSummaryQuery(child.id);
   useAutoRefresh(query.refetch);
+  useAutoRefresh(spendingQuery.refetch);
+  useAutoRefresh(summaryQuery.refetch);
 
   return (
     <QueryList
@@ -40,7 +50,15 @@ function ChildExpenses({ child }: { child: Child }): ReactNode {
       renderItem={(transaction) => <TransactionRow transaction={transaction} />}
       header={
         <>
-          <PeriodNavigator {...navigatorProps} />
+          <Card style={styles.monthCard}>
+            <PeriodNavigator {...navigatorProps} />
+            {spendingQuery.currentData ? (
+              <SpendingSummary spending={spendingQuery.currentData} />
+            ) : (
+              query.currentData && <QueryPlaceholder query={spendingQuery} cardCount={1} />
+            )}
+          </Card>
+          <PendingTopUps topUps={summaryQuery.currentData?.pendingTopUps} />
           <ChipGroup
             layout="scroll"
             label={t('filter')}
@@ -72,3 +90,7 @@ export function ExpensesScreen(): ReactNode {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  monthCard: { gap: 0, paddingTop: 4 },
+});

@@ -1,4 +1,5 @@
 import type { Page } from '@balam/contract/route';
+import { getSpendingRoute, type Spending } from '@balam/contract/spending';
 import {
   listTransactionsRoute,
   type Transaction,
@@ -12,8 +13,13 @@ interface ChildMonth {
   month: string;
 }
 
-export const { useListTransactionsInfiniteQuery } = api.injectEndpoints({
+export const { useGetSpendingQuery, useListTransactionsInfiniteQuery } = api.injectEndpoints({
   endpoints: (builder) => ({
+    getSpending: builder.query<Spending, ChildMonth>({
+      query: ({ childId, month }) =>
+        buildRequest(getSpendingRoute, { params: { id: childId }, querystring: { month } }),
+      providesTags: ['Money'],
+    }),
     listTransactions: builder.infiniteQuery<
       Page<Transaction>,
       ChildMonth & { kind: TransactionKind },

@@ -3,12 +3,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BrandGradient } from '@/common/components/BrandGradient';
+import { Button } from '@/common/components/Button';
 import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
+import { useIsOffline } from '@/common/hooks/useIsOffline';
 import { RADII } from '@/common/theme';
 
-export function BalanceCard({ child }: { child: Child }): ReactNode {
-  const { t } = useTranslation(['home', 'common']);
+interface BalanceCardProps {
+  child: Child;
+  remainingDayCount: number | null;
+  onTopUp: () => void;
+}
+
+export function BalanceCard({ child, remainingDayCount, onTopUp }: BalanceCardProps): ReactNode {
+  const { t } = useTranslation(['home', 'common', 'topUps']);
+  const isOffline = useIsOffline();
   const { formatMoney } = useFormatters();
   const { balances, cardLastDigits } = child;
 
@@ -31,6 +40,13 @@ export function BalanceCard({ child }: { child: Child }): ReactNode {
         <Text variant="amount" color="textOnBrand" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(balances.wallet)}
         </Text>
+        {remainingDayCount !== null && (
+          <Text variant="detail" color="textOnBrand">
+            {remainingDayCount === 0
+              ? t('estimate.none')
+              : t('estimate.days', { count: remainingDayCount })}
+          </Text>
+        )}
       </View>
       <View style={styles.row}>
         <View accessible>
@@ -41,7 +57,13 @@ export function BalanceCard({ child }: { child: Child }): ReactNode {
             {formatMoney(balances.transport)}
           </Text>
         </View>
+        <Button variant="onBrand" label={t('topUp')} isDisabled={isOffline} onPress={onTopUp} />
       </View>
+      {isOffline && (
+        <Text variant="detail" color="textOnBrand">
+          {t('topUps:offline')}
+        </Text>
+      )}
     </BrandGradient>
   );
 }

@@ -1,10 +1,15 @@
 import type { Child } from '@balam/contract/children';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/common/components/Banner';
 import { LastUpdatedBanner } from '@/common/components/LastUpdatedBanner';
 import { QueryPlaceholder } from '@/common/components/QueryPlaceholder';
 import { ScrollScreen } from '@/common/components/ScrollScreen';
 import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
+import { useFormatters } from '@/common/hooks/useFormatters';
+import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { PresenceCard } from '@/modules/attendance/components/PresenceCard';
+import { PendingTopUps } from '@/modules/children/components/PendingTopUps';
 import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { useListChildrenQuery } from '@/modules/children/services/childrenApi';
 import { useGetSummaryQuery } from '@/modules/children/services/summaryApi';
@@ -13,12 +18,19 @@ import { BalanceCard } from './BalanceCard';
 import { LunchCard } from './LunchCard';
 
 export function ChildOverview({ child }: { child: Child }): ReactNode {
+  const { t } = useTranslation('home');
+  const { formatMoney } = useFormatters();
+  const navigation = useMainNavigation();
   const today = useSchoolToday(child);
   const childrenQuery = useListChildrenQuery();
   const summaryQuery = useGetSummaryQuery(child.id);
   const summary = summaryQuery.currentData;
   useAutoRefresh(childrenQuery.refetch);
   useAutoRefresh(summaryQuery.refetch);
+
+  function openTopUp(): void {
+    navigation.navigate('TopUp', { childId: child.id });
+  }
 
   return (
     <ScrollScreen>
@@ -33,7 +45,20 @@ export function ChildOverview({ child }: { child: Child }): ReactNode {
         <QueryPlaceholder query={summaryQuery} cardCount={1} />
       )}
       <PushPermissionPrompt />
-      <BalanceCard child={child} />
+      <BalanceCard
+        child={child}
+        remainingDayCount={summary?.estimatedRemainingDayCount ?? null}
+        onTopUp={openTopUp}
+      />
+      <PendingTopUps topUps={summary?.pendingTopUps} />
+      {child.balances.wallet < child.lowBalanceThreshold && (
+        <Banner
+          icon="warning"
+          tone="warning"
+          text={t('lowBalance', { amount: formatMoney(child.lowBalanceThreshold) })}
+          onPress={openTopUp}
+        />
+      )}
       {summary && <LunchCard summary={summary} today={today} />}
     </ScrollScreen>
   );

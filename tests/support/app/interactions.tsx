@@ -33,6 +33,11 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export async function openFromMoreTab(name) {
+  await pressControl('tab', 'More');
+  await pressButton(name);
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

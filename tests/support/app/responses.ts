@@ -38,6 +38,14 @@ export const PURCHASE = {
   fee: null,
 };
 
+export const SPENDING = {
+  month: '2025-03',
+  cafeteriaTotal: 11_500,
+  transportTotal: 4200,
+  topUpTotal: 0,
+  days: [{ date: TODAY, cafeteria: 11_500, transport: 4200 }],
+};
+
 export const LUNCH = { items: [BUCKWHEAT], total: 9500, paidAt: buildInstant('12:10') };
 
 /** Builds a day from passages such as `['in 07:58', 'out 14:10']`. */

@@ -9,12 +9,23 @@ import {
   registerPushTokenRoute,
 } from '@balam/contract/notifications';
 import { getProfileRoute, updateProfileRoute } from '@balam/contract/profile';
+import { getSpendingRoute } from '@balam/contract/spending';
 import { getSummaryRoute } from '@balam/contract/summary';
 import { listTransactionsRoute } from '@balam/contract/transactions';
+import { act } from '@testing-library/react-native';
 import { FakeApi } from '@/dev/fakes/fakeApi';
 import { createFakeDeviceServices } from '@/dev/fakes/fakeDeviceServices';
 import { launchApp, storeSession } from './interactions';
-import { ALIYA, buildDay, buildMonth, buildSummary, PARENT, TIMUR, TOKENS } from './responses';
+import {
+  ALIYA,
+  buildDay,
+  buildMonth,
+  buildSummary,
+  PARENT,
+  SPENDING,
+  TIMUR,
+  TOKENS,
+} from './responses';
 
 function createDefaultApi() {
   const api = new FakeApi();
@@ -32,6 +43,7 @@ function createDefaultApi() {
   api.setResponse(markNotificationsReadRoute);
   api.setResponse(markInboxReadRoute);
   api.setResponse(registerPushTokenRoute);
+  api.setResponse(getSpendingRoute, SPENDING);
   return api;
 }
 
@@ -40,6 +52,10 @@ export function createTestApp() {
   const app = {
     api: createDefaultApi(),
     services: createFakeDeviceServices(),
+    setOnline(isOnline) {
+      app.api.isReachable = isOnline;
+      act(() => app.services.connectivity.setConnected(isOnline));
+    },
     launch() {
       app.restart = launchApp(app.services, { adapter: app.api.adapter });
     },

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStylesHook, RADII } from '@/common/theme';
+import type { ChoiceProps } from './ChipGroup';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function SegmentedTabs<Value extends string>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === selectedValue;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(option.value)}
+            style={[styles.tab, isSelected && styles.selected]}
+          >
+            <Text
+              variant="detailStrong"
+              color={isSelected ? 'primary' : 'secondaryText'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderRadius: RADII.control + 2,
+    backgroundColor: colors.mutedFill,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    borderRadius: RADII.control,
+  },
+  selected: { backgroundColor: colors.card },
+}));

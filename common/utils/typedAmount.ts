@@ -1,0 +1,26 @@
+import { KOPECKS_PER_RUBLE } from '@balam/contract/money';
+
+type ParsedAmount =
+  { kopecks: number; problem?: undefined } | { problem: 'empty' | 'format' | 'precision' };
+
+const CURRENCY_PATTERN = /^₽|(₽|р|руб[а-я]*|сум|rub)\.?$/i;
+/** English grouping is unambiguous only before a decimal point: `1,000` could be one ruble. */
+const COMMA_GROUPING_PATTERN = /^\d{1,3}(,\d{3})+\./;
+
+/** Reads rubles as people type them, without floating point. */
+export function parseTypedAmount(text: string): ParsedAmount {
+  let number = text.replace(/\s/g, '').replace(CURRENCY_PATTERN, '');
+  if (number === '') return { problem: 'empty' };
+  if (COMMA_GROUPING_PATTERN.test(number)) number = number.replace(/,/g, '');
+
+  const [, rubles, fraction = ''] = /^(\d+)(?:[.,](\d*))?$/.exec(number) ?? [];
+  if (rubles === undefined) return { problem: 'format' };
+  if (fraction.length > 2) return { problem: 'precision' };
+  return { kopecks: Number(rubles) * KOPECKS_PER_RUBLE + Number(fraction.padEnd(2, '0')) };
+}
+
+/** Formats a non-negative amount as the text of an input, such as `300` or `100.50`. */
+export function formatTypedAmount(kopecks: number): string {
+  const digits = String(kopecks).padStart(3, '0');
+  return `${digits.slice(0, -2)}.${digits.slice(-2)}`.replace(/\.00$/, '');
+}

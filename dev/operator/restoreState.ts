@@ -1,0 +1,13 @@
+import type { Database } from '@balam/server/database/connection';
+import { getBanList } from '@balam/server/modules/food-bans/queries';
+import type { Simulator } from './simulator.ts';
+
+/** The simulator has no storage, so it reads what earlier runs sent to it from the server's tables. */
+export async function restoreSimulatorState(
+  simulator: Simulator,
+  database: Database,
+): Promise<void> {
+  for (const { childId } of await database.selectFrom('banLists').select('childId').execute()) {
+    simulator.banLists.set(childId, await getBanList(database, childId));
+  }
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Linking, Modal, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '@/common/components/Banner';
+import { IconButton } from '@/common/components/IconButton';
+import { Text } from '@/common/components/Text';
+import { useDeviceServices } from '@/common/hooks/useDeviceServices';
+import type { PaymentProblem } from '@/common/services/deviceServices';
+import { createStylesHook } from '@/common/theme';
+
+export function PaymentSheet({
+  paymentUrl,
+  onClose,
+}: {
+  paymentUrl: string;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation(['topUps', 'common']);
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { PaymentView } = useDeviceServices();
+  const [problem, setProblem] = useState<PaymentProblem>();
+
+  // Some banks use a root certificate that a browser can have and the WebView does not.
+  function openInBrowser(): void {
+    Linking.openURL(paymentUrl).then(onClose, () => setProblem('loadFailed'));
+  }
+
+  return (
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <View style={[styles.sheet, { paddingTop: top, paddingBottom: bottom }]}>
+        <View style={styles.header}>
+          <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+          <Text role="heading" variant="heading" isCentered style={styles.fill}>
+            {t('sheet.title')}
+          </Text>
+          <IconButton
+            icon="open-outline"
+            label={t('sheet.openInBrowser')}
+            onPress={openInBrowser}
+          />
+        </View>
+        {problem && (
+          <View style={styles.problem}>
+            <Banner
+              icon="alert-circle"
+              tone="warning"
+              text={t(`sheet.${problem}`)}
+              onPress={problem === 'loadFailed' ? openInBrowser : undefined}
+            />
+          </View>
+        )}
+        {/* The iOS WebView avoids the keyboard by itself. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={Platform.OS === 'android'}
+          style={styles.fill}
+        >
+          <PaymentView paymentUrl={paymentUrl} onReturn={onClose} onProblem={setProblem} />
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  sheet: { flex: 1, backgroundColor: colors.card },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8, paddingVertical: 4 },
+  problem: { padding: 8 },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { QueryView } from '@/common/components/QueryView';
+import { ScrollScreen } from '@/common/components/ScrollScreen';
+import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { TopUpResult } from '../components/TopUpResult';
+import { usePolledTopUp } from '../hooks/usePolledTopUp';
+
+export function PaymentScreen({ route }: MainScreenProps<'Payment'>): ReactNode {
+  const query = usePolledTopUp(route.params.topUpId);
+  return (
+    <ScrollScreen>
+      <QueryView query={query}>{(topUp) => <TopUpResult topUp={topUp} />}</QueryView>
+    </ScrollScreen>
+  );
+}

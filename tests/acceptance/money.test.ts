@@ -1,0 +1,77 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openFromMoreTab, pressButton, pressControl, typeText } from '../support/app/interactions';
+import { createClient, createPupil, postFeed } from '../support/backend/client';
+import { buildInstant, buildPurchaseRecord, TODAY } from '../support/records';
+import { launchAsParentOf } from './phone';
+
+it('check 3: a confirmed top-up of 300 ₽ gives a push, a balance of 800 ₽ and a row with a fee of 0', async () => {
+  await launchAsParentOf([await createPupil({ wallet: 50_000 })]);
+  await pressButton('Top up');
+  await pressButton('Pay 300 ₽');
+  const paymentUrl = (await screen.findByText(/\/pay\//)).props.children;
+
+  await createClient('phoneServices').post(paymentUrl, { outcome: 'succeed' });
+
+  expect(await screen.findByText(/Алия: wallet topped up by 300 ₽/)).toBeOnTheScreen();
+  await screen.findByText('Top-up complete');
+  await pressButton('Done');
+  expect(await screen.findByText('800 ₽')).toBeOnTheScreen();
+  await pressControl('tab', 'Expenses');
+  expect(await screen.findByRole('button', { name: '+300 ₽' })).toHaveTextContent(/Fee 0 ₽/);
+});
+
+it('check 4: a top-up of 50 ₽ disables the button and names the minimum', async () => {
+  await launchAsParentOf([await createPupil()]);
+  await pressButton('Top up');
+
+  await typeText('Amount, ₽', '50');
+
+  expect(await screen.findByText('The minimum is 100 ₽')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pay' })).toBeDisabled();
+});
+
+it('check 5: two purchases below the threshold send one low-balance push', async () => {
+  const pupil = await createPupil({ wallet: 25_000 });
+  const { cardNumber } = pupil;
+  const { client } = await launchAsParentOf([pupil]);
+
+  await postFeed('transactions', buildPurchaseRecord({ cardNumber }));
+  expect(await screen.findByText('Алия: low balance, 155 ₽ left at 12:10')).toBeOnTheScreen();
+
+  await postFeed(
+    'transactions',
+    buildPurchaseRecord({ cardNumber, occurredAt: buildInstant('13:00') }),
+  );
+  await screen.findByText(/spent 95 ₽ at 13:00/);
+  const { data: inbox } = await client.get('/notifications');
+  expect(inbox.items.map(({ type }) => type)).toEqual(['spend', 'lowBalance', 'spend']);
+});
+
+it('check 6: the terminal refuses a banned item, which shows under Banned and costs nothing', async () => {
+  const pupil = await createPupil({ wallet: 50_000 });
+  const phone = await launchAsParentOf([pupil]);
+  await openFromMoreTab('Food bans');
+  await pressControl('switch', 'Шоколадный батончик');
+  await waitFor(
+    async () => {
+      const { data: menu } = await phone.client.get(`/children/${pupil.id}/menu`);
+      expect(menu.items.some(({ ban }) => ban?.isSynced)).toBe(true);
+    },
+    { interval: 200 },
+  );
+
+  await createClient('simulator').post('/events', {
+    action: 'purchase',
+    childId: pupil.id,
+    date: TODAY,
+    time: '12:10',
+    menuItemId: 'm33',
+  });
+  await phone.restartApp();
+
+  await openFromMoreTab('Food bans');
+  await pressControl('tab', 'Banned');
+  await screen.findByText('Last refused: 4 March, 12:10');
+  expect(screen.getByRole('switch')).toHaveTextContent(/Шоколадный батончик/);
+  expect((await phone.client.get('/children')).data.items[0].balances.wallet).toBe(50_000);
+});
