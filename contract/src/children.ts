@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_AMOUNT_KOPECKS } from './limits.ts';
+import { normalizePhone } from './phone.ts';
 import {
   cardNumberSchema,
   dateSchema,
@@ -116,3 +117,11 @@ export const childRecordSchema = z.object({
   openingBalances: z.object({ wallet: openingBalanceSchema, transport: openingBalanceSchema }),
 });
 export type ChildRecord = z.infer<typeof childRecordSchema>;
+
+export const linkRevocationRecordSchema = z.object({
+  childId: identifierSchema,
+  phone: shortTextSchema
+    .refine((text) => normalizePhone(text) !== null, 'must be a mobile phone number')
+    .overwrite((text) => normalizePhone(text) ?? text),
+});
+export type LinkRevocationRecord = z.infer<typeof linkRevocationRecordSchema>;

@@ -3,6 +3,7 @@ import { parentsMigration } from './001-parents.ts';
 import { childrenMigration } from './002-children.ts';
 import { notificationsMigration } from './003-notifications.ts';
 import { moneyMigration } from './004-money.ts';
+import { linkRevocationsMigration } from './005-link-revocations.ts';
 
 /** Applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-children': childrenMigration,
   '003-notifications': notificationsMigration,
   '004-money': moneyMigration,
+  '005-link-revocations': linkRevocationsMigration,
 };

@@ -38,6 +38,11 @@ export interface ChildTables {
     notifyLibrary: BooleanColumnWithDefault;
     linkedAt: Date;
   };
+  linkRevocations: {
+    childId: string;
+    /** An unkeyed hash, so that a revocation survives the rotation of any secret. */
+    phoneHash: Buffer;
+  };
   accounts: {
     childId: string;
     kind: AccountKind;
