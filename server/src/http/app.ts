@@ -32,6 +32,7 @@ export function createHttpApp({ logger, settings }: ServerContext): HttpApp {
   const app = Fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
+    exposeHeadRoutes: false,
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_PARENT_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -4,12 +4,12 @@ import type { ServerContext } from '../context.ts';
 /** Every instance runs every job, so `run` must be idempotent and safe to run concurrently. */
 export interface Job {
   name: string;
-  /** Six fields, starting with seconds. */
+  /** Six fields, starting with seconds, in UTC. */
   cronPattern: string;
   run: (context: ServerContext) => Promise<void>;
 }
 
-export const HOURLY = '0 0 * * * *';
+export const DAILY = '0 0 0 * * *';
 
 export interface BackgroundTask {
   /** Resolves when the work in progress has finished. */
@@ -19,7 +19,7 @@ export interface BackgroundTask {
 /** Runs `job` on its schedule, and once immediately to catch up after downtime. */
 export function scheduleJob(job: Job, context: ServerContext): BackgroundTask {
   let currentRun = Promise.resolve();
-  const cron = new Cron(job.cronPattern, { protect: true }, () => {
+  const cron = new Cron(job.cronPattern, { protect: true, timezone: 'UTC' }, () => {
     currentRun = job.run(context).catch((error: unknown) => {
       context.logger.error({ err: error, job: job.name }, 'Job failed');
     });

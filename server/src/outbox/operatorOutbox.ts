@@ -37,6 +37,7 @@ export function createOperatorConsumer(
     table: 'operatorOutbox',
     channel,
     maxConcurrency: MAX_CONCURRENT_CALL_COUNT,
+    wakesOnFeedCommit: false,
     async loadDeliveries(context, rowIds) {
       const rows = await context.database
         .selectFrom('operatorOutbox')

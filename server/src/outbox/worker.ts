@@ -12,6 +12,8 @@ export type Delivery = () => Promise<Date | null>;
 
 export interface OutboxConsumer extends OutboxQueue {
   maxConcurrency: number;
+  /** Whether feed batches write its rows, so that it should look as soon as one commits. */
+  wakesOnFeedCommit: boolean;
   /** Maps claimed row ids to deliveries. A row without one is obsolete and is deleted. */
   loadDeliveries: (context: ServerContext, rowIds: number[]) => Promise<Map<number, Delivery>>;
 }
@@ -40,7 +42,8 @@ export class OutboxWorker implements BackgroundTask {
   ) {}
 
   start(): this {
-    this.context.events.on('feedBatchCommitted', this.wakeLoop);
+    if (this.consumer.wakesOnFeedCommit)
+      this.context.events.on('feedBatchCommitted', this.wakeLoop);
     this.loop = this.runLoop();
     return this;
   }

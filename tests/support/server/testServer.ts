@@ -91,6 +91,8 @@ export function createTestServer(database) {
     },
   };
   const { app, context } = createServer(dependencies);
+  const routes = [];
+  app.addHook('onRoute', (route) => routes.push(route));
   const anonymous = createClient(app);
   const operator = createClient(app, FEED_TOKEN);
 
@@ -132,6 +134,7 @@ export function createTestServer(database) {
     ...dependencies,
     app,
     context,
+    routes,
     logLines,
     anonymous,
     operator,
@@ -140,12 +143,10 @@ export function createTestServer(database) {
     signInParent,
     sendPush,
     /** Runs one pass of every outbox worker. */
-    deliverDueRows: () =>
-      Promise.all(
-        listOutboxConsumers(context).map((consumer) =>
-          new OutboxWorker(consumer, context).start().stop(),
-        ),
-      ),
+    deliverDueRows: async () => {
+      for (const consumer of listOutboxConsumers(context))
+        await new OutboxWorker(consumer, context).start().stop();
+    },
     createClient: (token) => createClient(app, token),
     runJob: (name) => JOBS.find((job) => job.name === name).run(context),
     listRows: (table) => database.selectFrom(table).selectAll().execute(),

@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 import { upsertRows } from '../../database/bulkWrite.ts';
+import type { Database } from '../../database/connection.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import type { DatabaseTransaction } from '../../database/transaction.ts';
 import { hashText } from '../../hash.ts';
@@ -29,5 +30,12 @@ export async function updateSignInState(
     .updateTable('signInCodes')
     .set(changes)
     .where('phoneHash', '=', hashText(phone))
+    .execute();
+}
+
+export async function deleteSignInStatesBefore(database: Database, sentAt: Date): Promise<void> {
+  await database
+    .deleteFrom('signInCodes')
+    .where((builder) => builder('sentAt', 'is', null).or('sentAt', '<', sentAt))
     .execute();
 }

@@ -1,4 +1,8 @@
 import type { Feature } from '../../feature.ts';
+import { credentialCleanupJob } from './cleanup.ts';
 import { registerAuthRoutes } from './routes.ts';
 
-export const authFeature: Feature = { registerRoutes: registerAuthRoutes };
+export const authFeature: Feature = {
+  registerRoutes: registerAuthRoutes,
+  jobs: [credentialCleanupJob],
+};

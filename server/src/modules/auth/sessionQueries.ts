@@ -59,6 +59,21 @@ export async function deleteSession(database: Database, sessionId: number): Prom
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
+export async function deleteParentSessions(database: Database, parentId: number): Promise<void> {
+  await database.deleteFrom('sessions').where('parentId', '=', parentId).execute();
+}
+
+export async function deleteSessionsRefreshedBefore(
+  database: Database,
+  refreshedAt: Date,
+): Promise<void> {
+  await database.deleteFrom('sessions').where('refreshedAt', '<', refreshedAt).execute();
+}
+
+export async function deleteExpiredRefreshTokens(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('refreshTokens').where('expiresAt', '<=', now).execute();
+}
+
 export function findRefreshToken(
   database: Database,
   tokenHash: Buffer,

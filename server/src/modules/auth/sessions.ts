@@ -18,7 +18,7 @@ import {
 } from './sessionQueries.ts';
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
-const REFRESH_TOKEN_LIFETIME_DAYS = 90;
+export const REFRESH_TOKEN_LIFETIME_DAYS = 90;
 const TOKEN_BYTE_COUNT = 32;
 
 function generateToken(): string {

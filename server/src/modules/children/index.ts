@@ -2,6 +2,7 @@ import { schoolRecordSchema } from '@balam/contract/children';
 import type { Feature } from '../../feature.ts';
 import { createUpsertStream } from '../feed/upsertStream.ts';
 import { childrenStream } from './childrenStream.ts';
+import { linkRevocationsStream } from './revocations.ts';
 import { registerChildRoutes } from './routes.ts';
 
 const schoolsStream = createUpsertStream({
@@ -14,5 +15,5 @@ const schoolsStream = createUpsertStream({
 
 export const childrenFeature: Feature = {
   registerRoutes: registerChildRoutes,
-  feedStreams: [schoolsStream, childrenStream],
+  feedStreams: [schoolsStream, childrenStream, linkRevocationsStream],
 };

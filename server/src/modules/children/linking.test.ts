@@ -67,6 +67,15 @@ it("links another parent's child and masks that parent's phone", async ({ server
   });
 });
 
+it('notifies the parents who were linked before', async ({ server, parent }) => {
+  const newParent = await server.signInParent(OTHER_PHONE, [CHILD]);
+
+  expect(await parent.listNotificationTexts('parentLinked')).toEqual([
+    'Алия: another adult, ••• 0022, added the card at 15:00',
+  ]);
+  expect(await newParent.listNotificationTexts('parentLinked')).toEqual([]);
+});
+
 it('returns 503 for a verified child that the feed has not sent', async ({ server, parent }) => {
   server.operatorGateway.verifyCard.mockResolvedValue('child-9');
 

@@ -4,13 +4,15 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { ServerContext } from '../../context.ts';
 import { insertRows } from '../../database/bulkWrite.ts';
 import { runTransaction, type DatabaseTransaction } from '../../database/transaction.ts';
-import { ApiError, OPERATOR_UNAVAILABLE } from '../../http/errors.ts';
-import { getParent, type ParentRow } from '../profile/queries.ts';
+import { hashText } from '../../hash.ts';
+import { ApiError, OPERATOR_UNAVAILABLE, UNAUTHORIZED } from '../../http/errors.ts';
+import { notifyLinkedParents } from '../notifications/creation.ts';
+import { getParent, lockParentByPhone, type ParentRow } from '../profile/queries.ts';
 import { releaseQuotas, reserveQuotas, type Quota } from '../quotas/quotas.ts';
-import { getChild } from './children.ts';
+import { getChild, maskPhone } from './children.ts';
 import { CARD_NOT_FOUND, CHILD_ALREADY_LINKED } from './errors.ts';
 import { lockChildren } from './locking.ts';
-import { listLinkedParents } from './queries.ts';
+import { isLinkRevoked, listLinkedParents } from './queries.ts';
 
 const DAILY_FAILURE_LIMIT_PER_PHONE = 5;
 const DAILY_FAILURE_LIMIT_PER_CARD = 10;
@@ -21,16 +23,30 @@ async function createLink(
   childId: string,
   now: Date,
 ): Promise<void> {
+  // The account can be flagged for deletion while the operator verifies the card.
+  const lockedParent = await lockParentByPhone(transaction, parent.phone);
+  if (lockedParent?.id !== parent.id || lockedParent.deletionRequestedAt)
+    throw new ApiError(UNAUTHORIZED);
+
   const knownChildIds = await lockChildren(transaction, [childId]);
   if (!knownChildIds.has(childId)) {
     const cause = new Error(`The feed has not sent the verified child ${childId}`);
     throw new ApiError(OPERATOR_UNAVAILABLE, { cause });
   }
 
+  if (await isLinkRevoked(transaction, childId, hashText(parent.phone)))
+    throw new ApiError(CARD_NOT_FOUND);
+
   const linkedParents = await listLinkedParents(transaction, [childId]);
   if (linkedParents.some(({ parentId }) => parentId === parent.id))
     throw new ApiError(CHILD_ALREADY_LINKED);
 
+  const details = {
+    type: 'parentLinked',
+    at: now.toISOString(),
+    maskedPhone: maskPhone(parent.phone),
+  } as const;
+  await notifyLinkedParents(transaction, [{ childId, details }], now);
   await insertRows(transaction, 'parentChildren', [
     {
       childId,

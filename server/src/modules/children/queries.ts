@@ -59,7 +59,6 @@ export function listLinkedChildren(
     .execute();
 }
 
-/** Omits accounts that are flagged for deletion. */
 export function listLinkedParents(
   database: Database,
   childIds: string[],
@@ -69,7 +68,6 @@ export function listLinkedParents(
     .innerJoin('parents', 'parents.id', 'parentChildren.parentId')
     .select(['childId', 'parentId', 'phone', 'linkedAt'])
     .where('childId', 'in', childIds)
-    .where('deletionRequestedAt', 'is', null)
     .orderBy('linkedAt')
     .execute();
 }
@@ -96,4 +94,18 @@ export async function deleteLink(
     .where('childId', '=', childId)
     .where('parentId', '=', parentId)
     .execute();
+}
+
+export async function isLinkRevoked(
+  database: Database,
+  childId: string,
+  phoneHash: Buffer,
+): Promise<boolean> {
+  const revocation = await database
+    .selectFrom('linkRevocations')
+    .select('childId')
+    .where('childId', '=', childId)
+    .where('phoneHash', '=', phoneHash)
+    .executeTakeFirst();
+  return revocation !== undefined;
 }

@@ -1,13 +1,16 @@
 import {
   linkChildRoute,
   listChildrenRoute,
+  unlinkChildRoute,
   updateChildSettingsRoute,
 } from '@balam/contract/children';
 import type { ServerContext } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
 import type { HttpApp } from '../../http/app.ts';
 import { listChildren } from './children.ts';
 import { linkChild } from './linking.ts';
 import { updateChildSettings } from './settings.ts';
+import { unlinkChildren } from './unlinking.ts';
 
 export function registerChildRoutes(app: HttpApp, context: ServerContext): void {
   app.route({
@@ -27,5 +30,15 @@ export function registerChildRoutes(app: HttpApp, context: ServerContext): void 
     ...updateChildSettingsRoute,
     handler: ({ session, child, body }) =>
       updateChildSettings(context, { parentId: session.parentId, childId: child.id }, body),
+  });
+
+  app.route({
+    ...unlinkChildRoute,
+    handler: async ({ session, child }, reply) => {
+      await runTransaction(context.database, (transaction) =>
+        unlinkChildren(transaction, session.parentId, [child.id]),
+      );
+      reply.code(204);
+    },
   });
 }

@@ -3,7 +3,7 @@ import { addSeconds, differenceInSeconds, max, subSeconds } from 'date-fns';
 import { secondsInDay } from 'date-fns/constants';
 import type { ServerContext } from '../../context.ts';
 import type { PushResult, PushSender } from '../../gateways/pushSender.ts';
-import { HOURLY, type Job } from '../../jobs/scheduler.ts';
+import { DAILY, type Job } from '../../jobs/scheduler.ts';
 import { calculateRetryTime, type BackoffPolicy } from '../../outbox/backoff.ts';
 import type { OutboxConsumer } from '../../outbox/worker.ts';
 import {
@@ -67,6 +67,7 @@ export function createPushConsumer(platform: PushPlatform, sender: PushSender): 
     table: 'pushOutbox',
     channel: platform,
     maxConcurrency: MAX_CONCURRENT_PUSH_COUNT,
+    wakesOnFeedCommit: true,
     async loadDeliveries(context, rowIds) {
       const pushes = await listQueuedPushes(context.database, rowIds);
       return new Map(
@@ -79,7 +80,7 @@ export function createPushConsumer(platform: PushPlatform, sender: PushSender): 
 /** Bounds the outbox of a platform that no instance is configured for. */
 export const expiredPushCleanupJob: Job = {
   name: 'delete-expired-pushes',
-  cronPattern: HOURLY,
+  cronPattern: DAILY,
   run: ({ database, clock }) =>
     deletePushesDueBefore(database, subSeconds(clock.getNow(), PUSH_LIFETIME_SECONDS)),
 };

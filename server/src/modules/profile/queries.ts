@@ -41,3 +41,11 @@ export async function updateParent(
 ): Promise<void> {
   await database.updateTable('parents').set(changes).where('id', '=', parentId).execute();
 }
+
+export async function deleteParent(database: Database, parentId: number): Promise<void> {
+  await database.deleteFrom('parents').where('id', '=', parentId).execute();
+}
+
+export async function deleteFlaggedParents(database: Database): Promise<void> {
+  await database.deleteFrom('parents').where('deletionRequestedAt', 'is not', null).execute();
+}

@@ -1,0 +1,55 @@
+import { expect } from 'vitest';
+import { buildAttendanceRecord, CHILD, OTHER_CHILD } from '../../../../tests/support/records.ts';
+import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
+import { PHONE } from '../../../../tests/support/server/testServer.ts';
+
+async function listChildIds(parent) {
+  return (await parent.getBody('/children')).items.map((child) => child.id);
+}
+
+it('unlinks a child for the caller only', async ({ parent, otherParent }) => {
+  await parent.delete(CHILD_URL);
+
+  expect(await listChildIds(parent)).toEqual([]);
+  expect(await listChildIds(otherParent)).toEqual([CHILD.id]);
+});
+
+it('removes the inbox items and queued pushes about the child', async ({ server, parent }) => {
+  await parent.put('/me/push-token', { platform: 'ios', token: 'token-1' });
+  await server.postFeed('attendance', buildAttendanceRecord('in', '07:58'));
+
+  await parent.delete(CHILD_URL);
+  await server.deliverDueRows();
+
+  expect(await parent.listNotificationTexts('entry')).toEqual([]);
+  expect(server.sendPush).not.toHaveBeenCalled();
+});
+
+it('unlinks the adult whose phone the operator revokes, however it is written', async ({
+  server,
+  parent,
+  otherParent,
+}) => {
+  await server.postFeed('link-revocations', { childId: CHILD.id, phone: '8 (912) 345-67-89' });
+
+  expect(await listChildIds(parent)).toEqual([]);
+  expect(await listChildIds(otherParent)).toEqual([CHILD.id]);
+});
+
+it('leaves no link when a revocation coincides with linking', async ({ server, parent }) => {
+  await Promise.all([
+    parent.post('/children', OTHER_CHILD),
+    server.postFeed('link-revocations', { childId: OTHER_CHILD.id, phone: PHONE }),
+  ]);
+
+  expect(await listChildIds(parent)).toEqual([CHILD.id]);
+});
+
+it('counts a repeated revocation as a duplicate', async ({ server }) => {
+  const record = { childId: CHILD.id, phone: PHONE };
+
+  expect(await server.postFeed('link-revocations', [record, record])).toMatchObject({
+    acceptedCount: 1,
+    duplicateCount: 1,
+  });
+});
