@@ -1,8 +1,10 @@
 import type { i18n as I18n } from 'i18next';
 import { api } from '@/common/services/api';
 import { ApiClient, type ApiOptions } from '@/common/services/apiClient';
+import { startCacheSync } from '@/common/services/cacheSync';
 import { startConnectionMonitor } from '@/common/services/connectionMonitor';
 import type { DeviceServices } from '@/common/services/deviceServices';
+import { ResponseCache } from '@/common/services/responseCache';
 import { SessionStore } from '@/common/services/sessionStore';
 import { STORAGE_KEYS } from '@/common/services/storageKeys';
 import { createI18n } from '@/i18n/createI18n';
@@ -21,23 +23,29 @@ export async function startRuntime(
   services: DeviceServices,
   apiOptions: ApiOptions,
 ): Promise<Runtime> {
-  const i18n = await createI18n(await services.keyValueStorage.getItem(STORAGE_KEYS.language));
+  const i18n = await createI18n(
+    await services.keyValueStorage.getItem(STORAGE_KEYS.language).catch(() => null),
+  );
+  const responseCache = new ResponseCache(services.keyValueStorage);
   const sessionStore = new SessionStore(services.secureStorage);
   const apiClient = new ApiClient(apiOptions, {
     sessionStore,
     getLanguage: () => i18n.language,
-    onSessionRefused: () => void store.dispatch(endSession()),
+    onSessionRefused: () => void store.dispatch(endSession({ wasRefused: true })),
   });
-  const dependencies = { services, sessionStore, apiClient };
+  const dependencies = { services, sessionStore, responseCache, apiClient };
   const store = createStore(dependencies);
 
-  await store.dispatch(restoreSession());
+  // A storage failure leaves the app signed out rather than on the splash screen.
+  await store.dispatch(restoreSession()).catch(console.warn);
+  const stopCacheSync = startCacheSync(store, dependencies);
   const stopConnectionMonitor = startConnectionMonitor(store, dependencies);
 
   return {
     store,
     i18n,
     stop: () => {
+      stopCacheSync();
       stopConnectionMonitor();
       store.dispatch(api.util.resetApiState());
     },

@@ -1,4 +1,5 @@
 import type { Page } from '@balam/contract/route';
+import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiRequest } from './apiRequest';
 import { setIsOffline } from './connectionSlice';
@@ -38,6 +39,9 @@ const sendQueryRequest: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
   return result;
 };
 
+/** Carries saved responses by cache key. Unlike an upsert, it keeps their original timestamps. */
+export const restoreQueries = createAction<Record<string, unknown>>('cache/restoreQueries');
+
 /** Each feature injects its own endpoints. */
 export const api = createApi({
   baseQuery: sendQueryRequest,
@@ -46,5 +50,10 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // RTK Query reads only these parts of the state. Naming its type here would be circular.
+  extractRehydrationInfo: (action) =>
+    restoreQueries.match(action)
+      ? ({ queries: action.payload, mutations: {}, provided: { tags: {}, keys: {} } } as never)
+      : undefined,
   endpoints: () => ({}),
 });

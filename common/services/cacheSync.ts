@@ -1,0 +1,64 @@
+import type { Store } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import { api, restoreQueries } from './api';
+import type { Unsubscribe } from './deviceServices';
+import type { ApiState, AppThunk, ThunkDependencies } from './thunks';
+
+type Queries = ApiState['api']['queries'];
+
+/**
+ * Saves each new response, and puts saved responses into the store: at startup, and whenever
+ * RTK Query drops an unmounted query, which it does on every invalidation.
+ */
+export function startCacheSync(
+  store: Store<ApiState>,
+  { responseCache, sessionStore }: ThunkDependencies,
+): Unsubscribe {
+  function saveNewResponses(queries: Queries, sessionId: string): void {
+    for (const [cacheKey, query] of Object.entries(queries)) {
+      if (query?.status !== QueryStatus.fulfilled) continue;
+      const { endpointName, originalArgs, data, fulfilledTimeStamp } = query;
+      const saved = responseCache.getResponse(cacheKey);
+      if (saved?.data === data && saved?.fulfilledTimeStamp === fulfilledTimeStamp) continue;
+
+      responseCache
+        .saveResponse(sessionId, cacheKey, { endpointName, originalArgs, data, fulfilledTimeStamp })
+        .catch(console.warn);
+    }
+  }
+
+  function restoreMissingQueries(queries: Queries): void {
+    const missingQueries = responseCache
+      .listEntries()
+      .filter(({ cacheKey }) => !(cacheKey in queries))
+      .map(
+        ({ cacheKey, response }) =>
+          [cacheKey, { ...response, status: QueryStatus.fulfilled }] as const,
+      );
+    if (missingQueries.length > 0)
+      store.dispatch(restoreQueries(Object.fromEntries(missingQueries)));
+  }
+
+  let syncedQueries: Queries | undefined;
+  function syncQueries(): void {
+    const { queries } = store.getState().api;
+    const session = sessionStore.getSession();
+    if (!session || queries === syncedQueries) return;
+
+    syncedQueries = queries;
+    saveNewResponses(queries, session.id);
+    restoreMissingQueries(queries);
+  }
+
+  syncQueries();
+  return store.subscribe(syncQueries);
+}
+
+/** Removes every response from memory and from storage. Mounted queries then fetch again. */
+export function clearCachedData(): AppThunk {
+  return async (dispatch, _getState, { responseCache }) => {
+    const storageRemoval = responseCache.clearResponses();
+    dispatch(api.util.resetApiState());
+    await storageRemoval;
+  };
+}
