@@ -4,19 +4,26 @@ import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import { createStylesHook, useColors } from '@/common/theme';
-import { selectSessionStatus, type SessionStatus } from '@/modules/auth/services/sessionSlice';
+import { useQueuedRevocations } from '@/modules/auth/hooks/useQueuedRevocations';
+import { BiometricOfferScreen } from '@/modules/auth/screens/BiometricOfferScreen';
+import { UnlockScreen } from '@/modules/auth/screens/UnlockScreen';
+import { selectSession, type SessionStatus } from '@/modules/auth/services/sessionSlice';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { MainNavigator } from './navigation/MainNavigator';
 
+/** The lock replaces the navigator, so no screen or tapped push can draw data behind it. */
 const CONTENT_BY_STATUS: Record<SessionStatus, ComponentType> = {
   signedOut: AuthNavigator,
+  locked: UnlockScreen,
+  biometricOffer: BiometricOfferScreen,
   active: MainNavigator,
 };
 
 export function RootView(): ReactNode {
   const styles = useStyles();
   const { background } = useColors();
-  const Content = CONTENT_BY_STATUS[useSelector(selectSessionStatus)];
+  const Content = CONTENT_BY_STATUS[useSelector(selectSession).status];
+  useQueuedRevocations();
 
   useEffect(() => {
     void setBackgroundColorAsync(background);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '@/common/services/deviceServices';
+import { biometrics } from './biometrics';
 import { connectivity } from './connectivity';
 import { PaymentView } from './PaymentView';
 import { secureStorage } from './secureStorage';
@@ -10,6 +11,7 @@ export const baseDeviceServices: Omit<DeviceServices, 'pushChannel'> = {
   secureStorage,
   keyValueStorage: AsyncStorage,
   connectivity,
+  biometrics,
   createUuid: randomUUID,
   PaymentView,
 };

@@ -3,12 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainStackParams } from '@/common/services/navigationTypes';
+import { useProfileSync } from '@/modules/auth/hooks/useProfileSync';
 import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { AddChildScreen } from '@/modules/children/screens/AddChildScreen';
 import { TransactionDetailScreen } from '@/modules/expenses/screens/TransactionDetailScreen';
 import { FoodBansScreen } from '@/modules/food-bans/screens/FoodBansScreen';
 import { PushListener } from '@/modules/notifications/components/PushListener';
 import { InboxScreen } from '@/modules/notifications/screens/InboxScreen';
+import { ChildSettingsScreen } from '@/modules/settings/screens/ChildSettingsScreen';
+import { SettingsScreen } from '@/modules/settings/screens/SettingsScreen';
 import { PaymentScreen } from '@/modules/top-ups/screens/PaymentScreen';
 import { TopUpScreen } from '@/modules/top-ups/screens/TopUpScreen';
 import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
@@ -19,6 +22,8 @@ const Stack = createNativeStackNavigator<MainStackParams>();
 export function MainNavigator(): ReactNode {
   const { t } = useTranslation('navigation');
   const [isReady, setIsReady] = useState(false);
+  useProfileSync();
+
   return (
     <NavigationContainer theme={useNavigationTheme()} onReady={() => setIsReady(true)}>
       <Stack.Navigator
@@ -33,6 +38,8 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="TopUp" component={TopUpScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ChildSettings" component={ChildSettingsScreen} />
         <Stack.Group screenOptions={{ headerRight: () => <ChildPicker /> }}>
           <Stack.Screen name="FoodBans" component={FoodBansScreen} />
         </Stack.Group>

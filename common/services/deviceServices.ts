@@ -21,6 +21,18 @@ export interface Connectivity {
   onChange: (handler: (isConnected: boolean) => void) => Unsubscribe;
 }
 
+/** After `unavailable`, such as a lockout, another prompt cannot succeed. */
+export type BiometricResult = 'success' | 'failure' | 'unavailable';
+
+export interface Biometrics {
+  /** Whether the phone has the hardware and an enrolled fingerprint or face. */
+  isAvailable: () => Promise<boolean>;
+  authenticateUser: (labels: {
+    promptMessage: string;
+    cancelLabel: string;
+  }) => Promise<BiometricResult>;
+}
+
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface PushMessage extends PushData {
@@ -57,6 +69,7 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   connectivity: Connectivity;
+  biometrics: Biometrics;
   pushChannel: PushChannel;
   createUuid: () => string;
   PaymentView: ComponentType<PaymentViewProps>;

@@ -22,6 +22,8 @@ export type MainStackParams = {
   TopUp: Partial<TopUpRequest> & { childId: string };
   Payment: { topUpId: string };
   FoodBans: undefined;
+  Settings: undefined;
+  ChildSettings: { childId: string };
   /** A transaction never changes, so its detail screen needs no request and works offline. */
   TransactionDetail: { transaction: Transaction };
 };

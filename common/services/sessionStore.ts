@@ -9,6 +9,7 @@ const storedSessionSchema = tokenPairSchema.extend({
   /** Created on the phone at sign-in and unchanged by token rotation. */
   id: z.string(),
   parentId: z.string(),
+  phone: z.string(),
   isBiometricEnabled: z.boolean(),
 });
 export type StoredSession = z.infer<typeof storedSessionSchema>;

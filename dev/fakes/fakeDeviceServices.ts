@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { DeviceServices } from '@/common/services/deviceServices';
+import { FakeBiometrics } from './fakeBiometrics';
 import { FakeConnectivity } from './fakeConnectivity';
 import { FakePushChannel } from './fakePushChannel';
 import { FakeStorage } from './fakeStorage';
@@ -9,6 +10,7 @@ interface FakeDeviceServices extends DeviceServices {
   secureStorage: FakeStorage;
   keyValueStorage: FakeStorage;
   connectivity: FakeConnectivity;
+  biometrics: FakeBiometrics;
   pushChannel: FakePushChannel;
 }
 
@@ -17,6 +19,7 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     secureStorage: new FakeStorage(),
     keyValueStorage: new FakeStorage(),
     connectivity: new FakeConnectivity(),
+    biometrics: new FakeBiometrics(),
     pushChannel: new FakePushChannel(),
     createUuid: () => nanoid(),
     PaymentView: FakePaymentView,

@@ -15,6 +15,7 @@ test("an entry sent from the simulator's page reaches a new parent", async ({ pa
   await pressControl('button', 'auth:phone.submit');
   await page.getByText('Enter the code').waitFor();
   await typeText('auth:code.label', await readSmsCode(phone));
+  await pressControl('button', 'auth:offer.skip');
   await pressControl('button', 'children:addChild');
   await typeText('children:form.cardNumber', pupil.cardNumber);
   await typeText('children:form.birthDate', pupil.birthDate);

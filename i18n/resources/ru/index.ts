@@ -7,6 +7,7 @@ import foodBans from './foodBans.json';
 import home from './home.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
+import settings from './settings.json';
 import topUps from './topUps.json';
 
 export const ru = {
@@ -19,5 +20,6 @@ export const ru = {
   home,
   navigation,
   notifications,
+  settings,
   topUps,
 };

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { z } from 'zod';
+import { Banner } from '@/common/components/Banner';
 import { Button } from '@/common/components/Button';
 import { ErrorBanner } from '@/common/components/ErrorBanner';
 import { FieldNote } from '@/common/components/FieldNote';
@@ -14,6 +16,7 @@ import type { AuthScreenProps } from '@/common/services/navigationTypes';
 import { getRequestError } from '@/common/services/requestError';
 import { SignInLayout } from '../components/SignInLayout';
 import { useRequestCodeMutation } from '../services/authApi';
+import { selectSession } from '../services/sessionSlice';
 import { getDeadline } from '../utils/countdown';
 import { DEFAULT_COUNTRY_CODE, parseTypedPhone } from '../utils/parseTypedPhone';
 
@@ -24,6 +27,7 @@ const phoneFormSchema = z
 
 export function PhoneSignInScreen({ navigation }: AuthScreenProps<'PhoneSignIn'>): ReactNode {
   const { t } = useTranslation('auth');
+  const { wasRefused } = useSelector(selectSession);
   const [requestCode, { error, isLoading, reset }] = useRequestCodeMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(phoneFormSchema),
@@ -48,6 +52,7 @@ export function PhoneSignInScreen({ navigation }: AuthScreenProps<'PhoneSignIn'>
       description={t('phone.description')}
       footer={<LanguagePicker layout="center" />}
     >
+      {wasRefused && <Banner icon="time-outline" text={t('sessionEnded')} />}
       <View style={styles.field}>
         <Text aria-hidden variant="label" color="secondaryText">
           {t('phone.label')}

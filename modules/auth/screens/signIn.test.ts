@@ -60,7 +60,7 @@ it('continues to code entry when a code was sent a moment ago', async () => {
 it('signs in with the code from a pasted SMS', async () => {
   await submitCode('Balam: your sign-in code is 123456. Do not share it');
 
-  await screen.findByText('Aliya');
+  await screen.findByText('Unlock with fingerprint or face');
   expect(app.api.listRequests(verifyCodeRoute)).toMatchObject([{ body: { code: '123456' } }]);
 });
 

@@ -1,30 +1,88 @@
 import type { SignInResult } from '@balam/contract/auth';
-import { api } from '@/common/services/api';
+import { clearCachedData } from '@/common/services/cacheSync';
+import { STORAGE_KEYS } from '@/common/services/storageKeys';
 import type { AppThunk } from '@/common/services/thunks';
-import { updateSessionState } from './sessionSlice';
+import { queueRevocation } from './revocationQueue';
+import { countEndedSession, updateSessionState } from './sessionSlice';
+
+/** The one way a session ends: the parent's data leaves the phone and their pushes stop. */
+export function endSession({ wasRefused = false } = {}): AppThunk {
+  return async (dispatch, _getState, { sessionStore, services }) => {
+    const session = sessionStore.getSession();
+    if (!session) return dispatch(clearCachedData());
+
+    dispatch(
+      updateSessionState({ status: 'signedOut', phone: '', isBiometricEnabled: false, wasRefused }),
+    );
+    try {
+      await queueRevocation(services.secureStorage, session.refreshToken);
+    } finally {
+      await Promise.all([sessionStore.removeSession(), dispatch(clearCachedData())]);
+    }
+    dispatch(countEndedSession());
+    // It can fail offline; the queued revocation then stops the pushes on the server.
+    await services.pushChannel.unregister().catch(() => undefined);
+  };
+}
 
 export function restoreSession(): AppThunk {
-  return async (dispatch, _getState, { sessionStore }) => {
-    if (await sessionStore.loadSession()) dispatch(updateSessionState({ status: 'active' }));
+  return async (
+    dispatch,
+    _getState,
+    { sessionStore, responseCache, services: { keyValueStorage } },
+  ) => {
+    const [session, installationMarker] = await Promise.all([
+      sessionStore.loadSession(),
+      keyValueStorage.getItem(STORAGE_KEYS.installationMarker),
+    ]);
+
+    // The iOS keychain survives a reinstall, and the marker does not.
+    if (!session || installationMarker === null) {
+      await dispatch(endSession());
+      await keyValueStorage.setItem(STORAGE_KEYS.installationMarker, '1');
+      return;
+    }
+
+    const { id, phone, isBiometricEnabled } = session;
+    await responseCache.loadResponses(id).catch(() => responseCache.clearResponses());
+    dispatch(
+      updateSessionState({
+        status: isBiometricEnabled ? 'locked' : 'active',
+        phone,
+        isBiometricEnabled,
+      }),
+    );
   };
 }
 
+/** Replaces a locked session, if there is one. Its own parent keeps the lock and skips the offer. */
 export function startSession({ parent, ...tokens }: SignInResult): AppThunk {
   return async (dispatch, _getState, { sessionStore, services }) => {
+    const isSameParent = sessionStore.getSession()?.parentId === parent.id;
+    await dispatch(endSession());
+
+    const canUseBiometrics = await services.biometrics.isAvailable().catch(() => false);
+    const details = { phone: parent.phone, isBiometricEnabled: canUseBiometrics && isSameParent };
     await sessionStore.saveSession({
       ...tokens,
+      ...details,
       id: services.createUuid(),
       parentId: parent.id,
-      isBiometricEnabled: false,
     });
-    dispatch(updateSessionState({ status: 'active' }));
+    dispatch(
+      updateSessionState({
+        ...details,
+        status: canUseBiometrics && !isSameParent ? 'biometricOffer' : 'active',
+      }),
+    );
   };
 }
 
-export function endSession(): AppThunk {
+export function saveBiometricChoice(isBiometricEnabled: boolean): AppThunk {
   return async (dispatch, _getState, { sessionStore }) => {
-    dispatch(updateSessionState({ status: 'signedOut' }));
-    await sessionStore.removeSession();
-    dispatch(api.util.resetApiState());
+    const session = sessionStore.getSession();
+    if (!session) return;
+    await sessionStore.updateSession(session.id, { isBiometricEnabled });
+    dispatch(updateSessionState({ status: 'active', isBiometricEnabled }));
   };
 }

@@ -1,12 +1,25 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type SessionStatus = 'signedOut' | 'active';
+export type SessionStatus = 'signedOut' | 'locked' | 'biometricOffer' | 'active';
 
+/** What screens may know of the session. The tokens stay in `SessionStore`. */
 interface SessionState {
   status: SessionStatus;
+  phone: string;
+  isBiometricEnabled: boolean;
+  /** The last session ended because the server refused it. */
+  wasRefused: boolean;
+  /** Grows when a refresh token has been queued for revocation. */
+  endedSessionCount: number;
 }
 
-const initialState: SessionState = { status: 'signedOut' };
+const initialState: SessionState = {
+  status: 'signedOut',
+  phone: '',
+  isBiometricEnabled: false,
+  wasRefused: false,
+  endedSessionCount: 0,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -16,9 +29,12 @@ export const sessionSlice = createSlice({
       ...state,
       ...action.payload,
     }),
+    countEndedSession(state) {
+      state.endedSessionCount++;
+    },
   },
-  selectors: { selectSessionStatus: (state) => state.status },
+  selectors: { selectSession: (state) => state },
 });
 
-export const { updateSessionState } = sessionSlice.actions;
-export const { selectSessionStatus } = sessionSlice.selectors;
+export const { updateSessionState, countEndedSession } = sessionSlice.actions;
+export const { selectSession } = sessionSlice.selectors;

@@ -6,7 +6,10 @@ import { ScrollScreen } from '@/common/components/ScrollScreen';
 import { TabScreen } from '@/common/components/TabScreen';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 
-const LINK_GROUPS = [[{ screen: 'FoodBans', icon: 'fast-food-outline' }]] as const;
+const LINK_GROUPS = [
+  [{ screen: 'FoodBans', icon: 'fast-food-outline' }],
+  [{ screen: 'Settings', icon: 'settings-outline' }],
+] as const;
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation('navigation');

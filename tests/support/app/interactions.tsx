@@ -20,6 +20,7 @@ export async function storeSession(services, session) {
   await new SessionStore(services.secureStorage).saveSession({
     id: 'session-1',
     parentId: '1',
+    phone: '+79123456789',
     isBiometricEnabled: false,
     ...session,
   });
@@ -40,6 +41,13 @@ export async function openFromMoreTab(name) {
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function signInWithCode(phone = '9123456789', readCode = () => '123456') {
+  await typeText('Phone number', phone);
+  await pressButton('Get code');
+  await screen.findByText('Enter the code');
+  await typeText('Code from the text', await readCode(phone));
 }
 
 export function changeAppState(state) {

@@ -4,6 +4,11 @@ import { BUCKWHEAT, buildInstant, TODAY } from '../records.ts';
 export const PARENT = { id: '1', phone: '+79123456789', language: 'en', biometricEnabled: false };
 export const TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
 
+export const UNAUTHORIZED = {
+  code: 'UNAUTHORIZED',
+  message: 'The token is missing, expired or revoked',
+};
+
 export const ALIYA = {
   id: 'child-1',
   firstName: 'Aliya',

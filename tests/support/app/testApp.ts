@@ -8,7 +8,7 @@ import {
   markNotificationsReadRoute,
   registerPushTokenRoute,
 } from '@balam/contract/notifications';
-import { getProfileRoute, updateProfileRoute } from '@balam/contract/profile';
+import { updateProfileRoute } from '@balam/contract/profile';
 import { getSpendingRoute } from '@balam/contract/spending';
 import { getSummaryRoute } from '@balam/contract/summary';
 import { listTransactionsRoute } from '@balam/contract/transactions';
@@ -33,7 +33,6 @@ function createDefaultApi() {
   api.setResponse(requestCodeRoute, { resendAfterSeconds: 60 });
   api.setResponse(verifyCodeRoute, { ...TOKENS, parent: PARENT });
   api.setResponse(revokeSessionRoute);
-  api.setResponse(getProfileRoute, PARENT);
   api.setHandler(updateProfileRoute, ({ body }) => ({ ...PARENT, ...body }));
   api.setResponse(listChildrenRoute, { items: [ALIYA, TIMUR] });
   api.setResponse(getSummaryRoute, buildSummary());

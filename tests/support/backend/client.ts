@@ -66,6 +66,7 @@ export async function createParent(pupils, language = 'en') {
       accessToken: data.accessToken,
       refreshToken: data.refreshToken,
       parentId: data.parent.id,
+      phone,
     },
   };
 }
