@@ -8,6 +8,7 @@ import {
   instantSchema,
   nameSchema,
   shortTextSchema,
+  timeZoneSchema,
   unsignedKopecksSchema,
 } from './primitives.ts';
 import { createListSchema, idParamsSchema, NO_CONTENT, type Route } from './route.ts';
@@ -88,19 +89,10 @@ export const unlinkChildRoute = {
   },
 } satisfies Route;
 
-function isTimeZoneName(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 export const schoolRecordSchema = z.object({
   id: identifierSchema,
   name: nameSchema,
-  timeZone: identifierSchema.refine(isTimeZoneName, 'must be an IANA time zone name'),
+  timeZone: timeZoneSchema,
 });
 export type SchoolRecord = z.infer<typeof schoolRecordSchema>;
 

@@ -16,6 +16,13 @@ export const MAX_TOP_UP_KOPECKS = 1_500_000;
 export const TOP_UP_FEE_KOPECKS = 0;
 export const DEFAULT_LOW_BALANCE_THRESHOLD_KOPECKS = 20_000;
 
+export const MAX_MARK_LENGTH = 8;
+export const MAX_LESSON_INDEX = 99;
+export const MAX_RANGE_DAY_COUNT = 366;
+export const MAX_AGE = 150;
+export const MAX_SLOT_CAPACITY = 1_000_000;
+export const MAX_STORY_PAGE_COUNT = 100;
+
 export const SIGN_IN_CODE_LENGTH = 6;
 export const PAGE_SIZE = 50;
 export const MAX_PUSH_TOKEN_LENGTH = 1024;

@@ -3,7 +3,7 @@ import type { Language } from './primitives.ts';
 export const KOPECKS_PER_RUBLE = 100;
 
 const NO_BREAK_SPACE = '\u00a0';
-const SEPARATORS: Record<Language, { group: string; decimal: string }> = {
+export const NUMBER_SEPARATORS: Record<Language, { group: string; decimal: string }> = {
   ru: { group: NO_BREAK_SPACE, decimal: ',' },
   tt: { group: NO_BREAK_SPACE, decimal: ',' },
   en: { group: ',', decimal: '.' },
@@ -14,7 +14,7 @@ const SEPARATORS: Record<Language, { group: string; decimal: string }> = {
  * Tatar data on Hermes depends on the operating system.
  */
 export function formatKopecks(amountKopecks: number, language: Language): string {
-  const { group, decimal } = SEPARATORS[language];
+  const { group, decimal } = NUMBER_SEPARATORS[language];
   const rubles = Math.trunc(Math.abs(amountKopecks) / KOPECKS_PER_RUBLE);
   const kopecks = Math.abs(amountKopecks) % KOPECKS_PER_RUBLE;
 

@@ -50,6 +50,20 @@ export const instantSchema = z.iso
   .datetime({ offset: true, error: 'must be an ISO 8601 instant with an offset or Z' })
   .refine(hasSupportedYear, YEAR_REQUIREMENT);
 
+function isTimeZoneName(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = identifierSchema.refine(
+  isTimeZoneName,
+  'must be an IANA time zone name',
+);
+
 export const unsignedKopecksSchema = z.int().min(0).max(MAX_AMOUNT_KOPECKS);
 
 export const cardNumberSchema = z

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { MAX_LESSON_INDEX, MAX_MARK_LENGTH, MAX_RANGE_DAY_COUNT } from './limits.ts';
+import {
+  dateSchema,
+  identifierSchema,
+  longTextSchema,
+  nameSchema,
+  shortTextSchema,
+  textSchema,
+  timeSchema,
+} from './primitives.ts';
+import { createListSchema, idParamsSchema, type Route } from './route.ts';
+import { shiftDate } from './wallClock.ts';
+
+const MARK_REQUIREMENT = `must be 1 to 5 or a non-numeric mark of up to ${MAX_MARK_LENGTH} characters`;
+
+function isValidMark(value: number | string): boolean {
+  const text = String(value);
+  const isNumeric = !Number.isNaN(Number(text.replace(',', '.')));
+  return isNumeric ? /^[1-5]$/.test(text) : text.length <= MAX_MARK_LENGTH;
+}
+
+const lessonIndexSchema = z.int().min(0).max(MAX_LESSON_INDEX);
+
+const gradeSchema = z.object({
+  id: identifierSchema,
+  childId: identifierSchema,
+  subject: nameSchema,
+  /** In a response, a number is a grade and a string is a non-numeric mark. */
+  value: z.union([z.number(), textSchema], MARK_REQUIREMENT).refine(isValidMark, MARK_REQUIREMENT),
+  date: dateSchema,
+  workType: shortTextSchema,
+});
+export type Grade = z.infer<typeof gradeSchema>;
+
+const lessonSchema = z.object({
+  childId: identifierSchema,
+  date: dateSchema,
+  index: lessonIndexSchema,
+  subject: nameSchema,
+  start: timeSchema,
+  end: timeSchema,
+  room: shortTextSchema,
+});
+export type Lesson = z.infer<typeof lessonSchema>;
+
+const homeworkSchema = z.object({
+  childId: identifierSchema,
+  date: dateSchema,
+  subject: nameSchema,
+  lessonIndex: lessonIndexSchema.nullish(),
+  text: longTextSchema,
+});
+export type Homework = z.infer<typeof homeworkSchema>;
+
+const gradeListSchema = createListSchema(gradeSchema).extend({
+  averages: z.array(z.object({ subject: z.string(), average: z.number().nullable() })),
+});
+export type GradeList = z.infer<typeof gradeListSchema>;
+
+const dateRangeSchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .superRefine(({ from, to }, context) => {
+    if (context.issues.length === 0 && (to < from || to >= shiftDate(from, MAX_RANGE_DAY_COUNT))) {
+      context.addIssue({
+        code: 'custom',
+        path: ['to'],
+        input: to,
+        message: `must end a range of 1 to ${MAX_RANGE_DAY_COUNT} days`,
+      });
+    }
+  });
+export type DateRange = z.infer<typeof dateRangeSchema>;
+
+const rangeRequest = { params: idParamsSchema, querystring: dateRangeSchema };
+
+export const listGradesRoute = {
+  method: 'GET',
+  url: '/children/:id/grades',
+  schema: {
+    ...rangeRequest,
+    summary: 'List grades with averages by subject',
+    response: { 200: gradeListSchema },
+  },
+} satisfies Route;
+
+export const listLessonsRoute = {
+  method: 'GET',
+  url: '/children/:id/lessons',
+  schema: {
+    ...rangeRequest,
+    summary: 'List lessons',
+    response: { 200: createListSchema(lessonSchema) },
+  },
+} satisfies Route;
+
+export const listHomeworkRoute = {
+  method: 'GET',
+  url: '/children/:id/homework',
+  schema: {
+    ...rangeRequest,
+    summary: 'List homework',
+    response: { 200: createListSchema(homeworkSchema) },
+  },
+} satisfies Route;
+
+// A record with `deleted: true` needs only its key.
+const upsertFlag = { deleted: z.literal(false).nullish() };
+const deletionFlag = { deleted: z.literal(true) };
+
+export const gradeRecordSchema = z.discriminatedUnion('deleted', [
+  gradeSchema.extend(upsertFlag),
+  gradeSchema.pick({ id: true }).extend(deletionFlag),
+]);
+
+export const lessonRecordSchema = z.discriminatedUnion('deleted', [
+  lessonSchema.extend(upsertFlag),
+  lessonSchema.pick({ childId: true, date: true, index: true }).extend(deletionFlag),
+]);
+
+export const homeworkRecordSchema = z.discriminatedUnion('deleted', [
+  homeworkSchema.extend(upsertFlag),
+  homeworkSchema.omit({ text: true }).extend(deletionFlag),
+]);
