@@ -99,3 +99,69 @@ export const MENU_ITEM = {
   price: 9500,
   active: true,
 };
+
+export const GRADE = {
+  id: 'grade-1',
+  childId: CHILD.id,
+  subject: 'Математика',
+  value: 5,
+  date: TODAY,
+  workType: 'Ответ на уроке',
+};
+export const LESSON = {
+  childId: CHILD.id,
+  date: TODAY,
+  index: 1,
+  subject: 'Математика',
+  start: '08:15',
+  end: '09:00',
+  room: '21',
+};
+export const HOMEWORK = { childId: CHILD.id, date: TODAY, subject: 'Математика', text: '№ 412' };
+
+export function buildGradeRecords(values, overrides = {}) {
+  const grade = { ...GRADE, ...overrides };
+  return values.map((value, index) => ({ ...grade, id: `${grade.childId}-${index}`, value }));
+}
+
+/** Due in 3 days. */
+export const LOAN = {
+  id: 'loan-1',
+  childId: CHILD.id,
+  title: 'Шүрәле',
+  author: 'Габдулла Тукай',
+  issuedAt: '2025-02-21',
+  dueAt: '2025-03-07',
+};
+
+export const CLUB = {
+  id: 'club-1',
+  name: 'Шахматы',
+  category: 'Спорт',
+  ageMin: 7,
+  ageMax: 12,
+  address: 'ул. Бутлерова, 7',
+  lat: 55.79,
+  lon: 49.13,
+  description: 'Для начинающих',
+};
+
+/** Has one place left. */
+export const SLOT = {
+  id: 'slot-1',
+  clubId: CLUB.id,
+  startsAt: buildInstant('16:00', '2025-03-06'),
+  capacity: 10,
+  booked: 9,
+};
+
+export const STORY = {
+  id: 'story-1',
+  title: 'Healthy snacks',
+  coverUrl: 'https://images.example/cover.png',
+  publishedAt: NOW,
+  pages: ['First page', 'Second page'].map((text) => ({
+    text,
+    imageUrl: 'https://images.example/page.png',
+  })),
+};

@@ -1,0 +1,8 @@
+import type { Feature } from '../../feature.ts';
+import { registerDiaryRoutes } from './routes.ts';
+import { gradesStream, homeworkStream, lessonsStream } from './streams.ts';
+
+export const diaryFeature: Feature = {
+  registerRoutes: registerDiaryRoutes,
+  feedStreams: [gradesStream, lessonsStream, homeworkStream],
+};

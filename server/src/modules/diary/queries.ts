@@ -1,0 +1,56 @@
+import type { DateRange, Grade, Homework, Lesson } from '@balam/contract/diary';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import { NO_LESSON_INDEX } from '../../database/tables/schoolLife.ts';
+
+function buildRangeCondition(childId: string, { from, to }: DateRange): RawBuilder<boolean> {
+  return sql`child_id = ${childId} AND date BETWEEN ${from} AND ${to}`;
+}
+
+export async function listGrades(
+  database: Database,
+  childId: string,
+  range: DateRange,
+): Promise<Grade[]> {
+  const rows = await database
+    .selectFrom('grades')
+    .selectAll()
+    .where(buildRangeCondition(childId, range))
+    .orderBy('date')
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => ({ ...row, value: Number(row.value) || row.value }));
+}
+
+export function listLessons(
+  database: Database,
+  childId: string,
+  range: DateRange,
+): Promise<Lesson[]> {
+  return database
+    .selectFrom('lessons')
+    .selectAll()
+    .where(buildRangeCondition(childId, range))
+    .orderBy('date')
+    .orderBy('index')
+    .execute();
+}
+
+export async function listHomework(
+  database: Database,
+  childId: string,
+  range: DateRange,
+): Promise<Homework[]> {
+  const rows = await database
+    .selectFrom('homework')
+    .selectAll()
+    .where(buildRangeCondition(childId, range))
+    .orderBy('date')
+    .orderBy('lessonIndex')
+    .orderBy('subject')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    lessonIndex: row.lessonIndex === NO_LESSON_INDEX ? null : row.lessonIndex,
+  }));
+}

@@ -1,0 +1,37 @@
+import { gradeRecordSchema, homeworkRecordSchema, lessonRecordSchema } from '@balam/contract/diary';
+import { omit } from 'es-toolkit';
+import { NO_LESSON_INDEX } from '../../database/tables/schoolLife.ts';
+import { createUpsertStream } from '../feed/upsertStream.ts';
+
+const CHILD_REFERENCE = { column: 'childId', table: 'children' } as const;
+
+export const gradesStream = createUpsertStream({
+  name: 'grades',
+  recordSchema: gradeRecordSchema,
+  table: 'grades',
+  keyColumns: ['id'],
+  reference: CHILD_REFERENCE,
+  buildRow: (record) =>
+    record.deleted ? record : { ...omit(record, ['deleted']), value: String(record.value) },
+});
+
+export const lessonsStream = createUpsertStream({
+  name: 'lessons',
+  recordSchema: lessonRecordSchema,
+  table: 'lessons',
+  keyColumns: ['childId', 'date', 'index'],
+  reference: CHILD_REFERENCE,
+  buildRow: (record) => (record.deleted ? record : omit(record, ['deleted'])),
+});
+
+export const homeworkStream = createUpsertStream({
+  name: 'homework',
+  recordSchema: homeworkRecordSchema.transform((record) => ({
+    ...record,
+    lessonIndex: record.lessonIndex ?? NO_LESSON_INDEX,
+  })),
+  table: 'homework',
+  keyColumns: ['childId', 'date', 'lessonIndex', 'subject'],
+  reference: CHILD_REFERENCE,
+  buildRow: (record) => (record.deleted ? record : omit(record, ['deleted'])),
+});

@@ -1,0 +1,31 @@
+import { listStoriesRoute, markStorySeenRoute } from '@balam/contract/stories';
+import type { ServerContext } from '../../context.ts';
+import { upsertRows } from '../../database/bulkWrite.ts';
+import type { HttpApp } from '../../http/app.ts';
+import { ApiError, NOT_FOUND } from '../../http/errors.ts';
+import { isStoryPublished, listNewestStories } from './queries.ts';
+
+export function registerStoryRoutes(app: HttpApp, { database, clock }: ServerContext): void {
+  app.route({
+    ...listStoriesRoute,
+    handler: async ({ session }) => {
+      const stories = await listNewestStories(database, session.parentId, clock.getNow());
+      return { items: stories.sort((left, right) => Number(left.isSeen) - Number(right.isSeen)) };
+    },
+  });
+
+  app.route({
+    ...markStorySeenRoute,
+    handler: async ({ session, params }, reply) => {
+      if (!(await isStoryPublished(database, params.id, clock.getNow())))
+        throw new ApiError(NOT_FOUND);
+      await upsertRows(
+        database,
+        'storyViews',
+        [{ parentId: session.parentId, storyId: params.id }],
+        ['storyId'],
+      );
+      reply.code(204);
+    },
+  });
+}
