@@ -8,6 +8,7 @@ import { createLogger } from '@balam/server/logger';
 import { allowPreviewOrigin, createSimulatorApp, LOOPBACK_HOST } from './httpApps.ts';
 import { registerControlRoutes } from './operator/controlRoutes.ts';
 import { createFeedClient } from './operator/feedClient.ts';
+import { registerImageRoute } from './operator/imageRoute.ts';
 import { registerOperatorApi } from './operator/operatorApi.ts';
 import { registerPaymentPage } from './operator/payments.ts';
 import { createPushService } from './operator/pushService.ts';
@@ -57,6 +58,7 @@ export async function startStack({
   const phoneServicesApp = createSimulatorApp();
   const pushSender = createPushService(phoneServicesApp);
   registerPaymentPage(phoneServicesApp, simulator);
+  registerImageRoute(phoneServicesApp);
   allowPreviewOrigin(phoneServicesApp);
 
   const { app: apiApp, context } = createServer({
@@ -80,7 +82,7 @@ export async function startStack({
     prefix: '/api',
   });
   registerSmsRoute(simulatorApp, simulator, onSms);
-  registerControlRoutes(simulatorApp, simulator);
+  registerControlRoutes(simulatorApp, simulator, context);
 
   const publicInterface = publicHost === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0';
   await simulatorApp.listen({ host: LOOPBACK_HOST, port: ports.simulator });

@@ -26,6 +26,7 @@ function renderPupil(pupil: ChildRecord, now: string): Html {
       <button name="action" value="exit">Exit</button>
       <button name="action" value="purchase">Purchase</button>
       <button name="action" value="ride">Ride</button>
+      <button name="action" value="scriptedDay">Play a day</button>
     </form>
   </section>`;
 }
@@ -42,8 +43,21 @@ function renderSmsMessages({ smsMessages }: Simulator): Html {
   </section>`;
 }
 
+function renderBookings({ unansweredBookings }: Simulator): Html {
+  const forms = [...unansweredBookings].map(
+    ([id, { childId, slotId }]) => buildHtml`<form method="post" action="/booking-answers">
+      <input type="hidden" name="id" value="${id}">
+      <button name="status" value="confirmed">Confirm</button>
+      <button name="status" value="rejected">Reject</button>
+      ${childId}, ${slotId}
+    </form>`,
+  );
+  return buildHtml`<section><h2>Booking requests: ${forms.length}</h2>${forms}</section>`;
+}
+
 export function renderControlPage(simulator: Simulator): Html {
   const now = formatInstant(simulator.clock.getNow(), SAMPLE_SCHOOL.timeZone);
   return buildHtml`${renderSmsMessages(simulator)}
-    ${simulator.pupils.map((pupil) => renderPupil(pupil, now))}`;
+    ${simulator.pupils.map((pupil) => renderPupil(pupil, now))}
+    ${renderBookings(simulator)}`;
 }

@@ -1,14 +1,17 @@
+import { bookingRecordSchema } from '@balam/contract/bookings';
 import { dateSchema, timeSchema } from '@balam/contract/primitives';
+import type { ServerContext } from '@balam/server/context';
 import type { HttpApp } from '@balam/server/http/app';
 import { z } from 'zod';
 import { buildSchoolInstant } from '../sample-data/calendar.ts';
 import { renderControlPage } from './controlPage.ts';
 import { sendPage } from './html.ts';
+import { playScriptedDay } from './scriptedDay.ts';
 import type { Simulator } from './simulator.ts';
 import { sendPassage, sendPurchase, sendRide } from './terminals.ts';
 
 const eventFormSchema = z.object({
-  action: z.enum(['entry', 'exit', 'purchase', 'ride']),
+  action: z.enum(['entry', 'exit', 'purchase', 'ride', 'scriptedDay']),
   childId: z.string(),
   date: dateSchema,
   time: timeSchema,
@@ -16,7 +19,11 @@ const eventFormSchema = z.object({
 });
 
 /** Registers the simulator's page and the targets of its forms. */
-export function registerControlRoutes(app: HttpApp, simulator: Simulator): void {
+export function registerControlRoutes(
+  app: HttpApp,
+  simulator: Simulator,
+  context: ServerContext,
+): void {
   app.get('/', (_request, reply) =>
     sendPage(reply, 'Operator simulator', renderControlPage(simulator)),
   );
@@ -31,8 +38,19 @@ export function registerControlRoutes(app: HttpApp, simulator: Simulator): void 
       exit: () => sendPassage(simulator, tap, 'out'),
       purchase: () => sendPurchase(simulator, tap, [body.menuItemId]),
       ride: () => sendRide(simulator, tap),
+      scriptedDay: () => playScriptedDay(simulator, context, tap),
     };
     await actions[body.action]();
     return reply.redirect('/', 303);
   });
+
+  app.post(
+    '/booking-answers',
+    { schema: { body: bookingRecordSchema } },
+    async ({ body }, reply) => {
+      simulator.unansweredBookings.delete(body.id);
+      await simulator.postFeed('bookings', [body]);
+      return reply.redirect('/', 303);
+    },
+  );
 }

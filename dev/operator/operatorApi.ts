@@ -1,5 +1,5 @@
 import { cardCredentialsSchema } from '@balam/contract/children';
-import { banListSchema } from '@balam/contract/operator';
+import { banListSchema, bookingRequestSchema } from '@balam/contract/operator';
 import { idParamsSchema } from '@balam/contract/route';
 import type { HttpApp } from '@balam/server/http/app';
 import { registerPaymentApi } from './payments.ts';
@@ -24,6 +24,16 @@ export function registerOperatorApi(app: HttpApp, simulator: Simulator, token: s
     ({ params, body }, reply) => {
       const currentVersion = simulator.banLists.get(params.id)?.version ?? 0;
       if (body.version >= currentVersion) simulator.banLists.set(params.id, body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    '/bookings/:id',
+    { schema: { params: idParamsSchema, body: bookingRequestSchema } },
+    ({ params, body }, reply) => {
+      if (body.status === 'requested') simulator.unansweredBookings.set(params.id, body);
+      else simulator.unansweredBookings.delete(params.id);
       return reply.code(204).send();
     },
   );

@@ -10,4 +10,13 @@ export async function restoreSimulatorState(
   for (const { childId } of await database.selectFrom('banLists').select('childId').execute()) {
     simulator.banLists.set(childId, await getBanList(database, childId));
   }
+
+  const bookings = await database
+    .selectFrom('bookings')
+    .selectAll()
+    .where('status', '=', 'requested')
+    .execute();
+  for (const { id, slotId, childId } of bookings) {
+    simulator.unansweredBookings.set(id, { slotId, childId, status: 'requested' });
+  }
 }

@@ -1,5 +1,10 @@
 import type { ChildRecord } from '@balam/contract/children';
-import type { BanList, PaymentRecord, PaymentRequest } from '@balam/contract/operator';
+import type {
+  BanList,
+  BookingRequest,
+  PaymentRecord,
+  PaymentRequest,
+} from '@balam/contract/operator';
 import type { Clock } from '@balam/server/context';
 import type { PostFeed } from './feedClient.ts';
 
@@ -18,10 +23,18 @@ export interface Simulator {
   publicUrl: string;
   payments: Map<string, PaymentRequest & { expiresAt: Date; result?: PaymentRecord }>;
   banLists: Map<string, BanList>;
+  unansweredBookings: Map<string, BookingRequest>;
 }
 
 export function createSimulator(
   options: Pick<Simulator, 'clock' | 'postFeed' | 'publicUrl'>,
 ): Simulator {
-  return { ...options, pupils: [], smsMessages: [], payments: new Map(), banLists: new Map() };
+  return {
+    ...options,
+    pupils: [],
+    smsMessages: [],
+    payments: new Map(),
+    banLists: new Map(),
+    unansweredBookings: new Map(),
+  };
 }

@@ -2,38 +2,55 @@ import { getLocalDate } from '@balam/server/schoolTime';
 import { range } from 'es-toolkit';
 import type { Simulator } from '../operator/simulator.ts';
 import { listSchoolDates } from './calendar.ts';
+import { generateSlots, SAMPLE_CLUBS } from './clubs.ts';
+import { generateDiaryDay, generateLoans } from './diary.ts';
 import { SAMPLE_MENU } from './menu.ts';
 import { SAMPLE_PUPILS, SAMPLE_SCHOOL } from './pupils.ts';
 import { generateSchoolWeek } from './schoolDays.ts';
+import { generateStories } from './stories.ts';
 
 const HISTORY_WEEK_COUNT = 9;
 
 /** Sends the sample school's history up to now. Records are deterministic, so repeats are duplicates. */
-export async function sendSampleData({ clock, postFeed, pupils }: Simulator): Promise<void> {
+export async function sendSampleData({
+  clock,
+  postFeed,
+  pupils,
+  publicUrl,
+}: Simulator): Promise<void> {
   const now = clock.getNow();
   const today = getLocalDate(now, SAMPLE_SCHOOL.timeZone);
-  const weeks = range(-HISTORY_WEEK_COUNT, 1).map((weekOffset) =>
+  const weeks = range(-HISTORY_WEEK_COUNT, 2).map((weekOffset) =>
     listSchoolDates(today, weekOffset),
   );
   const activity = SAMPLE_PUPILS.flatMap((pupil) =>
     weeks.map((dates) => generateSchoolWeek(pupil, dates)),
   );
+  const diaryDays = SAMPLE_PUPILS.flatMap(({ id }) =>
+    weeks.flat().map((date) => generateDiaryDay(id, date)),
+  );
 
-  pupils.push(...SAMPLE_PUPILS);
-  await postFeed('schools', [SAMPLE_SCHOOL]);
-  await postFeed('children', SAMPLE_PUPILS);
-  await postFeed(
-    'menu-items',
-    SAMPLE_MENU.map((item) => ({ ...item, schoolId: SAMPLE_SCHOOL.id, active: true })),
-  );
-  await postFeed(
-    'attendance',
-    activity.flatMap((week) => week.attendance).filter(({ at }) => new Date(at) <= now),
-  );
-  await postFeed(
-    'transactions',
-    activity
+  const recordsByStream = {
+    schools: [SAMPLE_SCHOOL],
+    children: SAMPLE_PUPILS,
+    'menu-items': SAMPLE_MENU.map((item) => ({
+      ...item,
+      schoolId: SAMPLE_SCHOOL.id,
+      active: true,
+    })),
+    attendance: activity.flatMap((week) => week.attendance).filter(({ at }) => new Date(at) <= now),
+    transactions: activity
       .flatMap((week) => week.transactions)
       .filter(({ occurredAt }) => new Date(occurredAt) <= now),
-  );
+    lessons: diaryDays.flatMap((day) => day.lessons),
+    homework: diaryDays.flatMap((day) => day.homework),
+    grades: diaryDays.flatMap((day) => day.grades).filter(({ date }) => date < today),
+    'library-loans': generateLoans(SAMPLE_PUPILS[0].id, today),
+    clubs: SAMPLE_CLUBS,
+    'club-slots': generateSlots(today),
+    stories: generateStories(publicUrl),
+  };
+
+  pupils.push(...SAMPLE_PUPILS);
+  for (const [stream, records] of Object.entries(recordsByStream)) await postFeed(stream, records);
 }
