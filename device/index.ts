@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '@/common/services/deviceServices';
 import { biometrics } from './biometrics';
 import { connectivity } from './connectivity';
+import { location } from './location';
+import { MapView } from './MapView';
 import { PaymentView } from './PaymentView';
 import { secureStorage } from './secureStorage';
 
@@ -12,6 +14,8 @@ export const baseDeviceServices: Omit<DeviceServices, 'pushChannel'> = {
   keyValueStorage: AsyncStorage,
   connectivity,
   biometrics,
+  location,
   createUuid: randomUUID,
+  MapView,
   PaymentView,
 };

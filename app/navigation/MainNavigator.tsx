@@ -6,12 +6,18 @@ import type { MainStackParams } from '@/common/services/navigationTypes';
 import { useProfileSync } from '@/modules/auth/hooks/useProfileSync';
 import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { AddChildScreen } from '@/modules/children/screens/AddChildScreen';
+import { BookingsScreen } from '@/modules/clubs/screens/BookingsScreen';
+import { ClubDetailScreen } from '@/modules/clubs/screens/ClubDetailScreen';
+import { ClubsScreen } from '@/modules/clubs/screens/ClubsScreen';
+import { NewBookingScreen } from '@/modules/clubs/screens/NewBookingScreen';
 import { TransactionDetailScreen } from '@/modules/expenses/screens/TransactionDetailScreen';
 import { FoodBansScreen } from '@/modules/food-bans/screens/FoodBansScreen';
+import { LibraryScreen } from '@/modules/library/screens/LibraryScreen';
 import { PushListener } from '@/modules/notifications/components/PushListener';
 import { InboxScreen } from '@/modules/notifications/screens/InboxScreen';
 import { ChildSettingsScreen } from '@/modules/settings/screens/ChildSettingsScreen';
 import { SettingsScreen } from '@/modules/settings/screens/SettingsScreen';
+import { StoryViewerScreen } from '@/modules/stories/screens/StoryViewerScreen';
 import { PaymentScreen } from '@/modules/top-ups/screens/PaymentScreen';
 import { TopUpScreen } from '@/modules/top-ups/screens/TopUpScreen';
 import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
@@ -42,7 +48,17 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="ChildSettings" component={ChildSettingsScreen} />
         <Stack.Group screenOptions={{ headerRight: () => <ChildPicker /> }}>
           <Stack.Screen name="FoodBans" component={FoodBansScreen} />
+          <Stack.Screen name="Library" component={LibraryScreen} />
         </Stack.Group>
+        <Stack.Screen name="Clubs" component={ClubsScreen} />
+        <Stack.Screen name="ClubDetail" component={ClubDetailScreen} />
+        <Stack.Screen name="NewBooking" component={NewBookingScreen} />
+        <Stack.Screen name="Bookings" component={BookingsScreen} />
+        <Stack.Screen
+          name="StoryViewer"
+          component={StoryViewerScreen}
+          options={{ headerShown: false, animation: 'fade' }}
+        />
       </Stack.Navigator>
       {isReady && <PushListener />}
     </NavigationContainer>

@@ -12,6 +12,7 @@ const TAB_ICONS = {
   Home: 'home',
   Attendance: 'time',
   Expenses: 'wallet',
+  Diary: 'book',
   More: 'grid',
 } satisfies Record<keyof TabParams, IconName>;
 

@@ -50,7 +50,7 @@ export function ConfirmationSheet({
           isBusy={isBusy}
           onPress={confirmAction}
         />
-        <Button variant="text" label={t('cancel')} onPress={onClose} />
+        <Button variant="text" label={t('keep')} onPress={onClose} />
       </View>
     </BottomSheet>
   );

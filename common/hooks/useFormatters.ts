@@ -1,4 +1,4 @@
-import { formatKopecks } from '@balam/contract/money';
+import { formatKopecks, NUMBER_SEPARATORS } from '@balam/contract/money';
 import { getDatePart, getTimePart, shiftDate } from '@balam/contract/wallClock';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,6 +8,8 @@ import { useLanguage } from './useLanguage';
 
 interface Formatters {
   formatMoney: (amountKopecks: number) => string;
+  /** Formats a number with one decimal. */
+  formatDecimal: (value: number) => string;
   /** Formats a `YYYY-MM-DD` date or a `YYYY-MM` month, the same in every time zone. */
   formatDate: (date: string, style: DateStyle) => string;
   /** Formats a response instant on the clock of its own offset. */
@@ -34,6 +36,7 @@ export function useFormatters(): Formatters {
   return {
     formatMoney: (amountKopecks) => formatKopecks(amountKopecks, language),
     formatDate,
+    formatDecimal: (value) => value.toFixed(1).replace('.', NUMBER_SEPARATORS[language].decimal),
     formatDateTime: (instant, style) =>
       `${formatDate(getDatePart(instant), style)}, ${getTimePart(instant)}`,
     formatRelativeDate,

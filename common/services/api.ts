@@ -6,7 +6,18 @@ import { setIsOffline } from './connectionSlice';
 import type { RequestError } from './requestError';
 import type { ThunkDependencies } from './thunks';
 
-export const CACHE_TAGS = ['Children', 'Attendance', 'Money', 'Notifications', 'Menu'] as const;
+export const CACHE_TAGS = [
+  'Children',
+  'Attendance',
+  'Money',
+  'Notifications',
+  'Menu',
+  'Diary',
+  'Library',
+  'Clubs',
+  'Bookings',
+  'Stories',
+] as const;
 export type CacheTag = (typeof CACHE_TAGS)[number];
 
 /**

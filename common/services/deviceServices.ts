@@ -1,5 +1,6 @@
 import type { DeviceToken, PushData } from '@balam/contract/notifications';
 import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -64,6 +65,27 @@ export interface PaymentViewProps {
   onProblem: (problem: PaymentProblem) => void;
 }
 
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+export interface PositionResult {
+  coordinates?: Coordinates;
+  problem?: 'denied' | 'off' | 'unavailable';
+}
+
+export interface LocationService {
+  /** Asks for the permission if needed, and resolves with either coordinates or a problem. */
+  getPosition: () => Promise<PositionResult>;
+}
+
+export interface MapViewProps {
+  coordinates: Coordinates;
+  label: string;
+  style: StyleProp<ViewStyle>;
+}
+
 /** Everything that needs native code. An entry point hands an implementation to `<App>`. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
@@ -71,6 +93,9 @@ export interface DeviceServices {
   connectivity: Connectivity;
   biometrics: Biometrics;
   pushChannel: PushChannel;
+  location: LocationService;
   createUuid: () => string;
+  /** Renders nothing where no map is available. */
+  MapView: ComponentType<MapViewProps>;
   PaymentView: ComponentType<PaymentViewProps>;
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Story } from '@balam/contract/stories';
 import type { TopUpRequest } from '@balam/contract/topUps';
 import type { Transaction } from '@balam/contract/transactions';
 
@@ -12,6 +13,7 @@ export type TabParams = {
   Home: undefined;
   Attendance: { monthOffset: number } | undefined;
   Expenses: { monthOffset: number } | undefined;
+  Diary: undefined;
   More: undefined;
 };
 
@@ -22,6 +24,12 @@ export type MainStackParams = {
   TopUp: Partial<TopUpRequest> & { childId: string };
   Payment: { topUpId: string };
   FoodBans: undefined;
+  Library: undefined;
+  Clubs: undefined;
+  ClubDetail: { clubId: string };
+  NewBooking: { clubId: string };
+  Bookings: undefined;
+  StoryViewer: { story: Story };
   Settings: undefined;
   ChildSettings: { childId: string };
   /** A transaction never changes, so its detail screen needs no request and works offline. */

@@ -2,9 +2,10 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { DeviceServices } from '@/common/services/deviceServices';
 import { FakeBiometrics } from './fakeBiometrics';
 import { FakeConnectivity } from './fakeConnectivity';
+import { FakeLocation } from './fakeLocation';
 import { FakePushChannel } from './fakePushChannel';
 import { FakeStorage } from './fakeStorage';
-import { FakePaymentView } from './fakeViews';
+import { FakeMapView, FakePaymentView } from './fakeViews';
 
 interface FakeDeviceServices extends DeviceServices {
   secureStorage: FakeStorage;
@@ -12,6 +13,7 @@ interface FakeDeviceServices extends DeviceServices {
   connectivity: FakeConnectivity;
   biometrics: FakeBiometrics;
   pushChannel: FakePushChannel;
+  location: FakeLocation;
 }
 
 export function createFakeDeviceServices(): FakeDeviceServices {
@@ -21,7 +23,9 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     connectivity: new FakeConnectivity(),
     biometrics: new FakeBiometrics(),
     pushChannel: new FakePushChannel(),
+    location: new FakeLocation(),
     createUuid: () => nanoid(),
+    MapView: FakeMapView,
     PaymentView: FakePaymentView,
   };
 }

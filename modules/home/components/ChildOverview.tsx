@@ -14,6 +14,7 @@ import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { useListChildrenQuery } from '@/modules/children/services/childrenApi';
 import { useGetSummaryQuery } from '@/modules/children/services/summaryApi';
 import { PushPermissionPrompt } from '@/modules/notifications/components/PushPermissionPrompt';
+import { StoryStrip } from '@/modules/stories/components/StoryStrip';
 import { BalanceCard } from './BalanceCard';
 import { LunchCard } from './LunchCard';
 
@@ -60,6 +61,7 @@ export function ChildOverview({ child }: { child: Child }): ReactNode {
         />
       )}
       {summary && <LunchCard summary={summary} today={today} />}
+      <StoryStrip />
     </ScrollScreen>
   );
 }

@@ -7,7 +7,14 @@ import { TabScreen } from '@/common/components/TabScreen';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 
 const LINK_GROUPS = [
-  [{ screen: 'FoodBans', icon: 'fast-food-outline' }],
+  [
+    { screen: 'FoodBans', icon: 'fast-food-outline' },
+    { screen: 'Library', icon: 'library-outline' },
+  ],
+  [
+    { screen: 'Clubs', icon: 'football-outline' },
+    { screen: 'Bookings', icon: 'calendar-outline' },
+  ],
   [{ screen: 'Settings', icon: 'settings-outline' }],
 ] as const;
 

@@ -18,6 +18,9 @@ export function useOpenNotification(): (notification: PushData) => void {
     void markRead(id);
     dispatch(api.util.invalidateTags([tag]));
     selectChild(childId);
-    navigation.navigate('Tabs', { screen: target.tab }, { pop: true });
+
+    if ('tab' in target) navigation.navigate('Tabs', { screen: target.tab }, { pop: true });
+    else if ('screen' in target) navigation.navigate(target.screen);
+    else navigation.navigate(target.childScreen, { childId });
   };
 }

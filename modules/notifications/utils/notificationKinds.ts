@@ -10,7 +10,8 @@ interface NotificationKind {
   /** The data that the notification makes outdated. */
   tag: CacheTag;
   /** What opening the notification shows. */
-  target: { tab: keyof TabParams };
+  target:
+    { tab: keyof TabParams } | { screen: 'Library' } | { childScreen: 'TopUp' | 'ChildSettings' };
 }
 
 export const NOTIFICATION_KINDS: Record<NotificationType, NotificationKind> = {
@@ -28,17 +29,17 @@ export const NOTIFICATION_KINDS: Record<NotificationType, NotificationKind> = {
   },
   spend: { icon: 'card-outline', tone: 'transport', tag: 'Money', target: { tab: 'Expenses' } },
   topup: { icon: 'add', tone: 'success', tag: 'Money', target: { tab: 'Expenses' } },
-  lowBalance: { icon: 'warning', tone: 'warning', tag: 'Money', target: { tab: 'Home' } },
+  lowBalance: { icon: 'warning', tone: 'warning', tag: 'Money', target: { childScreen: 'TopUp' } },
   libraryDue: {
     icon: 'library-outline',
     tone: 'primary',
-    tag: 'Children',
-    target: { tab: 'Home' },
+    tag: 'Library',
+    target: { screen: 'Library' },
   },
   parentLinked: {
     icon: 'people-outline',
     tone: 'warning',
     tag: 'Children',
-    target: { tab: 'Home' },
+    target: { childScreen: 'ChildSettings' },
   },
 };

@@ -10,6 +10,7 @@ import {
 } from '@balam/contract/notifications';
 import { updateProfileRoute } from '@balam/contract/profile';
 import { getSpendingRoute } from '@balam/contract/spending';
+import { listStoriesRoute } from '@balam/contract/stories';
 import { getSummaryRoute } from '@balam/contract/summary';
 import { listTransactionsRoute } from '@balam/contract/transactions';
 import { act } from '@testing-library/react-native';
@@ -43,6 +44,7 @@ function createDefaultApi() {
   api.setResponse(markInboxReadRoute);
   api.setResponse(registerPushTokenRoute);
   api.setResponse(getSpendingRoute, SPENDING);
+  api.setResponse(listStoriesRoute, { items: [] });
   return api;
 }
 

@@ -1,0 +1,44 @@
+import * as Location from 'expo-location';
+import { location } from './location';
+
+jest.mock('expo-location');
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+});
+afterEach(() => jest.useRealTimers());
+
+it.each(['getLastKnownPositionAsync', 'getCurrentPositionAsync'])(
+  'returns the position from %s',
+  async (functionName) => {
+    jest
+      .spyOn(Location, functionName)
+      .mockResolvedValue({ coords: { latitude: 55, longitude: 49 } });
+
+    expect(await location.getPosition()).toEqual({ coordinates: { lat: 55, lon: 49 } });
+  },
+);
+
+it('reports a denied permission', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await location.getPosition()).toEqual({ problem: 'denied' });
+});
+
+it('reports location services that are off', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  expect(await location.getPosition()).toEqual({ problem: 'off' });
+});
+
+it('gives up on a position after 8 s', async () => {
+  const position = location.getPosition();
+
+  await jest.advanceTimersByTimeAsync(8000);
+
+  expect(await position).toEqual({ problem: 'unavailable' });
+});

@@ -1,0 +1,52 @@
+import type { ClubFilter } from '@balam/contract/clubs';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '@/common/components/ChipGroup';
+import { SearchField } from '@/common/components/SearchField';
+import { useListClubsQuery } from '../services/clubsApi';
+
+const SCHOOL_AGES = [6, 7, 8, 9, 10, 11, 12, 13, 14, 15, 16, 17, 18];
+
+interface ClubFiltersProps {
+  filter: ClubFilter;
+  onChange: (filter: ClubFilter) => void;
+}
+
+export function ClubFilters({ filter, onChange }: ClubFiltersProps): ReactNode {
+  const { t } = useTranslation('clubs');
+  const allClubs = useListClubsQuery({}).currentData?.items;
+  const categories = useMemo(
+    () => [...new Set(allClubs?.map((club) => club.category))].filter(Boolean).sort(),
+    [allClubs],
+  );
+
+  return (
+    <>
+      <SearchField
+        label={t('search')}
+        value={filter.search ?? ''}
+        onChangeText={(search) => onChange({ ...filter, search: search || undefined })}
+      />
+      <ChipGroup
+        layout="scroll"
+        label={t('category')}
+        options={[
+          { value: undefined, label: t('allCategories') },
+          ...categories.map((value) => ({ value, label: value })),
+        ]}
+        selectedValue={filter.category}
+        onSelect={(category) => onChange({ ...filter, category })}
+      />
+      <ChipGroup
+        layout="scroll"
+        label={t('age')}
+        options={[
+          { value: undefined, label: t('anyAge') },
+          ...SCHOOL_AGES.map((value) => ({ value, label: t('years', { count: value }) })),
+        ]}
+        selectedValue={filter.age}
+        onSelect={(age) => onChange({ ...filter, age })}
+      />
+    </>
+  );
+}

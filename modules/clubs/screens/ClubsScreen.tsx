@@ -1,0 +1,86 @@
+import type { ClubFilter } from '@balam/contract/clubs';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { Banner } from '@/common/components/Banner';
+import { ListRow } from '@/common/components/ListRow';
+import { QueryList } from '@/common/components/QueryList';
+import { SegmentedTabs } from '@/common/components/SegmentedTabs';
+import { StateMessage } from '@/common/components/StateMessage';
+import { Text } from '@/common/components/Text';
+import { useFormatters } from '@/common/hooks/useFormatters';
+import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { createSingleSection } from '@/common/utils/sections';
+import { joinDetails } from '@/common/utils/text';
+import { ClubFilters } from '../components/ClubFilters';
+import { usePosition } from '../hooks/usePosition';
+import { useListClubsQuery } from '../services/clubsApi';
+import { calculateDistanceKm, sortByDistance } from '../utils/distance';
+
+const SORT_ORDERS = ['distance', 'name'] as const;
+const FILTER_DEBOUNCE_MS = 250;
+
+export function ClubsScreen({ navigation }: MainScreenProps<'Clubs'>): ReactNode {
+  const { t } = useTranslation(['clubs', 'common']);
+  const { formatDecimal } = useFormatters();
+  const { coordinates, problem } = usePosition();
+  const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('distance');
+  const [filter, setFilter] = useState<ClubFilter>({});
+  const [debouncedFilter] = useDebounce(filter, FILTER_DEBOUNCE_MS);
+  const query = useListClubsQuery(debouncedFilter);
+
+  const clubsByName = query.currentData?.items;
+  const clubs = useMemo(
+    () =>
+      clubsByName && coordinates && sortOrder === 'distance'
+        ? sortByDistance(clubsByName, coordinates)
+        : clubsByName,
+    [clubsByName, coordinates, sortOrder],
+  );
+
+  return (
+    <QueryList
+      query={query}
+      sections={createSingleSection(clubs)}
+      getItemKey={({ id }) => id}
+      header={
+        <>
+          <ClubFilters filter={filter} onChange={setFilter} />
+          {coordinates && (
+            <SegmentedTabs
+              label={t('sort.label')}
+              options={SORT_ORDERS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+              selectedValue={sortOrder}
+              onSelect={setSortOrder}
+            />
+          )}
+          {problem && <Banner icon="location-outline" text={t(`location.${problem}`)} />}
+        </>
+      }
+      renderItem={(club) => (
+        <ListRow
+          title={club.name}
+          subtitle={joinDetails(club.category, t('ageRange', club))}
+          onPress={() => navigation.navigate('ClubDetail', { clubId: club.id })}
+        >
+          <Text variant="detail" color="secondaryText">
+            {joinDetails(
+              coordinates &&
+                t('distance', {
+                  kilometers: formatDecimal(calculateDistanceKm(coordinates, club)),
+                }),
+              club.address,
+            )}
+          </Text>
+        </ListRow>
+      )}
+      emptyMessage={
+        <StateMessage
+          icon="search"
+          title={t('common:nothingFound.title')}
+          description={t('common:nothingFound.description')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import type { Booking } from '@balam/contract/bookings';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/common/components/Button';
+import { Card } from '@/common/components/Card';
+import { ChipGroup } from '@/common/components/ChipGroup';
+import { ErrorBanner } from '@/common/components/ErrorBanner';
+import { FormScreen } from '@/common/components/FormScreen';
+import { OfflineNotice } from '@/common/components/OfflineNotice';
+import { QueryView } from '@/common/components/QueryView';
+import { RadioRow } from '@/common/components/RadioRow';
+import { SectionTitle } from '@/common/components/SectionTitle';
+import { StateMessage } from '@/common/components/StateMessage';
+import { useFormatters } from '@/common/hooks/useFormatters';
+import { useIsOffline } from '@/common/hooks/useIsOffline';
+import { useMainNavigation } from '@/common/hooks/useMainNavigation';
+import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { ChildScope } from '@/modules/children/components/ChildScope';
+import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
+import { useSlotDescriber } from '../hooks/useSlotDescriber';
+import { useCreateBookingMutation, useGetClubQuery } from '../services/clubsApi';
+
+function BookingConfirmation({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation(['clubs', 'navigation']);
+  const { formatDateTime } = useFormatters();
+  const navigation = useMainNavigation();
+  return (
+    <FormScreen
+      footer={
+        <Button
+          label={t('navigation:screens.Bookings')}
+          onPress={() => navigation.replace('Bookings')}
+        />
+      }
+    >
+      <StateMessage
+        icon="checkmark"
+        tone="success"
+        title={t('requested.title')}
+        description={t('requested.description', {
+          club: booking.clubName,
+          time: formatDateTime(booking.startsAt, 'dayMonth'),
+        })}
+      />
+    </FormScreen>
+  );
+}
+
+function BookingForm({
+  clubId,
+  defaultChildId,
+}: {
+  clubId: string;
+  defaultChildId: string;
+}): ReactNode {
+  const { t } = useTranslation(['clubs', 'children']);
+  const isOffline = useIsOffline();
+  const describeSlot = useSlotDescriber();
+  const { linkedChildren } = useChildSelection();
+  const query = useGetClubQuery(clubId);
+  const [childId, setChildId] = useState(defaultChildId);
+  const [slotId, setSlotId] = useState('');
+  const [createBooking, { data: booking, error, isLoading }] = useCreateBookingMutation();
+
+  if (booking) return <BookingConfirmation booking={booking} />;
+  return (
+    <FormScreen
+      footer={
+        <>
+          {isOffline ? <OfflineNotice text={t('offline')} /> : <ErrorBanner error={error} />}
+          <Button
+            label={t('signUp')}
+            isDisabled={isOffline || slotId === ''}
+            isBusy={isLoading}
+            onPress={() => createBooking({ childId, slotId })}
+          />
+        </>
+      }
+    >
+      <SectionTitle>{t('children:chooseChild')}</SectionTitle>
+      <ChipGroup
+        label={t('children:chooseChild')}
+        options={linkedChildren.map(({ id, firstName }) => ({ value: id, label: firstName }))}
+        selectedValue={childId}
+        onSelect={setChildId}
+      />
+      <SectionTitle>{t('chooseSlot')}</SectionTitle>
+      <QueryView query={query}>
+        {({ slots }) => (
+          <Card isList>
+            {slots.map((slot) => (
+              <RadioRow
+                key={slot.id}
+                {...describeSlot(slot)}
+                isSelected={slot.id === slotId}
+                onSelect={() => setSlotId(slot.id)}
+              />
+            ))}
+          </Card>
+        )}
+      </QueryView>
+    </FormScreen>
+  );
+}
+
+export function NewBookingScreen({ route }: MainScreenProps<'NewBooking'>): ReactNode {
+  return (
+    <ChildScope>
+      {(child) => <BookingForm clubId={route.params.clubId} defaultChildId={child.id} />}
+    </ChildScope>
+  );
+}

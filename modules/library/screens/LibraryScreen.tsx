@@ -1,0 +1,57 @@
+import type { LibraryLoan } from '@balam/contract/library';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/common/components/ListRow';
+import { QueryList } from '@/common/components/QueryList';
+import { StateMessage } from '@/common/components/StateMessage';
+import { Text } from '@/common/components/Text';
+import { useFormatters } from '@/common/hooks/useFormatters';
+import { createSingleSection } from '@/common/utils/sections';
+import { ChildScope } from '@/modules/children/components/ChildScope';
+import { useListLoansQuery } from '../services/libraryApi';
+
+function LoanRow({ loan }: { loan: LibraryLoan }): ReactNode {
+  const { t } = useTranslation('library');
+  const { formatDate } = useFormatters();
+  const { title, author, issuedAt, dueAt, isOverdue } = loan;
+
+  return (
+    <ListRow
+      icon="book-outline"
+      tone={isOverdue ? 'error' : 'primary'}
+      title={title}
+      subtitle={author}
+    >
+      <Text variant="detail" color="secondaryText">
+        {t('issued', { date: formatDate(issuedAt, 'full') })}
+      </Text>
+      <Text variant="detailStrong" color={isOverdue ? 'error' : 'text'}>
+        {t(isOverdue ? 'overdue' : 'due', { date: formatDate(dueAt, 'full') })}
+      </Text>
+    </ListRow>
+  );
+}
+
+function ChildLoans({ childId }: { childId: string }): ReactNode {
+  const { t } = useTranslation('library');
+  const query = useListLoansQuery(childId);
+  return (
+    <QueryList
+      query={query}
+      sections={createSingleSection(query.currentData?.items)}
+      getItemKey={({ id }) => id}
+      renderItem={(loan) => <LoanRow loan={loan} />}
+      emptyMessage={
+        <StateMessage
+          icon="library-outline"
+          title={t('empty.title')}
+          description={t('empty.description')}
+        />
+      }
+    />
+  );
+}
+
+export function LibraryScreen(): ReactNode {
+  return <ChildScope>{(child) => <ChildLoans childId={child.id} />}</ChildScope>;
+}

@@ -1,0 +1,75 @@
+import type { Story } from '@balam/contract/stories';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
+import { useMainNavigation } from '@/common/hooks/useMainNavigation';
+import { createStylesHook, RADII, SCREEN_MARGIN } from '@/common/theme';
+import { useListStoriesQuery } from '../services/storiesApi';
+
+function StoryCover({ story }: { story: Story }): ReactNode {
+  const { t } = useTranslation('stories');
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+
+  return (
+    <Touchable onPress={() => navigation.navigate('StoryViewer', { story })} style={styles.cover}>
+      <Image source={story.coverUrl} style={StyleSheet.absoluteFill} />
+      <View style={styles.caption}>
+        <Text variant="label" color="textOnBrand" numberOfLines={3}>
+          {story.title}
+        </Text>
+      </View>
+      {!story.isSeen && (
+        <View style={styles.unseenMark}>
+          <Text variant="tab" color="brandStart">
+            {t('unseen')}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+/** Stories are optional content, so the strip is absent while there are none to show. */
+export function StoryStrip(): ReactNode {
+  const styles = useStyles();
+  const stories = useListStoriesQuery().currentData?.items;
+  if (!stories?.length) return null;
+
+  return (
+    <FlatList
+      horizontal
+      data={stories}
+      renderItem={({ item }) => <StoryCover story={item} />}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  strip: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+  content: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  cover: {
+    width: 112,
+    height: 140,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: RADII.tile,
+    backgroundColor: colors.brandStart,
+  },
+  caption: { padding: 8, backgroundColor: colors.scrim },
+  unseenMark: {
+    position: 'absolute',
+    top: 8,
+    left: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.textOnBrand,
+  },
+}));

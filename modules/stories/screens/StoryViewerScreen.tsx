@@ -1,0 +1,117 @@
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/common/components/IconButton';
+import { Text } from '@/common/components/Text';
+import { useAnnouncement } from '@/common/hooks/useAnnouncement';
+import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { createStylesHook, RADII, SCREEN_MARGIN } from '@/common/theme';
+import { useMarkStorySeenMutation } from '../services/storiesApi';
+
+export function StoryViewerScreen({
+  navigation,
+  route,
+}: MainScreenProps<'StoryViewer'>): ReactNode {
+  const { id, title, pages } = route.params.story;
+  const { t } = useTranslation(['stories', 'common']);
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const [markStorySeen] = useMarkStorySeenMutation();
+  const [pageIndex, setPageIndex] = useState(0);
+  const page = pages[pageIndex];
+  useAnnouncement(page?.text);
+
+  useEffect(() => {
+    void markStorySeen(id);
+  }, [markStorySeen, id]);
+
+  function showNextPage(): void {
+    if (pageIndex + 1 < pages.length) setPageIndex(pageIndex + 1);
+    else navigation.goBack();
+  }
+
+  return (
+    <View style={styles.screen}>
+      <StatusBar style="light" />
+      <Animated.View key={pageIndex} entering={FadeIn} style={StyleSheet.absoluteFill}>
+        <Image source={page?.imageUrl} style={styles.fill} />
+      </Animated.View>
+
+      <View style={[styles.header, { paddingTop: top }]}>
+        <View style={styles.progress}>
+          {pages.map((_, index) => (
+            <View
+              key={index}
+              style={[styles.segment, index <= pageIndex && styles.reachedSegment]}
+            />
+          ))}
+        </View>
+        <View style={styles.titleRow}>
+          <Text
+            role="heading"
+            variant="heading"
+            color="textOnBrand"
+            numberOfLines={2}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            color="textOnBrand"
+            label={t('common:close')}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      </View>
+
+      <View style={styles.tapAreas}>
+        <Pressable
+          role="button"
+          aria-label={t('previousPage')}
+          disabled={pageIndex === 0}
+          onPress={() => setPageIndex(pageIndex - 1)}
+          style={styles.fill}
+        />
+        <Pressable
+          role="button"
+          aria-label={t('nextPage')}
+          onPress={showNextPage}
+          style={styles.nextArea}
+        />
+      </View>
+
+      {page?.text ? (
+        <ScrollView style={styles.caption} contentContainerStyle={{ paddingBottom: bottom }}>
+          <Text variant="heading" color="textOnBrand" style={styles.captionText}>
+            {page.text}
+          </Text>
+        </ScrollView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.mediaBackground },
+  fill: { flex: 1 },
+  header: { backgroundColor: colors.scrim },
+  progress: { flexDirection: 'row', gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  segment: { flex: 1, height: 3, borderRadius: RADII.pill, backgroundColor: colors.fillOnBrand },
+  reachedSegment: { backgroundColor: colors.textOnBrand },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 8,
+    paddingVertical: 4,
+  },
+  tapAreas: { flex: 1, flexDirection: 'row' },
+  nextArea: { flex: 2 },
+  caption: { flexGrow: 0, maxHeight: '45%', backgroundColor: colors.scrim },
+  captionText: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 24 },
+}));
