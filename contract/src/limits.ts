@@ -24,6 +24,7 @@ export const MAX_SLOT_CAPACITY = 1_000_000;
 export const MAX_STORY_PAGE_COUNT = 100;
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 export const PAGE_SIZE = 50;
 export const MAX_PUSH_TOKEN_LENGTH = 1024;
 export const MAX_READ_NOTIFICATION_COUNT = 1000;

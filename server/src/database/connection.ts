@@ -12,7 +12,7 @@ import type { Tables } from './tables/index.ts';
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
 
-const POOL_SIZE = 24;
+const POOL_SIZE = 40;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 const SESSION_STATEMENTS = [

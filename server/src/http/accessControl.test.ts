@@ -52,7 +52,8 @@ it('answers an unlinked parent with 404 on every route about a child', async ({ 
 });
 
 it('answers a linked parent on the same routes', async ({ server, parent }) => {
-  const routes = (await listChildRoutes(server)).filter(({ method }) => method !== 'DELETE');
+  const childRoutes = await listChildRoutes(server);
+  const routes = childRoutes.filter(({ method }) => method !== 'DELETE');
 
   expect(await listRoutesNotAnswering(200, parent, routes)).toEqual([
     'PUT /children/:id/bans/:menuItemId',

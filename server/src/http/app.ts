@@ -33,6 +33,9 @@ export function createHttpApp({ logger, settings }: ServerContext): HttpApp {
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
     exposeHeadRoutes: false,
+    // Unknown fields are ignored, so one record with such a key must not fail its whole batch.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_PARENT_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

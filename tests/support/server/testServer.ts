@@ -148,6 +148,8 @@ export function createTestServer(database) {
         await new OutboxWorker(consumer, context).start().stop();
     },
     createClient: (token) => createClient(app, token),
+    /** Another server instance on the same database. */
+    createInstance: () => createTestServer(database),
     runJob: (name) => JOBS.find((job) => job.name === name).run(context),
     listRows: (table) => database.selectFrom(table).selectAll().execute(),
   };

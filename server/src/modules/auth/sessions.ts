@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { TokenPair } from '@balam/contract/auth';
+import { ACCESS_TOKEN_LIFETIME_MINUTES } from '@balam/contract/limits';
 import { addDays, addMinutes } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
 import { insertRows } from '../../database/bulkWrite.ts';
@@ -17,7 +18,6 @@ import {
   type Session,
 } from './sessionQueries.ts';
 
-const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 export const REFRESH_TOKEN_LIFETIME_DAYS = 90;
 const TOKEN_BYTE_COUNT = 32;
 

@@ -3,6 +3,7 @@ import { MAX_FEED_BODY_BYTES, MAX_FEED_RECORD_COUNT } from '@balam/contract/limi
 import type { ServerContext } from '../../context.ts';
 import type { HttpApp } from '../../http/app.ts';
 import { ValidationError } from '../../http/errors.ts';
+import { createAdmissionHook } from './admission.ts';
 import { ingestBatch } from './ingestion.ts';
 import type { FeedStream } from './stream.ts';
 
@@ -26,6 +27,7 @@ export function registerFeedRoutes(
   context: ServerContext,
   streams: FeedStream[],
 ): void {
+  const admitRequest = createAdmissionHook();
   for (const stream of streams) {
     app.route({
       method: 'POST',
@@ -33,6 +35,7 @@ export function registerFeedRoutes(
       config: { access: 'operator' },
       bodyLimit: MAX_FEED_BODY_BYTES,
       schema: { summary: `Ingest ${stream.name} records`, response: { 200: feedResultSchema } },
+      onRequest: admitRequest,
       handler: ({ body }) => ingestBatch(context, stream, listInputs(body)),
     });
   }

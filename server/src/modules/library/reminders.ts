@@ -30,9 +30,8 @@ async function remindOneBatch(
     transaction,
     candidates.map((loan) => loan.childId),
   );
-  const loans = (await listLoansToRemind(transaction, filter)).filter((loan) =>
-    lockedChildIds.has(loan.childId),
-  );
+  const remainingLoans = await listLoansToRemind(transaction, filter);
+  const loans = remainingLoans.filter((loan) => lockedChildIds.has(loan.childId));
   const events = loans.map(({ childId, title, dueAt }): ChildEvent => ({
     childId,
     details: { type: 'libraryDue', title, dueAt },

@@ -126,7 +126,8 @@ it('pages newest first', async ({ server, parent }) => {
 
 it("marks only the caller's own items as read", async ({ server, parent, otherParent }) => {
   await server.postFeed('attendance', ENTRY);
-  const ids = (await server.listRows('notifications')).map((row) => row.id);
+  const rows = await server.listRows('notifications');
+  const ids = rows.map((row) => row.id);
 
   await parent.post('/notifications/read', { ids });
 
