@@ -23,7 +23,7 @@ beforeEach(async () => {
   });
   onSessionRefused = jest.fn();
   sessionStore = new SessionStore(new FakeStorage());
-  await sessionStore.saveSession({ ...TOKENS, id: 'session-1' });
+  await sessionStore.saveSession({ ...TOKENS, id: 'session-1', refreshedAt: Date.now() });
 });
 
 function sendRequests(requestCount, adapter = api.adapter) {
@@ -41,6 +41,16 @@ function sendRequests(requestCount, adapter = api.adapter) {
 it('refreshes once and retries each of five requests that get 401 together', async () => {
   expect(await sendRequests(5)).toEqual(Array(5).fill({ data: PARENT }));
   expect(api.listRequests(refreshSessionRoute)).toHaveLength(1);
+});
+
+it('refreshes an expired token before sending a request', async () => {
+  await sessionStore.updateSession('session-1', { refreshedAt: Date.now() - 15 * 60_000 });
+
+  await sendRequests(1);
+
+  expect(api.listRequests(getProfileRoute)).toMatchObject([
+    { headers: { Authorization: 'Bearer access-2' } },
+  ]);
 });
 
 it('reports a refused refresh once', async () => {

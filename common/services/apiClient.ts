@@ -1,5 +1,6 @@
 import { refreshSessionRoute, type TokenPair } from '@balam/contract/auth';
 import type { ErrorResponse } from '@balam/contract/errors';
+import { ACCESS_TOKEN_LIFETIME_MINUTES } from '@balam/contract/limits';
 import {
   create as createAxios,
   isAxiosError,
@@ -14,6 +15,11 @@ export type ApiOptions = Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>;
 export type ApiResult<Data = unknown> = { data: Data; error?: undefined } | { error: RequestError };
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const SESSION_ENDED: RequestError = {
+  code: 'UNAUTHORIZED',
+  status: 401,
+  message: 'The session ended during the request',
+};
 
 interface ApiClientDependencies {
   sessionStore: SessionStore;
@@ -27,6 +33,10 @@ function buildRequestError(error: unknown): RequestError {
   const response = isAxiosError<ErrorResponse | null>(error) ? error.response : undefined;
   if (response?.data?.code) return { ...response.data, status: response.status };
   return { code: 'UNREACHABLE', status: 0, message: 'The API did not answer' };
+}
+
+function isAccessTokenExpired({ refreshedAt }: StoredSession): boolean {
+  return Date.now() - refreshedAt >= ACCESS_TOKEN_LIFETIME_MINUTES * 60_000;
 }
 
 /** Sends requests with the session's access token, and refreshes it once after a 401. */
@@ -49,8 +59,12 @@ export class ApiClient {
   async sendRequest(request: ApiRequest): Promise<ApiResult> {
     const { sessionStore } = this.dependencies;
     const session = request.isPublic ? null : sessionStore.getSession();
-    const result = await this.sendOnce(request, session?.accessToken);
-    if (!session || result.error?.status !== 401) return result;
+    if (!session) return this.sendOnce(request);
+
+    if (!isAccessTokenExpired(session)) {
+      const result = await this.sendOnce(request, session.accessToken);
+      if (result.error?.status !== 401) return result;
+    }
 
     // A different current token means that another request has already refreshed it.
     if (sessionStore.getSession()?.accessToken === session.accessToken) {
@@ -60,7 +74,7 @@ export class ApiClient {
     const currentSession = sessionStore.getSession();
     return currentSession?.id === session.id
       ? this.sendOnce(request, currentSession.accessToken)
-      : result;
+      : { error: SESSION_ENDED };
   }
 
   private joinRefresh(session: StoredSession): Promise<ApiResult> {
@@ -78,7 +92,7 @@ export class ApiClient {
       buildRequest(refreshSessionRoute, { body: { refreshToken } }),
     );
     if (!result.error) {
-      await sessionStore.updateSession(id, result.data);
+      await sessionStore.updateSession(id, { ...result.data, refreshedAt: Date.now() });
     } else if (result.error.status === 401 && sessionStore.getSession()?.id === id) {
       onSessionRefused();
     }

@@ -8,6 +8,8 @@ import { SECURE_STORAGE_KEYS } from './storageKeys';
 const storedSessionSchema = tokenPairSchema.extend({
   /** Created on the phone at sign-in and unchanged by token rotation. */
   id: z.string(),
+  /** When the tokens arrived, as epoch time on the phone's clock. */
+  refreshedAt: z.number(),
   parentId: z.string(),
   phone: z.string(),
   isBiometricEnabled: z.boolean(),

@@ -68,6 +68,7 @@ export function startSession({ parent, ...tokens }: SignInResult): AppThunk {
       ...details,
       id: services.createUuid(),
       parentId: parent.id,
+      refreshedAt: Date.now(),
     });
     dispatch(
       updateSessionState({

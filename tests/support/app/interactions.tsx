@@ -19,6 +19,7 @@ export async function storeSession(services, session) {
   await services.keyValueStorage.setItem(STORAGE_KEYS.installationMarker, '1');
   await new SessionStore(services.secureStorage).saveSession({
     id: 'session-1',
+    refreshedAt: Date.now(),
     parentId: '1',
     phone: '+79123456789',
     isBiometricEnabled: false,
