@@ -26,7 +26,7 @@ const TATAR_WEEKDAYS = [
   'җомга',
   'шимбә',
 ] as const;
-const TATAR_SHORT_WEEKDAYS = ['якш', 'дүш', 'сиш', 'чәр', 'пәнҗ', 'җом', 'шим'] as const;
+const TATAR_SHORT_WEEKDAYS = ['як', 'дш', 'сш', 'чш', 'пҗ', 'җм', 'шм'] as const;
 
 // date-fns has no Tatar locale. The patterns below need only month and weekday names.
 const tt: Locale = {
@@ -42,6 +42,7 @@ const tt: Locale = {
 export const DATE_LOCALES: Record<Language, Locale> = { ru, tt, en: enGB };
 
 export const DATE_PATTERNS = {
+  day: 'd',
   shortWeekdayDay: 'EEEEEE, d',
   dayMonth: 'd MMMM',
   weekdayDayMonth: 'EEEE, d MMMM',

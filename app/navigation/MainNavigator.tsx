@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainStackParams } from '@/common/services/navigationTypes';
 import { useProfileSync } from '@/modules/auth/hooks/useProfileSync';
-import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { AddChildScreen } from '@/modules/children/screens/AddChildScreen';
 import { BookingsScreen } from '@/modules/clubs/screens/BookingsScreen';
 import { ClubDetailScreen } from '@/modules/clubs/screens/ClubDetailScreen';
@@ -46,10 +45,8 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="Payment" component={PaymentScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ChildSettings" component={ChildSettingsScreen} />
-        <Stack.Group screenOptions={{ headerRight: () => <ChildPicker /> }}>
-          <Stack.Screen name="FoodBans" component={FoodBansScreen} />
-          <Stack.Screen name="Library" component={LibraryScreen} />
-        </Stack.Group>
+        <Stack.Screen name="FoodBans" component={FoodBansScreen} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Clubs" component={ClubsScreen} />
         <Stack.Screen name="ClubDetail" component={ClubDetailScreen} />
         <Stack.Screen name="NewBooking" component={NewBookingScreen} />

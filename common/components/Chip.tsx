@@ -1,16 +1,17 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import { createStylesHook, RADII } from '@/common/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, isSelected, onPress, onLayout }: ChipProps): ReactNode {
   const styles = useStyles();
 
   function handlePress(): void {
@@ -23,6 +24,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
       role="radio"
       aria-checked={isSelected}
       onPress={handlePress}
+      onLayout={onLayout}
       style={[styles.chip, isSelected && styles.selected]}
     >
       <Text variant="detailStrong" color={isSelected ? 'textOnPrimary' : 'text'} numberOfLines={1}>
@@ -34,10 +36,11 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   chip: {
-    maxWidth: 240,
+    minWidth: 72,
+    maxWidth: 176,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.divider,

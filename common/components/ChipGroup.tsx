@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '@/common/theme';
 import { Chip } from './Chip';
@@ -24,6 +24,19 @@ export function ChipGroup<Value>({
   layout = 'wrap',
   children,
 }: ChipGroupProps<Value>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[String(selectedValue)] ?? 0;
+
+  // The selection can change elsewhere, such as by a tapped push, and must stay visible.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(selectedCenter - viewportWidth / 2, 0),
+      animated: false,
+    });
+  }, [selectedCenter, viewportWidth]);
+
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.row, styles[layout]]}>
       {options.map((option) => (
@@ -32,6 +45,12 @@ export function ChipGroup<Value>({
           label={option.label}
           isSelected={option.value === selectedValue}
           onPress={() => onSelect(option.value)}
+          onLayout={({ nativeEvent: { layout: frame } }) =>
+            setChipCenters((centers) => ({
+              ...centers,
+              [String(option.value)]: frame.x + frame.width / 2,
+            }))
+          }
         />
       ))}
       {children}
@@ -41,9 +60,11 @@ export function ChipGroup<Value>({
   if (layout !== 'scroll') return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       style={styles.scrollView}
     >
       {chips}

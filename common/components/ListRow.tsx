@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
-  titleLineCount?: number;
+  maxLineCount?: number;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -21,7 +21,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
-  titleLineCount,
+  maxLineCount,
   subtitle,
   icon,
   tone,
@@ -33,9 +33,9 @@ export function ListRow({
     <>
       {icon && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text numberOfLines={titleLineCount}>{title}</Text>
+        <Text numberOfLines={maxLineCount}>{title}</Text>
         {subtitle ? (
-          <Text variant="detail" color="secondaryText">
+          <Text variant="detail" color="secondaryText" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

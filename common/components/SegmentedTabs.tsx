@@ -54,5 +54,10 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 4,
     borderRadius: RADII.control,
   },
-  selected: { backgroundColor: colors.card },
+  selected: {
+    backgroundColor: colors.card,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colors.inputBorder,
+  },
 }));

@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, Switch, View } from 'react-native';
-import { PRESSED_OPACITY, useColors } from '@/common/theme';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import {
+  createStylesHook,
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  RADII,
+  useColors,
+} from '@/common/theme';
+import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
-  /** The saved value. The switch moves only when it changes. */
   isOn: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control, because a switch alone is smaller than the minimum target. */
+/** The whole row is the control. Unlike a native switch, it moves only once the value is saved. */
 export function SwitchRow({
   isOn,
   isDisabled,
@@ -19,7 +25,23 @@ export function SwitchRow({
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactNode {
+  const styles = useStyles();
   const colors = useColors();
+  const track = (
+    <View
+      aria-hidden
+      style={[styles.track, isOn && styles.activeTrack, isDisabled && styles.disabled]}
+    >
+      <View style={styles.thumb}>
+        {isBusy ? (
+          <ActivityIndicator color={colors.primary} />
+        ) : (
+          isOn && <Icon name="checkmark" color="primary" size={16} />
+        )}
+      </View>
+    </View>
+  );
+
   return (
     <Pressable
       role="switch"
@@ -29,34 +51,22 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <ListRow
-        {...rowProps}
-        trailing={
-          <View aria-hidden style={styles.indicator}>
-            {isBusy ? (
-              <ActivityIndicator color={colors.primary} />
-            ) : (
-              <Switch
-                value={isOn}
-                disabled={isDisabled}
-                thumbColor={colors.textOnBrand}
-                trackColor={{ true: colors.brandEnd, false: colors.inputBorder }}
-              />
-            )}
-          </View>
-        }
-      />
+      <ListRow {...rowProps} trailing={track} />
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   pressed: { opacity: PRESSED_OPACITY },
-  indicator: {
-    minWidth: 52,
-    minHeight: 32,
+  disabled: { opacity: DISABLED_OPACITY },
+  track: { width: 52, padding: 4, borderRadius: RADII.pill, backgroundColor: colors.inputBorder },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: {
+    width: 24,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'none',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.card,
   },
-});
+}));

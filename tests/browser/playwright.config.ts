@@ -21,6 +21,9 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
     timezoneId: 'Europe/Moscow',
+    // The page is fulfilled by the test, so Chromium treats its loopback frames and images as remote.
+    permissions: ['local-network-access'],
+    reducedMotion: 'reduce',
     launchOptions: { executablePath },
   },
 });

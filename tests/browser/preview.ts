@@ -11,6 +11,12 @@ const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
 export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
 const MIN_TARGET_SIZE = 44;
 
+export const VARIANTS = {
+  ru: { colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  en: { colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  tt: { colorScheme: 'dark', viewport: { width: 320, height: 692 } },
+};
+
 /** Serves the exported files, and forwards `/<service>/…` to that service of the backend. */
 async function handleRoute(route) {
   const { pathname, search } = new URL(route.request().url());
@@ -40,19 +46,27 @@ export async function openPreview(page, language, pupils) {
     const { session } = await createParent(pupils, language);
     Object.assign(storage, {
       installed: '1',
-      'session.v1': JSON.stringify({ ...session, id: 'session-1', isBiometricEnabled: false }),
+      'session.v1': JSON.stringify({
+        ...session,
+        id: 'session-1',
+        refreshedAt: 0,
+        isBiometricEnabled: false,
+      }),
     });
   }
   await page.addInitScript(
     (items) => localStorage.length === 0 && Object.assign(localStorage, items),
     storage,
   );
+  // The preview's biometric prompt is a confirm dialog.
+  page.on('dialog', (dialog) => dialog.accept());
   await page.clock.setSystemTime(PREVIEW_NOW);
   await page.route(`${origin}/**`, handleRoute);
   await page.goto(origin);
 
   /** Returns a pattern for the text of a key such as `auth:phone.title`. */
   function buildPattern(key) {
+    if (key instanceof RegExp) return key;
     const [namespace, keyPath] = key.split(':');
     const resource = JSON.parse(
       readFileSync(path.join(ROOT_DIRECTORY, `i18n/resources/${language}/${namespace}.json`)),
@@ -65,10 +79,10 @@ export async function openPreview(page, language, pupils) {
   }
 
   return {
-    buildPattern,
+    findText: (key) => page.getByText(buildPattern(key)).first().waitFor(),
     pressControl: (role, key) =>
       page
-        .getByRole(role, { name: key instanceof RegExp ? key : buildPattern(key) })
+        .getByRole(role, { name: buildPattern(key) })
         .first()
         .click(),
     typeText: (key, text) => page.getByRole('textbox', { name: buildPattern(key) }).fill(text),

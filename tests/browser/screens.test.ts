@@ -1,27 +1,32 @@
 import { test } from '@playwright/test';
 import { SAMPLE_PUPILS } from '../../dev/sample-data/pupils.ts';
-import { generatePhone, readSmsCode } from '../support/backend/client.ts';
-import { captureScreen, openPreview } from './preview.ts';
+import {
+  createClient,
+  createPupil,
+  generatePhone,
+  readSmsCode,
+} from '../support/backend/client.ts';
+import { captureScreen, openPreview, VARIANTS } from './preview.ts';
 
-const VARIANTS = [
-  { language: 'ru', colorScheme: 'light', viewport: { width: 390, height: 844 } },
-  { language: 'tt', colorScheme: 'dark', viewport: { width: 320, height: 692 } },
-];
+const SIBLINGS = SAMPLE_PUPILS.slice(0, 2);
 
-for (const { language, ...options } of VARIANTS) {
+for (const language of ['ru', 'tt']) {
   test.describe(`screens in ${language} have named controls of 44 points`, () => {
-    test.use(options);
+    test.use(VARIANTS[language]);
 
     test('sign-in and linking', async ({ page }) => {
       const phone = generatePhone();
-      const { pressControl, typeText } = await openPreview(page, language);
+      const { pressControl, typeText, findText } = await openPreview(page, language);
       await typeText('auth:phone.label', phone.slice(2));
       await captureScreen(page, `${language}/sign-in`);
       await pressControl('button', 'auth:phone.submit');
       await typeText('auth:code.label', '123');
       await captureScreen(page, `${language}/code`);
       await typeText('auth:code.label', await readSmsCode(phone));
-      await page.getByRole('tablist').waitFor();
+      await findText('auth:offer.title');
+      await captureScreen(page, `${language}/biometric-offer`);
+      await pressControl('button', 'auth:offer.enable');
+      await findText('children:empty.title');
       await captureScreen(page, `${language}/home-empty`);
       await pressControl('button', 'children:addChild');
       await typeText('children:form.cardNumber', SAMPLE_PUPILS[2].cardNumber);
@@ -29,13 +34,22 @@ for (const { language, ...options } of VARIANTS) {
       await captureScreen(page, `${language}/add-child`);
       await typeText('children:form.birthDate', SAMPLE_PUPILS[2].birthDate);
       await pressControl('button', 'children:form.submit');
+      await findText('common:done');
       await captureScreen(page, `${language}/child-added`);
+      await page.removeAllListeners('dialog');
+      await page.reload();
+      await findText('auth:unlock.title');
+      await captureScreen(page, `${language}/unlock`);
     });
 
     test('attendance and expenses', async ({ page }) => {
-      const { pressControl } = await openPreview(page, language, SAMPLE_PUPILS.slice(0, 2));
-      await pressControl('tab', 'navigation:tabs.Home');
+      const { pressControl, findText } = await openPreview(page, language, SIBLINGS);
+      await findText('home:lunch.title');
       await captureScreen(page, `${language}/home`);
+      await pressControl('button', /^Полезный перекус/);
+      await captureScreen(page, `${language}/story`);
+      await pressControl('button', 'common:close');
+      await captureScreen(page, `${language}/home-stories`);
       await pressControl('tab', 'navigation:tabs.Attendance');
       await captureScreen(page, `${language}/attendance`);
       await pressControl('button', /, 4 (прохода|узу)$/);
@@ -45,6 +59,71 @@ for (const { language, ...options } of VARIANTS) {
       await captureScreen(page, `${language}/expenses`);
       await pressControl('button', /Столовая 2/);
       await captureScreen(page, `${language}/purchase`);
+    });
+
+    test('diary', async ({ page }) => {
+      const { pressControl } = await openPreview(page, language, SIBLINGS);
+      await pressControl('tab', 'navigation:tabs.Diary');
+      for (const view of ['byDay', 'bySubject']) {
+        await pressControl('radio', `diary:views.${view}`);
+        await captureScreen(page, `${language}/grades-${view}`);
+      }
+      for (const tab of ['schedule', 'homework']) {
+        await pressControl('tab', `diary:tabs.${tab}`);
+        await captureScreen(page, `${language}/${tab}`);
+      }
+    });
+
+    test('bans, library and settings', async ({ page }) => {
+      const { pressControl, goBack } = await openPreview(page, language, SIBLINGS);
+      await pressControl('tab', 'navigation:tabs.More');
+      await captureScreen(page, `${language}/more`);
+      await pressControl('button', 'navigation:screens.FoodBans');
+      await pressControl('switch', language === 'ru' ? /^Шоколадный/ : /^Чак-чак/);
+      await captureScreen(page, `${language}/food-bans`);
+      await goBack();
+      await pressControl('button', 'navigation:screens.Library');
+      await captureScreen(page, `${language}/library`);
+      await goBack();
+      await pressControl('button', 'navigation:screens.Settings');
+      await captureScreen(page, `${language}/settings`);
+      await pressControl('button', /^Алия Сафина/);
+      await captureScreen(page, `${language}/child-settings`);
+      await pressControl('button', 'settings:removeChild.label');
+      await captureScreen(page, `${language}/confirmation`);
+    });
+
+    test('clubs and bookings', async ({ page }) => {
+      const { pressControl, findText } = await openPreview(page, language, [await createPupil()]);
+      await pressControl('tab', 'navigation:tabs.More');
+      await pressControl('button', 'navigation:screens.Clubs');
+      await captureScreen(page, `${language}/clubs`);
+      await pressControl('button', /^Шахматный/);
+      await captureScreen(page, `${language}/club`);
+      await pressControl('button', 'clubs:signUp');
+      await pressControl('radio', /: [1-9]/);
+      await captureScreen(page, `${language}/new-booking`);
+      await pressControl('button', 'clubs:signUp');
+      await findText('clubs:requested.title');
+      await captureScreen(page, `${language}/booking-sent`);
+      await pressControl('button', 'navigation:screens.Bookings');
+      await captureScreen(page, `${language}/bookings`);
+    });
+
+    test('pushes and the inbox', async ({ page }) => {
+      const pupil = await createPupil();
+      const { pressControl, findText } = await openPreview(page, language, [pupil]);
+      await pressControl('button', 'navigation:screens.Inbox');
+      await captureScreen(page, `${language}/inbox-empty`);
+      await createClient('simulator').post('/events', {
+        action: 'scriptedDay',
+        childId: pupil.id,
+        date: '2027-01-21',
+        time: '12:10',
+        menuItemId: '',
+      });
+      await findText(/500\s₽/);
+      await captureScreen(page, `${language}/inbox`);
     });
   });
 }

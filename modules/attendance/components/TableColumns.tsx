@@ -25,7 +25,7 @@ export function TableColumns({ day, entry, exit, duration }: TableColumnsProps):
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 16, paddingVertical: 4 },
-  day: { flex: 26, minWidth: 78 },
-  time: { flex: 22, minWidth: 54 },
+  day: { flex: 26, minWidth: 70 },
+  time: { flex: 22, minWidth: 58 },
   duration: { flex: 30, alignItems: 'flex-end' },
 });

@@ -12,6 +12,13 @@ import type { List } from '@balam/contract/route';
 import { api } from '@/common/services/api';
 import { buildRequest } from '@/common/services/apiRequest';
 import { clearCachedData } from '@/common/services/cacheSync';
+import type { AppThunk } from '@/common/services/thunks';
+
+function replaceCachedChild(savedChild: Child): AppThunk<unknown> {
+  return childrenApi.util.updateQueryData('listChildren', undefined, ({ items }) => ({
+    items: items.map((child) => (child.id === savedChild.id ? savedChild : child)),
+  }));
+}
 
 export const childrenApi = api.injectEndpoints({
   endpoints: (builder) => ({
@@ -35,6 +42,11 @@ export const childrenApi = api.injectEndpoints({
       query: ({ childId, ...body }) =>
         buildRequest(updateChildSettingsRoute, { params: { id: childId }, body }),
       invalidatesTags: ['Children'],
+      // Shows the saved change at once, without waiting for the refetch.
+      async onQueryStarted(_, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (result) dispatch(replaceCachedChild(result.data));
+      },
     }),
     unlinkChild: builder.mutation<void, string>({
       query: (id) => buildRequest(unlinkChildRoute, { params: { id } }),

@@ -1,4 +1,5 @@
 import type { Child } from '@balam/contract/children';
+import { getMonthPart } from '@balam/contract/wallClock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,10 +28,11 @@ function ChildDiary({ child, tab }: { child: Child; tab: DiaryTab }): ReactNode 
   const [gradesView, setGradesView] = useGradesView();
 
   const week = getWeekRange(today, weekOffset);
+  const firstDateStyle = getMonthPart(week.from) === getMonthPart(week.to) ? 'day' : 'dayMonth';
   const weekNavigator = (
     <PeriodNavigator
       unit="week"
-      title={`${formatDate(week.from, 'dayMonth')} – ${formatDate(week.to, 'dayMonth')}`}
+      title={`${formatDate(week.from, firstDateStyle)} – ${formatDate(week.to, 'dayMonth')}`}
       onStep={(step) => setWeekOffset(weekOffset + step)}
     />
   );

@@ -34,7 +34,7 @@ export function SpendingSummary({ spending }: { spending: Spending }): ReactNode
           </View>
         ))}
       </View>
-      <SpendingChart days={days} />
+      {days.some((day) => day.cafeteria > 0 || day.transport > 0) && <SpendingChart days={days} />}
     </>
   );
 }

@@ -32,7 +32,7 @@ export const TransactionRow = memo(function TransactionRow({
       icon={icon}
       tone={tone}
       title={title}
-      titleLineCount={1}
+      maxLineCount={1}
       subtitle={joinDetails(getTimePart(occurredAt), detail !== title && detail)}
       trailing={
         <Text variant="bodyStrong" color={amountColor} isTabular>

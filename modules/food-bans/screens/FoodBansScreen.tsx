@@ -9,6 +9,7 @@ import { Text } from '@/common/components/Text';
 import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { groupIntoSections } from '@/common/utils/sections';
 import { ChildScope } from '@/modules/children/components/ChildScope';
+import { ChildSwitcher } from '@/modules/children/components/ChildSwitcher';
 import { MenuItemRow } from '../components/MenuItemRow';
 import { useGetMenuQuery } from '../services/foodBansApi';
 import { matchesSearch } from '../utils/matchesSearch';
@@ -34,6 +35,7 @@ function ChildMenu({ childId }: { childId: string }): ReactNode {
       renderItem={(item) => <MenuItemRow childId={childId} item={item} />}
       header={
         <>
+          <ChildSwitcher />
           <SegmentedTabs
             label={t('navigation:screens.FoodBans')}
             options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}

@@ -8,6 +8,7 @@ import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { createSingleSection } from '@/common/utils/sections';
 import { ChildScope } from '@/modules/children/components/ChildScope';
+import { ChildSwitcher } from '@/modules/children/components/ChildSwitcher';
 import { useListLoansQuery } from '../services/libraryApi';
 
 function LoanRow({ loan }: { loan: LibraryLoan }): ReactNode {
@@ -41,6 +42,7 @@ function ChildLoans({ childId }: { childId: string }): ReactNode {
       sections={createSingleSection(query.currentData?.items)}
       getItemKey={({ id }) => id}
       renderItem={(loan) => <LoanRow loan={loan} />}
+      header={<ChildSwitcher />}
       emptyMessage={
         <StateMessage
           icon="library-outline"

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/common/components/Card';
 import { ListRow } from '@/common/components/ListRow';
@@ -8,7 +7,7 @@ import { useAppDispatch } from '@/common/hooks/useAppDispatch';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import { api } from '@/common/services/api';
 import type { PushMessage } from '@/common/services/deviceServices';
-import { createStylesHook } from '@/common/theme';
+import { createStylesHook, OVERLAY_SHADOW } from '@/common/theme';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { NOTIFICATION_KINDS } from '../utils/notificationKinds';
@@ -53,23 +52,29 @@ export function PushListener(): ReactNode {
     openNotification(message);
   }
 
+  if (messages.length === 0) return null;
   return (
-    <View style={[styles.banners, { top }]}>
+    <Card isList style={[styles.banner, { top }]}>
       {messages.map((message) => (
-        <Card key={message.id} isList style={styles.banner}>
-          <ListRow
-            icon={NOTIFICATION_KINDS[message.type].icon}
-            tone={NOTIFICATION_KINDS[message.type].tone}
-            title={message.text}
-            onPress={() => openBanner(message)}
-          />
-        </Card>
+        <ListRow
+          key={message.id}
+          icon={NOTIFICATION_KINDS[message.type].icon}
+          tone={NOTIFICATION_KINDS[message.type].tone}
+          title={message.text}
+          onPress={() => openBanner(message)}
+        />
       ))}
-    </View>
+    </Card>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  banners: { position: 'absolute', left: 12, right: 12 },
-  banner: { marginTop: 8, borderWidth: 1, borderColor: colors.inputBorder },
+  banner: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    marginTop: 8,
+    backgroundColor: colors.primaryFill,
+    boxShadow: OVERLAY_SHADOW,
+  },
 }));
