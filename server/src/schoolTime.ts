@@ -1,6 +1,7 @@
 import { getDatePart, getMonthPart } from '@balam/contract/wallClock';
 import { tz, tzOffset } from '@date-fns/tz';
 import { addDays, addMinutes, addMonths, getDaysInMonth, parseISO } from 'date-fns';
+import { LRUCache } from 'lru-cache';
 
 /** `start` is inclusive and `end` exclusive. */
 export interface InstantRange {
@@ -8,12 +9,19 @@ export interface InstantRange {
   end: Date;
 }
 
+// Looking an offset up through Intl is slow, and offsets change only on quarter hours.
+const OFFSET_PERIOD_MS = 15 * 60_000;
+const offsetsByPeriod = new LRUCache<string, number>({ max: 20_000 });
+
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }
 
 export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  return Math.trunc(tzOffset(timeZone, instant));
+  const key = `${timeZone} ${Math.floor(instant.getTime() / OFFSET_PERIOD_MS)}`;
+  const offsetMinutes = offsetsByPeriod.get(key) ?? Math.trunc(tzOffset(timeZone, instant));
+  offsetsByPeriod.set(key, offsetMinutes);
+  return offsetMinutes;
 }
 
 /** Formats `instant` to the second with the offset of `timeZone`: `2025-03-04T07:58:00+03:00`. */

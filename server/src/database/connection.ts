@@ -1,12 +1,6 @@
-import {
-  CamelCasePlugin,
-  CompiledQuery,
-  HandleEmptyInListsPlugin,
-  Kysely,
-  MysqlDialect,
-  replaceWithNoncontingentExpression,
-} from 'kysely';
+import { CompiledQuery, Kysely } from 'kysely';
 import { createPool, type ConnectionOptions } from 'mysql2';
+import { EmptyListMysqlDialect } from './dialect.ts';
 import type { Tables } from './tables/index.ts';
 
 /** A connection pool or an open transaction. */
@@ -36,16 +30,12 @@ export function buildConnectionOptions(databaseUrl: string): ConnectionOptions {
 
 export function connectDatabase(databaseUrl: string): Database {
   return new Kysely<Tables>({
-    dialect: new MysqlDialect({
+    dialect: new EmptyListMysqlDialect({
       pool: createPool({ ...buildConnectionOptions(databaseUrl), connectionLimit: POOL_SIZE }),
       onCreateConnection: async (connection) => {
         for (const statement of SESSION_STATEMENTS)
           await connection.executeQuery(CompiledQuery.raw(statement));
       },
     }),
-    plugins: [
-      new CamelCasePlugin({ maintainNestedObjectKeys: true }),
-      new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression }),
-    ],
   });
 }

@@ -4,7 +4,7 @@ import apn, {
   type ResponseFailure,
 } from '@parse/node-apn';
 import { getUnixTime } from 'date-fns';
-import { withTimeout } from 'es-toolkit';
+import pTimeout from 'p-timeout';
 import { PUSH_TIMEOUT_MS, type Push, type PushResult, type PushSender } from './pushSender.ts';
 
 interface ApnsOptions extends Pick<ProviderOptions, 'token' | 'ca'> {
@@ -63,7 +63,7 @@ export function createApnsSender({
     manageChannelsPort: port,
     // Without this, node-apn repeats a 429 or 500 at once.
     connectionRetryLimit: 0,
-    // It does not cover connecting, so it only releases streams that `withTimeout` has abandoned.
+    // It does not cover connecting, so it only releases streams that our own timeout has abandoned.
     requestTimeout: timeoutMs * 2,
   };
   let connection = { provider: new apn.Provider(providerOptions), timeoutCount: 0 };
@@ -74,13 +74,12 @@ export function createApnsSender({
       try {
         const {
           failed: [failure],
-        } = await withTimeout(
-          () =>
-            usedConnection.provider.send(
-              buildNotification(push, bundleId),
-              encodeURIComponent(push.token),
-            ),
-          timeoutMs,
+        } = await pTimeout(
+          usedConnection.provider.send(
+            buildNotification(push, bundleId),
+            encodeURIComponent(push.token),
+          ),
+          { milliseconds: timeoutMs },
         );
         usedConnection.timeoutCount = 0;
         return failure ? classifyFailure(failure) : { status: 'sent' };

@@ -1,5 +1,6 @@
 import { ANDROID_CHANNEL_ID } from '@balam/contract/notifications';
-import { attempt, withTimeout } from 'es-toolkit';
+import { attempt } from 'es-toolkit';
+import pTimeout from 'p-timeout';
 import { Pool } from 'undici';
 import { z } from 'zod';
 import { PUSH_TIMEOUT_MS, type Push, type PushResult, type PushSender } from './pushSender.ts';
@@ -79,5 +80,5 @@ export function createFcmSender({
       : classifyFailure(statusCode, text, headers['retry-after']);
   }
 
-  return { sendPush: (push) => withTimeout(() => postMessage(push), timeoutMs) };
+  return { sendPush: (push) => pTimeout(postMessage(push), { milliseconds: timeoutMs }) };
 }

@@ -9,6 +9,7 @@ import {
   type PaymentRequest,
   type PaymentState,
 } from '@balam/contract/operator';
+import { request } from 'undici';
 import { ApiError, OPERATOR_UNAVAILABLE } from '../http/errors.ts';
 
 /**
@@ -43,18 +44,20 @@ export function createOperatorGateway(
 ): OperatorGateway {
   async function callOperator<Result>(call: OperatorCall<Result>): Promise<Result> {
     try {
-      const response = await fetch(baseUrl.replace(/\/$/, '') + call.path, {
+      const { statusCode, body } = await request(baseUrl.replace(/\/$/, '') + call.path, {
         method: call.method,
-        headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+        headers: {
+          Authorization: `Bearer ${token}`,
+          'Content-Type': call.body && 'application/json',
+        },
         body: JSON.stringify(call.body),
-        redirect: 'error',
         signal: AbortSignal.timeout(timeoutMs),
       });
-      const text = await response.text();
-      if (response.ok) return call.parseBody(text);
+      const text = await body.text();
+      if (statusCode < 300) return call.parseBody(text);
 
-      const result = call.resultsByStatus?.[response.status];
-      if (result === undefined) throw new Error(`Operator answered with status ${response.status}`);
+      const result = call.resultsByStatus?.[statusCode];
+      if (result === undefined) throw new Error(`Operator answered with status ${statusCode}`);
       return result;
     } catch (error) {
       // A SyntaxError quotes the response body, which can contain a card number.

@@ -1,3 +1,5 @@
+import { request } from 'undici';
+
 export interface SmsGateway {
   /** Rejects unless the gateway accepted or queued the message. */
   sendSms: (phone: string, text: string) => Promise<void>;
@@ -20,10 +22,10 @@ export function createKannelGateway(
       url.searchParams.set('coding', UCS2_CODING);
       url.searchParams.set('charset', 'UTF-8');
 
-      const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
-      const body = await response.text();
-      if (!response.ok || !ACCEPTED_OR_QUEUED_PATTERN.test(body)) {
-        throw new Error(`Kannel did not accept the message, status ${response.status}`);
+      const { statusCode, body } = await request(url, { signal: AbortSignal.timeout(timeoutMs) });
+      const isAccepted = ACCEPTED_OR_QUEUED_PATTERN.test(await body.text());
+      if (statusCode >= 300 || !isAccepted) {
+        throw new Error(`Kannel did not accept the message, status ${statusCode}`);
       }
     },
   };

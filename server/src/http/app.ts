@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import buildSerializer, { type Schema } from 'fast-json-stringify';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -7,8 +8,8 @@ import Fastify, {
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { ServerContext } from '../context.ts';
 import { validateInput } from '../validation.ts';
 import { handleError } from './errorHandler.ts';
@@ -45,7 +46,12 @@ export function createHttpApp({ logger, settings }: ServerContext): HttpApp {
 
   app.register(helmet);
   app.removeContentTypeParser('text/plain');
-  app.setSerializerCompiler(serializerCompiler);
+  // The serializer writes only the fields that the contract names.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) =>
+    buildSerializer(
+      z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' }) as Schema,
+    ),
+  );
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'request' }) => (input) => {
     const result = validateInput(schema, input, httpPart);
     return result.isValid

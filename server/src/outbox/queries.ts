@@ -23,14 +23,14 @@ export function claimOutboxRows(
   return runTransaction(database, async (transaction) => {
     const { rows } = await sql<{ id: number }>`
       SELECT id FROM ${sql.table(table)} FORCE INDEX (due)
-      WHERE channel = ${channel} AND due_at <= ${now}
-      ORDER BY due_at LIMIT ${limit} FOR UPDATE SKIP LOCKED`.execute(transaction);
+      WHERE channel = ${channel} AND dueAt <= ${now}
+      ORDER BY dueAt LIMIT ${limit} FOR UPDATE SKIP LOCKED`.execute(transaction);
     const rowIds = rows.map((row) => row.id);
     if (rowIds.length === 0) return rowIds;
 
     await transaction
       .updateTable(table)
-      .set({ dueAt: addMilliseconds(now, LEASE_DURATION_MS), attemptCount: sql`attempt_count + 1` })
+      .set({ dueAt: addMilliseconds(now, LEASE_DURATION_MS), attemptCount: sql`attemptCount + 1` })
       .where('id', 'in', rowIds)
       .execute();
     return rowIds;

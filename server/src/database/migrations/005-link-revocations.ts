@@ -5,11 +5,11 @@ export const linkRevocationsMigration: Migration = {
   async up(database) {
     await createTable(
       database,
-      'link_revocations',
-      `child_id ${IDENTIFIER} NOT NULL,
-       phone_hash BINARY(32) NOT NULL,
-       PRIMARY KEY (child_id, phone_hash),
-       FOREIGN KEY (child_id) REFERENCES children (id)`,
+      'linkRevocations',
+      `childId ${IDENTIFIER} NOT NULL,
+       phoneHash BINARY(32) NOT NULL,
+       PRIMARY KEY (childId, phoneHash),
+       FOREIGN KEY (childId) REFERENCES children (id)`,
     );
   },
 };

@@ -4,6 +4,6 @@ import type { NotificationTables } from './notifications.ts';
 import type { ParentTables } from './parents.ts';
 import type { SchoolLifeTables } from './schoolLife.ts';
 
-/** Names are camelCase here and snake_case in MySQL. Every `Date` is stored in UTC. */
+/** Every `Date` is stored in UTC. */
 export interface Tables
   extends ParentTables, ChildTables, NotificationTables, MoneyTables, SchoolLifeTables {}

@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection.ts';
 import { NO_LESSON_INDEX } from '../../database/tables/schoolLife.ts';
 
 function buildRangeCondition(childId: string, { from, to }: DateRange): RawBuilder<boolean> {
-  return sql`child_id = ${childId} AND date BETWEEN ${from} AND ${to}`;
+  return sql`childId = ${childId} AND date BETWEEN ${from} AND ${to}`;
 }
 
 export async function listGrades(

@@ -1,6 +1,6 @@
 import { getHealthRoute } from '@balam/contract/health';
-import { withTimeout } from 'es-toolkit';
 import { sql } from 'kysely';
+import pTimeout from 'p-timeout';
 import type { Feature } from '../../feature.ts';
 import { ApiError, type ErrorDefinition } from '../../http/errors.ts';
 
@@ -22,7 +22,7 @@ export const healthFeature: Feature = {
       ...getHealthRoute,
       handler: async () => {
         try {
-          await withTimeout(() => sql`SELECT 1`.execute(database), DATABASE_TIMEOUT_MS);
+          await pTimeout(sql`SELECT 1`.execute(database), { milliseconds: DATABASE_TIMEOUT_MS });
         } catch (cause) {
           throw new ApiError(DATABASE_UNAVAILABLE, { cause });
         }

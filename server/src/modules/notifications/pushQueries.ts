@@ -37,8 +37,17 @@ export function listQueuedPushes(
 }
 
 /** Replaces the session's previous token, and takes the token from any other session. */
-export function savePushToken(database: Database, row: Tables['pushTokens']): Promise<void> {
-  return runTransaction(database, async (transaction) => {
+export async function savePushToken(database: Database, row: Tables['pushTokens']): Promise<void> {
+  // Every cold start registers the same token again, which takes one statement.
+  const { numUpdatedRows } = await database
+    .updateTable('pushTokens')
+    .set({ platform: row.platform, registeredAt: row.registeredAt })
+    .where('sessionId', '=', row.sessionId)
+    .where('token', '=', row.token)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) return;
+
+  await runTransaction(database, async (transaction) => {
     if (!(await lockSession(transaction, row.sessionId))) return;
     await transaction.deleteFrom('pushTokens').where('sessionId', '=', row.sessionId).execute();
     await transaction.deleteFrom('pushTokens').where('token', '=', row.token).execute();

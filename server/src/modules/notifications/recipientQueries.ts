@@ -28,12 +28,13 @@ export async function findRecipientsByChild(
     .execute();
 
   const recipientsByChild = new Map<string, Recipient[]>();
-  for (const { sessionId, platform, ...link } of rows) {
+  for (const link of rows) {
+    const { sessionId, platform } = link;
     const recipients = recipientsByChild.get(link.childId) ?? [];
     const devices = sessionId !== null && platform !== null ? [{ sessionId, platform }] : [];
     const recipient = recipients.find(({ parentId }) => parentId === link.parentId);
     if (recipient) recipient.devices.push(...devices);
-    else recipients.push({ ...link, devices });
+    else recipients.push(Object.assign(link, { devices }));
     recipientsByChild.set(link.childId, recipients);
   }
   return recipientsByChild;

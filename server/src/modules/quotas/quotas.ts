@@ -1,6 +1,6 @@
+import { upsertRows } from '../../database/bulkWrite.ts';
 import type { Database } from '../../database/connection.ts';
 import type { DatabaseTransaction } from '../../database/transaction.ts';
-import { upsertRows } from '../../database/bulkWrite.ts';
 import { hashText } from '../../hash.ts';
 import { createRetryError, RATE_LIMITED } from '../../http/errors.ts';
 
@@ -11,74 +11,67 @@ export interface Quota {
   windowMs: number;
 }
 
-/** Locks the quota's row and returns the epoch times of its usages in the window, oldest first. */
-async function lockUsageTimes(
+/** Locks the quotas' rows and replaces the epoch times of each one's usages within its window. */
+async function updateUsageTimes(
   transaction: DatabaseTransaction,
-  quota: Quota,
+  quotas: Quota[],
   now: Date,
-): Promise<number[]> {
-  const keyHash = hashText(quota.key);
+  getNewTimes: (usageTimes: number[], quota: Quota) => number[],
+): Promise<void> {
+  const keyHashes = quotas.map((quota) => hashText(quota.key));
   await upsertRows(
     transaction,
     'quotas',
-    [{ keyHash, usageTimesJson: '[]', expiresAt: now }],
+    keyHashes.map((keyHash) => ({ keyHash, usageTimesJson: '[]', expiresAt: now })),
     ['keyHash'],
   );
-  const { usageTimesJson } = await transaction
+  const storedRows = await transaction
     .selectFrom('quotas')
-    .select('usageTimesJson')
-    .where('keyHash', '=', keyHash)
-    .executeTakeFirstOrThrow();
-  return (JSON.parse(usageTimesJson) as number[]).filter(
-    (time) => time + quota.windowMs > now.getTime(),
-  );
-}
-
-async function saveUsageTimes(
-  transaction: DatabaseTransaction,
-  quota: Quota,
-  usageTimes: number[],
-): Promise<void> {
-  await transaction
-    .updateTable('quotas')
-    .set({
-      usageTimesJson: JSON.stringify(usageTimes),
-      expiresAt: new Date(Math.max(0, ...usageTimes) + quota.windowMs),
-    })
-    .where('keyHash', '=', hashText(quota.key))
+    .selectAll()
+    .where('keyHash', 'in', keyHashes)
     .execute();
+
+  const rows = quotas.map((quota) => {
+    const keyHash = hashText(quota.key);
+    const storedJson =
+      storedRows.find((row) => row.keyHash.equals(keyHash))?.usageTimesJson ?? '[]';
+    const storedTimes = JSON.parse(storedJson) as number[];
+    const newTimes = getNewTimes(
+      storedTimes.filter((time) => time + quota.windowMs > now.getTime()),
+      quota,
+    );
+    return {
+      keyHash,
+      usageTimesJson: JSON.stringify(newTimes),
+      expiresAt: new Date(Math.max(0, ...newTimes) + quota.windowMs),
+    };
+  });
+  await upsertRows(transaction, 'quotas', rows, ['usageTimesJson', 'expiresAt']);
 }
 
 /** Records one usage of each quota at `now`, or throws `RATE_LIMITED`. */
-export async function reserveQuotas(
+export function reserveQuotas(
   transaction: DatabaseTransaction,
   quotas: Quota[],
   now: Date,
 ): Promise<void> {
-  for (const quota of quotas) {
-    const usageTimes = await lockUsageTimes(transaction, quota, now);
-    if (usageTimes.length >= quota.limit) {
-      throw createRetryError(RATE_LIMITED, new Date(Math.min(...usageTimes) + quota.windowMs), now);
-    }
-    await saveUsageTimes(transaction, quota, [...usageTimes, now.getTime()]);
-  }
+  return updateUsageTimes(transaction, quotas, now, (usageTimes, { limit, windowMs }) => {
+    if (usageTimes.length >= limit)
+      throw createRetryError(RATE_LIMITED, new Date(Math.min(...usageTimes) + windowMs), now);
+    return [...usageTimes, now.getTime()];
+  });
 }
 
 /** Removes the usages that `reserveQuotas` recorded at `reservedAt`. */
-export async function releaseQuotas(
+export function releaseQuotas(
   transaction: DatabaseTransaction,
   quotas: Quota[],
   reservedAt: Date,
 ): Promise<void> {
-  for (const quota of quotas) {
-    const usageTimes = await lockUsageTimes(transaction, quota, reservedAt);
+  return updateUsageTimes(transaction, quotas, reservedAt, (usageTimes) => {
     const releasedIndex = usageTimes.indexOf(reservedAt.getTime());
-    await saveUsageTimes(
-      transaction,
-      quota,
-      usageTimes.filter((_, index) => index !== releasedIndex),
-    );
-  }
+    return usageTimes.filter((_, index) => index !== releasedIndex);
+  });
 }
 
 export async function deleteExpiredQuotas(database: Database, now: Date): Promise<void> {
