@@ -46,8 +46,19 @@ export const monthSchema = z
 
 export const timeSchema = z.iso.time({ precision: -1, error: 'must be a time in HH:mm format' });
 
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'must be an ISO 8601 instant with an offset or Z' })
+/** Rewrites the forms that other systems emit, such as `07:58+03` or `+0300`, as RFC 3339. */
+function normalizeInstant(text: string): string {
+  const match = /^(.{10})[T ](\d\d:\d\d)(:[\d.,]+)?(?:Z|([+-]\d\d):?(\d\d)?)$/i.exec(text);
+  if (!match) return text;
+
+  const [, date, time, seconds = ':00', offsetHours, offsetMinutes = '00'] = match;
+  return `${date}T${time}${seconds.replace(',', '.')}${offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z'}`;
+}
+
+export const instantSchema = z
+  .string()
+  .overwrite(normalizeInstant)
+  .check(z.iso.datetime({ offset: true, error: 'must be an ISO 8601 instant with an offset or Z' }))
   .refine(hasSupportedYear, YEAR_REQUIREMENT);
 
 function isTimeZoneName(timeZone: string): boolean {

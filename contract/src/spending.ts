@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateSchema, monthSchema } from './primitives.ts';
 import { idParamsSchema, type Route } from './route.ts';
 
-/** Amounts are positive and net of refunds. `days` has every date of the month, ascending. */
+/** Debits count as positive and refunds as negative. `days` has every date of the month, ascending. */
 const spendingSchema = z.object({
   month: monthSchema,
   cafeteriaTotal: z.int(),

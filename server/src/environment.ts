@@ -7,11 +7,30 @@ import { validateInput } from './validation.ts';
 const MIN_SECRET_LENGTH = 32;
 const secretSchema = z.string().min(MIN_SECRET_LENGTH);
 
-/** Accepts `\n` for a line break, as a service account file and most secret stores write it. */
-export const privateKeySchema = z
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyListSchema = z
   .string()
-  .overwrite((pem) => pem.replaceAll('\\n', '\n'))
-  .refine((pem) => attempt(() => createPrivateKey(pem))[0] === null, 'must be a PEM private key');
+  .refine(
+    (list) => list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
+    'must list IP addresses, CIDR ranges or loopback',
+  );
+
+/** Accepts `\n` for a line break, as a service account file and most secret stores write it. */
+export function createPrivateKeySchema(keyType: 'ec' | 'rsa'): z.ZodString {
+  return z
+    .string()
+    .overwrite((pem) => pem.replaceAll('\\n', '\n'))
+    .refine(
+      (pem) => attempt(() => createPrivateKey(pem))[1]?.asymmetricKeyType === keyType,
+      `must be a PEM private key of type ${keyType}`,
+    );
+}
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z
@@ -32,7 +51,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   OPERATOR_URL: urlSchema,
   OPERATOR_TOKEN: z.string().min(1),
   SMS_GATEWAY_URL: urlSchema,
-  TRUST_PROXY: z.string().min(1).default('loopback'),
+  TRUST_PROXY: proxyListSchema.default('loopback'),
 });
 
 /** Parses `process.env`, or exits naming each invalid variable. Values are secret and not printed. */

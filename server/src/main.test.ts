@@ -22,3 +22,12 @@ it('names an invalid variable without printing its value', async () => {
   expect(stderr).toContain('FEED_TOKEN must have a length of at least 32');
   expect(stderr).not.toContain('short-secret');
 });
+
+it.each(['TRUST_PROXY', 'APNS_PRIVATE_KEY', 'FCM_PRIVATE_KEY', 'DATABASE_URL'])(
+  'names a malformed %s',
+  async (name) => {
+    const { stderr } = await startServer({ [name]: 'true' });
+
+    expect(stderr).toContain(`Environment variable ${name} must`);
+  },
+);

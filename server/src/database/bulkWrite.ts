@@ -1,6 +1,14 @@
-import { sql, type Insertable, type UpdateObject } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database } from './connection.ts';
 import type { Tables } from './tables/index.ts';
+
+/** Every row must have the keys of the first. mysql2 expands the nested array into escaped tuples. */
+function buildInsert(table: string, rows: Record<string, unknown>[]): RawBuilder<unknown> {
+  const columns = Object.keys(rows[0] ?? {});
+  const values = rows.map((row) => columns.map((column) => row[column]));
+  const columnList = sql.join(columns.map((column) => sql.ref(column)));
+  return sql`INSERT INTO ${sql.table(table)} (${columnList}) VALUES ${values}`;
+}
 
 /** Inserts `rows` with one statement. */
 export async function insertRows<Table extends keyof Tables>(
@@ -9,7 +17,7 @@ export async function insertRows<Table extends keyof Tables>(
   rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  await database.insertInto(table).values(rows).execute();
+  await buildInsert(table, rows).execute(database);
 }
 
 /** Inserts `rows` with one statement; a row whose key exists overwrites only `updatedColumns`. */
@@ -20,12 +28,10 @@ export async function upsertRows<Table extends keyof Tables>(
   updatedColumns: (keyof Tables[Table] & string)[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const updates = Object.fromEntries(
-    updatedColumns.map((column) => [column, sql`VALUES(${sql.ref(column)})`]),
+  const updates = updatedColumns.map(
+    (column) => sql`${sql.ref(column)} = VALUES(${sql.ref(column)})`,
   );
-  await database
-    .insertInto(table)
-    .values(rows)
-    .onDuplicateKeyUpdate(updates as UpdateObject<Tables, Table>)
-    .execute();
+  await sql`${buildInsert(table, rows)} ON DUPLICATE KEY UPDATE ${sql.join(updates)}`.execute(
+    database,
+  );
 }

@@ -14,7 +14,7 @@ class EmptyListCompiler extends MysqlQueryCompiler {
 
 /**
  * Makes `IN` with an empty list match nothing, where MySQL would reject `IN ()`. Kysely's plugin
- * for this copies the tree of every query, which costs a tenth of the server's CPU time.
+ * for this copies the tree of every query, which is too slow for the morning peak.
  */
 export class EmptyListMysqlDialect extends MysqlDialect {
   override createQueryCompiler(): QueryCompiler {

@@ -25,7 +25,7 @@ export async function runTransaction<Result>(
       return await database.transaction().execute(callback);
     } catch (error) {
       if (attemptCount === MAX_ATTEMPT_COUNT || !isRetryableError(error)) throw error;
-      // The jitter keeps the victims of one deadlock from colliding again.
+      // The jitter keeps transactions that deadlocked together from retrying together.
       await delay(randomInt(BASE_RETRY_DELAY_MS * 2 ** attemptCount));
     }
   }

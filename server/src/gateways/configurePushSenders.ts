@@ -2,13 +2,13 @@ import { urlSchema } from '@balam/contract/primitives';
 import type { FastifyBaseLogger } from 'fastify';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
-import { privateKeySchema, readEnvironment } from '../environment.ts';
+import { createPrivateKeySchema, readEnvironment } from '../environment.ts';
 import { createApnsSender } from './apnsSender.ts';
 import { createFcmSender } from './fcmSender.ts';
 import type { PushSender, PushSenders } from './pushSender.ts';
 
 const apnsEnvironmentSchema = z.object({
-  APNS_PRIVATE_KEY: privateKeySchema,
+  APNS_PRIVATE_KEY: createPrivateKeySchema('ec'),
   APNS_KEY_ID: z.string().min(1),
   APNS_TEAM_ID: z.string().min(1),
   APNS_BUNDLE_ID: z.string().min(1),
@@ -16,7 +16,7 @@ const apnsEnvironmentSchema = z.object({
 });
 
 const fcmEnvironmentSchema = z.object({
-  FCM_PRIVATE_KEY: privateKeySchema,
+  FCM_PRIVATE_KEY: createPrivateKeySchema('rsa'),
   FCM_CLIENT_EMAIL: z.string().min(1),
   FCM_PROJECT_ID: z.string().min(1),
 });

@@ -13,6 +13,7 @@ interface FcmOptions {
 }
 
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
+const MAX_CONNECTION_COUNT = 250;
 
 const errorBodySchema = z.object({
   error: z.object({
@@ -60,7 +61,11 @@ export function createFcmSender({
   getAccessToken,
   timeoutMs = PUSH_TIMEOUT_MS,
 }: FcmOptions): PushSender {
-  const pool = new Pool(url, { headersTimeout: timeoutMs, bodyTimeout: timeoutMs });
+  const pool = new Pool(url, {
+    connections: MAX_CONNECTION_COUNT,
+    headersTimeout: timeoutMs,
+    bodyTimeout: timeoutMs,
+  });
 
   async function postMessage(push: Push): Promise<PushResult> {
     const { statusCode, headers, body } = await pool.request({
@@ -73,7 +78,7 @@ export function createFcmSender({
       body: JSON.stringify({ message: buildMessage(push) }),
     });
     const text = await body.text();
-    // FCM acknowledges with the message's name; any other 200 came from something in between.
+    // FCM acknowledges with the message's name; any other 200 came from a proxy.
     const isAcknowledged = statusCode === 200 && text.includes('"name"');
     return isAcknowledged
       ? { status: 'sent' }

@@ -37,6 +37,7 @@ export function createHttpApp({ logger, settings }: ServerContext): HttpApp {
     // Unknown fields are ignored, so one record with such a key must not fail its whole batch.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
+    return503OnClosing: false,
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_PARENT_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -63,9 +64,11 @@ export function createHttpApp({ logger, settings }: ServerContext): HttpApp {
     throw new ApiError(NOT_FOUND);
   });
 
-  // Keeps a child's data out of the phone's HTTP cache, which sign-out does not clear.
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onSend', async (_request, reply) => {
+    // Keeps a child's data out of the phone's HTTP cache, which sign-out does not clear.
     reply.header('Cache-Control', 'no-store');
+    // A connection that stayed open after its last response would delay the shutdown.
+    if (!app.server.listening) reply.header('Connection', 'close');
   });
 
   // Logs the route pattern, because a URL can contain personal data.

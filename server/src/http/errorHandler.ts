@@ -17,7 +17,7 @@ function buildErrorResponse(
     return { statusCode: 500, code: 'INTERNAL_ERROR', message: 'Internal server error' };
   }
   return {
-    statusCode,
+    statusCode: statusCode === 413 ? 413 : 400,
     code: statusCode === 413 ? 'PAYLOAD_TOO_LARGE' : 'VALIDATION_FAILED',
     message:
       error.code === 'FST_ERR_CTP_BODY_TOO_LARGE'

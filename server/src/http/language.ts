@@ -6,7 +6,7 @@ export type LocalizedText = Record<Language, string>;
 
 /** Returns the language of `Accept-Language`, else the parent's, else the default. */
 export function getRequestLanguage(request: FastifyRequest): Language {
-  if (request.routeOptions.config.access === 'operator') return 'en';
+  if (request.url.startsWith('/feed/')) return 'en';
 
   // `session` is unset on a public route and before authentication.
   const fallback = request.session?.language ?? DEFAULT_LANGUAGE;

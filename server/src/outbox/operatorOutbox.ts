@@ -1,7 +1,11 @@
 import type { ServerContext } from '../context.ts';
+import { insertRows } from '../database/bulkWrite.ts';
 import type { Tables } from '../database/tables/index.ts';
+import type { DatabaseTransaction } from '../database/transaction.ts';
 import { calculateRetryTime, type BackoffPolicy } from './backoff.ts';
 import type { OutboxConsumer } from './worker.ts';
+
+type OperatorChannel = Tables['operatorOutbox']['channel'];
 
 /** Resolves with `repeat` when the operator answered but the call has to be made again. */
 export type OperatorCall = (
@@ -12,9 +16,18 @@ export type OperatorCall = (
 const MAX_CONCURRENT_CALL_COUNT = 20;
 const BACKOFF: BackoffPolicy = { initialDelayMs: 2000, maxDelayMs: 120_000 };
 
-/** Creates a consumer that repeats `callOperator` with backoff until it is done; it never gives up. */
+export function enqueueOperatorCall(
+  transaction: DatabaseTransaction,
+  channel: OperatorChannel,
+  subjectId: string,
+  dueAt: Date,
+): Promise<void> {
+  return insertRows(transaction, 'operatorOutbox', [{ channel, subjectId, dueAt }]);
+}
+
+/** Creates a consumer that repeats `callOperator` with backoff and no limit on attempts. */
 export function createOperatorConsumer(
-  channel: Tables['operatorOutbox']['channel'],
+  channel: OperatorChannel,
   callOperator: OperatorCall,
 ): OutboxConsumer {
   async function deliverRow(

@@ -10,7 +10,7 @@ export interface OutboxQueue {
   channel: string;
 }
 
-/** Longer than any delivery. The rows of a worker that dies become due again after it. */
+/** Longer than any delivery. The rows of a worker that crashes become due again after it. */
 const LEASE_DURATION_MS = 30_000;
 
 /** Leases up to `limit` due rows to the caller and returns their ids. Safe on several instances. */

@@ -12,7 +12,7 @@ export type Delivery = () => Promise<Date | null>;
 
 export interface OutboxConsumer extends OutboxQueue {
   maxConcurrency: number;
-  /** Whether feed batches write its rows, so that it should look as soon as one commits. */
+  /** Whether feed batches write its rows, so that it should poll as soon as one commits. */
   wakesOnFeedCommit: boolean;
   /** Maps claimed row ids to deliveries. A row without one is obsolete and is deleted. */
   loadDeliveries: (context: ServerContext, rowIds: number[]) => Promise<Map<number, Delivery>>;

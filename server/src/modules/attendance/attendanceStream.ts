@@ -10,7 +10,7 @@ import {
   type RecordOutcome,
 } from '../feed/stream.ts';
 import { notifyLinkedParents, type ChildEvent } from '../notifications/creation.ts';
-import { listOverlappingRows, type AttendanceRow } from './queries.ts';
+import { listMatchingRows, type AttendanceRow } from './queries.ts';
 import { getEpochMinute } from './rules.ts';
 
 function buildRow({ childId, direction, at, gate }: AttendanceRecord): AttendanceRow {
@@ -40,7 +40,7 @@ async function ingestAttendanceEvents(
     transaction,
     records.map((record) => record.childId),
   );
-  const storedRows = await listOverlappingRows(transaction, records.map(buildRow));
+  const storedRows = await listMatchingRows(transaction, records.map(buildRow));
   const storedRowsByKey = new Map(storedRows.map((row) => [getMergeKey(row), row]));
   const changedRowsByKey = new Map<string, AttendanceRow>();
 

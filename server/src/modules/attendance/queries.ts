@@ -1,5 +1,6 @@
 import type { AttendanceEvent } from '@balam/contract/attendance';
 import type { Database } from '../../database/connection.ts';
+import { buildKeyCondition } from '../../database/keyCondition.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { formatInstant, type InstantRange } from '../../schoolTime.ts';
 import type { LinkedChild } from '../children/access.ts';
@@ -29,21 +30,14 @@ export async function listAttendanceEvents(
   }));
 }
 
-/** Returns the stored events of the same children within the time span of `rows`. */
-export function listOverlappingRows(
+/** Returns the stored events with the child, minute and direction of any of `rows`. */
+export function listMatchingRows(
   database: Database,
   rows: AttendanceRow[],
 ): Promise<AttendanceRow[]> {
-  const epochMinutes = rows.map((row) => row.epochMinute);
   return database
     .selectFrom('attendanceEvents')
     .selectAll()
-    .where(
-      'childId',
-      'in',
-      rows.map((row) => row.childId),
-    )
-    .where('epochMinute', '>=', Math.min(...epochMinutes))
-    .where('epochMinute', '<=', Math.max(...epochMinutes))
+    .where(buildKeyCondition(['childId', 'epochMinute', 'direction'], rows))
     .execute();
 }

@@ -105,7 +105,7 @@ it('marks a booking that the operator refuses as rejected', async ({ server, par
   expect(await listStatuses(parent)).toEqual(['rejected']);
 });
 
-it('sends a cancellation again when it overtook the request', async ({
+it('sends a cancellation again when it arrived before the request', async ({
   server,
   parent,
   booking,

@@ -6,6 +6,7 @@ import { insertRows } from '../../database/bulkWrite.ts';
 import type { Database } from '../../database/connection.ts';
 import { runTransaction, type DatabaseTransaction } from '../../database/transaction.ts';
 import { ApiError, NOT_FOUND } from '../../http/errors.ts';
+import { enqueueOperatorCall } from '../../outbox/operatorOutbox.ts';
 import { getLocalDate } from '../../schoolTime.ts';
 import { requireLinkedChild, type LinkedChild } from '../children/access.ts';
 import { findClub, lockSlot } from '../clubs/queries.ts';
@@ -65,9 +66,7 @@ export async function createBooking(
     await insertRows(transaction, 'bookings', [
       { id, slotId, childId, parentId, status: 'requested', createdAt: now },
     ]);
-    await insertRows(transaction, 'operatorOutbox', [
-      { channel: 'booking', subjectId: id, dueAt: now },
-    ]);
+    await enqueueOperatorCall(transaction, 'booking', id, now);
   });
   return getBooking(database, parentId, id);
 }
@@ -86,9 +85,7 @@ export async function cancelBooking(
       'cancelled',
     );
     if (!isCancelled) throw new ApiError(BOOKING_NOT_CANCELLABLE);
-    await insertRows(transaction, 'operatorOutbox', [
-      { channel: 'booking', subjectId: bookingId, dueAt: clock.getNow() },
-    ]);
+    await enqueueOperatorCall(transaction, 'booking', bookingId, clock.getNow());
   });
   return { ...booking, status: 'cancelled' };
 }

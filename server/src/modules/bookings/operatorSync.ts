@@ -14,15 +14,15 @@ export const sendBooking: OperatorCall = async ({ database, operatorGateway }, b
   if (booking?.status !== 'requested' && booking?.status !== 'cancelled') return 'done';
 
   const { slotId, childId, status } = booking;
-  const answer = await operatorGateway.sendBooking(bookingId, { slotId, childId, status });
-  if (answer === 'refused')
+  const operatorResult = await operatorGateway.sendBooking(bookingId, { slotId, childId, status });
+  if (operatorResult === 'refused')
     await changeBookingStatus(database, bookingId, ['requested'], 'rejected');
 
-  // A cancellation can overtake this call, so a status that changed meanwhile is sent again.
+  // A cancellation can arrive before this call, so a status that changed meanwhile is sent again.
   return (await findBooking(database, bookingId))?.status === status ? 'done' : 'repeat';
 };
 
-async function applyAnswer(
+async function applyBookingRecord(
   transaction: DatabaseTransaction,
   { id, status }: BookingRecord,
 ): Promise<RecordOutcome> {
@@ -44,7 +44,7 @@ export const bookingsStream: FeedStream<BookingRecord> = {
   recordSchema: bookingRecordSchema,
   async ingestRecords(records, { transaction }) {
     const outcomes: RecordOutcome[] = [];
-    for (const record of records) outcomes.push(await applyAnswer(transaction, record));
+    for (const record of records) outcomes.push(await applyBookingRecord(transaction, record));
     return outcomes;
   },
 };

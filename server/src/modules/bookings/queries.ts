@@ -17,17 +17,25 @@ export async function listParentBookings(
     .innerJoin('bookings', 'bookings.childId', 'parentChildren.childId')
     .innerJoin('clubSlots', 'clubSlots.id', 'bookings.slotId')
     .innerJoin('clubs', 'clubs.id', 'clubSlots.clubId')
+    .innerJoin('children', 'children.id', 'bookings.childId')
+    .innerJoin('schools', 'schools.id', 'children.schoolId')
     .selectAll('bookings')
-    .select(['clubs.name as clubName', 'address', 'startsAt', 'timeZone'])
+    .select([
+      'clubs.name as clubName',
+      'address',
+      'startsAt',
+      'clubs.timeZone as clubTimeZone',
+      'schools.timeZone as schoolTimeZone',
+    ])
     .where('parentChildren.parentId', '=', parentId);
   if (bookingId !== undefined) query = query.where('bookings.id', '=', bookingId);
 
   const rows = await query.orderBy('bookings.id', 'desc').execute();
-  return rows.map(({ timeZone, ...row }) => ({
+  return rows.map(({ clubTimeZone, schoolTimeZone, ...row }) => ({
     ...row,
     parentId: row.parentId?.toString() ?? null,
-    createdAt: formatInstant(row.createdAt, timeZone),
-    startsAt: formatInstant(row.startsAt, timeZone),
+    createdAt: formatInstant(row.createdAt, schoolTimeZone),
+    startsAt: formatInstant(row.startsAt, clubTimeZone),
   }));
 }
 

@@ -93,8 +93,8 @@ it('allows a phone 5 failures, also in parallel', async ({ parent }) => {
 
 it('refuses even correct credentials after 10 failures on a card', async ({ server }) => {
   for (const phone of [PHONE, OTHER_PHONE]) {
-    const guesser = await server.signInParent(phone);
-    await runConcurrently(5, () => guesser.post('/children', WRONG_CREDENTIALS));
+    const unlinkedParent = await server.signInParent(phone);
+    await runConcurrently(5, () => unlinkedParent.post('/children', WRONG_CREDENTIALS));
   }
   const parent = await server.signInParent('+79170000003');
 

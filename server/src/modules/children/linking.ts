@@ -78,9 +78,9 @@ export async function linkChild(
     },
   ];
 
-  // An attempt counts as a failure until it ends otherwise, so parallel guesses cannot exceed a limit.
+  // An attempt counts as a failure until it ends otherwise, so parallel attempts cannot exceed a limit.
   await runTransaction(database, (transaction) => reserveQuotas(transaction, failureQuotas, now));
-  let isWrongGuess = false;
+  let isCredentialFailure = false;
   try {
     const childId = await operatorGateway.verifyCard(credentials);
     if (childId === null) throw new ApiError(CARD_NOT_FOUND);
@@ -89,10 +89,10 @@ export async function linkChild(
     const child = await getChild(context, { parentId, childId });
     return { child, linkedByAnotherParent: child.otherParents.length > 0 };
   } catch (error) {
-    isWrongGuess = error instanceof ApiError && error.definition === CARD_NOT_FOUND;
+    isCredentialFailure = error instanceof ApiError && error.definition === CARD_NOT_FOUND;
     throw error;
   } finally {
-    if (!isWrongGuess)
+    if (!isCredentialFailure)
       await runTransaction(database, (transaction) =>
         releaseQuotas(transaction, failureQuotas, now),
       );

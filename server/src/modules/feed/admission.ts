@@ -7,7 +7,15 @@ const MAX_SMALL_BODY_BYTES = 16 * 1024;
 // Together these leave parents a share of the connection pool and of the CPU.
 const MAX_CONCURRENT_SMALL_REQUEST_COUNT = 16;
 const MAX_CONCURRENT_LARGE_REQUEST_COUNT = 4;
-const MAX_WAITING_REQUEST_COUNT = 1000;
+export const MAX_CONCURRENT_BATCH_COUNT =
+  MAX_CONCURRENT_SMALL_REQUEST_COUNT + MAX_CONCURRENT_LARGE_REQUEST_COUNT;
+// A queued request must start well within the server's request timeout.
+const MAX_WAITING_REQUESTS_PER_SLOT = 32;
+
+const FEED_QUEUE_FULL = {
+  ...RATE_LIMITED,
+  message: { ...RATE_LIMITED.message, en: 'The feed queue is full; repeat the request' },
+};
 
 /**
  * Creates a hook that queues feed requests before their bodies are read, which bounds memory.
@@ -20,8 +28,8 @@ export function createAdmissionHook(): onRequestHookHandler {
   return (request, reply, continueRequest) => {
     const isSmall = Number(request.headers['content-length']) <= MAX_SMALL_BODY_BYTES;
     const limitRequests = isSmall ? limitSmallRequests : limitLargeRequests;
-    if (limitRequests.pendingCount >= MAX_WAITING_REQUEST_COUNT)
-      throw new ApiError(RATE_LIMITED, { retryAfterSeconds: 1 });
+    if (limitRequests.pendingCount >= limitRequests.concurrency * MAX_WAITING_REQUESTS_PER_SLOT)
+      throw new ApiError(FEED_QUEUE_FULL, { retryAfterSeconds: 1 });
 
     void limitRequests(async () => {
       continueRequest();

@@ -1,9 +1,10 @@
 import { feedResultSchema } from '@balam/contract/feed';
 import { MAX_FEED_BODY_BYTES, MAX_FEED_RECORD_COUNT } from '@balam/contract/limits';
+import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import type { HttpApp } from '../../http/app.ts';
 import { ValidationError } from '../../http/errors.ts';
-import { createAdmissionHook } from './admission.ts';
+import { createAdmissionHook, MAX_CONCURRENT_BATCH_COUNT } from './admission.ts';
 import { ingestBatch } from './ingestion.ts';
 import type { FeedStream } from './stream.ts';
 
@@ -28,6 +29,9 @@ export function registerFeedRoutes(
   streams: FeedStream[],
 ): void {
   const admitRequest = createAdmissionHook();
+  // A batch continues after its client disconnects and frees the admission slot.
+  const limitBatches = pLimit(MAX_CONCURRENT_BATCH_COUNT);
+
   for (const stream of streams) {
     app.route({
       method: 'POST',
@@ -36,7 +40,7 @@ export function registerFeedRoutes(
       bodyLimit: MAX_FEED_BODY_BYTES,
       schema: { summary: `Ingest ${stream.name} records`, response: { 200: feedResultSchema } },
       onRequest: admitRequest,
-      handler: ({ body }) => ingestBatch(context, stream, listInputs(body)),
+      handler: ({ body }) => limitBatches(ingestBatch, context, stream, listInputs(body)),
     });
   }
 }

@@ -1,16 +1,9 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { buildKeyCondition } from '../../database/keyCondition.ts';
 import type { Tables } from '../../database/tables/index.ts';
 
 export type Row = Record<string, unknown>;
-
-function buildKeyCondition(keyColumns: string[], rows: Row[]): RawBuilder<boolean> {
-  const columns = sql.join(keyColumns.map((column) => sql.ref(column)));
-  const keys = sql.join(
-    rows.map((row) => sql`(${sql.join(keyColumns.map((column) => row[column]))})`),
-  );
-  return sql`(${columns}) IN (${keys})`;
-}
 
 export async function selectRowsByKey(
   database: Database,

@@ -4,7 +4,7 @@ import { insertRows, upsertRows } from '../../database/bulkWrite.ts';
 import type { Database } from '../../database/connection.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError, NOT_FOUND, type ErrorDefinition } from '../../http/errors.ts';
-import type { OperatorCall } from '../../outbox/operatorOutbox.ts';
+import { enqueueOperatorCall, type OperatorCall } from '../../outbox/operatorOutbox.ts';
 import { formatInstant } from '../../schoolTime.ts';
 import type { LinkedChild } from '../children/access.ts';
 import { lockChildren } from '../children/locking.ts';
@@ -49,10 +49,12 @@ export async function listMenu(
   child: LinkedChild,
   parentId: number,
 ): Promise<MenuItem[]> {
-  const [items, banRows] = await Promise.all([
-    listMenuItems(database, child.schoolId),
-    listBans(database, child.id),
-  ]);
+  const banRows = await listBans(database, child.id);
+  const items = await listMenuItems(
+    database,
+    child.schoolId,
+    banRows.map((row) => row.menuItemId),
+  );
   const bansByItemId = new Map(
     banRows.map((row) => [row.menuItemId, buildBan(row, parentId, child.timeZone)]),
   );
@@ -73,19 +75,17 @@ export function setBan(
   return runTransaction(database, async (transaction) => {
     await lockChildren(transaction, [childId]);
     const item = await findMenuItem(transaction, menuItemId);
-    if (item?.schoolId !== child.schoolId) throw new ApiError(NOT_FOUND);
-    if (isBanned && !item.active) throw new ApiError(MENU_ITEM_INACTIVE);
-
     const banList = await getBanList(transaction, childId);
-    if (banList.menuItemIds.includes(menuItemId) === isBanned) return;
+    const wasBanned = banList.menuItemIds.includes(menuItemId);
+    if (!wasBanned && item?.schoolId !== child.schoolId) throw new ApiError(NOT_FOUND);
+    if (isBanned && !item?.active) throw new ApiError(MENU_ITEM_INACTIVE);
+    if (wasBanned === isBanned) return;
 
     const now = clock.getNow();
     // Derived from the clock, so that it still grows after a restore from an older backup.
     const version = Math.max(banList.version + 1, now.getTime());
     await upsertRows(transaction, 'banLists', [{ childId, version }], ['version']);
-    await insertRows(transaction, 'operatorOutbox', [
-      { channel: 'bans', subjectId: childId, dueAt: now },
-    ]);
+    await enqueueOperatorCall(transaction, 'bans', childId, now);
     if (isBanned) {
       await insertRows(transaction, 'foodBans', [
         { childId, menuItemId, listVersion: version, createdBy: parentId, createdAt: now },

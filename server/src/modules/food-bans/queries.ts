@@ -6,11 +6,21 @@ import type { Tables } from '../../database/tables/index.ts';
 type MenuItemRow = Selectable<Tables['menuItems']>;
 export type BanRow = Tables['foodBans'] & { syncedVersion: number };
 
-export function listMenuItems(database: Database, schoolId: string): Promise<MenuItemRow[]> {
+/** A banned item of the child's previous school is listed too, so that its ban can be removed. */
+export function listMenuItems(
+  database: Database,
+  schoolId: string,
+  bannedItemIds: string[],
+): Promise<MenuItemRow[]> {
   return database
     .selectFrom('menuItems')
     .selectAll()
-    .where('schoolId', '=', schoolId)
+    .where((builder) =>
+      builder.or([
+        builder('schoolId', '=', schoolId),
+        ...bannedItemIds.map((id) => builder('id', '=', id)),
+      ]),
+    )
     .orderBy('category')
     .orderBy('name')
     .execute();

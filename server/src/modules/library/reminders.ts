@@ -17,7 +17,7 @@ const DAYTIME_START = '09:00';
 const DAYTIME_END = '20:00';
 
 /** Returns whether it found any loan. */
-async function remindOneBatch(
+async function createReminderBatch(
   transaction: DatabaseTransaction,
   filter: ReminderFilter,
   now: Date,
@@ -56,7 +56,7 @@ export async function sendLibraryReminders(
   let hasMoreLoans = true;
   while (hasMoreLoans) {
     hasMoreLoans = await runTransaction(database, (transaction) =>
-      remindOneBatch(transaction, filter, clock.getNow()),
+      createReminderBatch(transaction, filter, clock.getNow()),
     );
   }
 }

@@ -17,7 +17,7 @@ import { renderNotification } from './text.ts';
 
 /** After this a push is dropped; its inbox item stays. */
 const PUSH_LIFETIME_SECONDS = secondsInDay;
-const MAX_CONCURRENT_PUSH_COUNT = 300;
+const MAX_CONCURRENT_PUSH_COUNT = 1000;
 const BACKOFF: BackoffPolicy = { initialDelayMs: 10_000, maxDelayMs: 300_000 };
 
 async function deliverPush(

@@ -1,3 +1,4 @@
+import { pushPlatformSchema } from '@balam/contract/notifications';
 import type { Language } from '@balam/contract/primitives';
 import { insertRows } from '../../database/bulkWrite.ts';
 import type { Database } from '../../database/connection.ts';
@@ -71,7 +72,7 @@ export async function deleteInvalidPushToken(
 export async function deletePushesDueBefore(database: Database, dueAt: Date): Promise<void> {
   await database
     .deleteFrom('pushOutbox')
-    .where('channel', 'in', ['ios', 'android'])
+    .where('channel', 'in', pushPlatformSchema.options)
     .where('dueAt', '<', dueAt)
     .execute();
 }

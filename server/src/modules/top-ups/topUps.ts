@@ -4,10 +4,10 @@ import { paymentReturnRoute, type TopUp, type TopUpRequest } from '@balam/contra
 import { addSeconds } from 'date-fns';
 import { v7 as createTimeOrderedUuid } from 'uuid';
 import type { ServerContext } from '../../context.ts';
-import { insertRows } from '../../database/bulkWrite.ts';
 import type { Database } from '../../database/connection.ts';
 import { runTransaction, type DatabaseTransaction } from '../../database/transaction.ts';
 import { ApiError, NOT_FOUND } from '../../http/errors.ts';
+import { enqueueOperatorCall } from '../../outbox/operatorOutbox.ts';
 import { formatInstant } from '../../schoolTime.ts';
 import { requireLinkedChild } from '../children/access.ts';
 import { lockChildren } from '../children/locking.ts';
@@ -22,7 +22,7 @@ interface NewTopUp extends TopUpRequest {
   createdAt: Date;
 }
 
-export function buildTopUp(row: TopUpRow, readerId: number, timeZone: string): TopUp {
+export function buildTopUp(row: TopUpRow, currentParentId: number, timeZone: string): TopUp {
   const { id, childId, accountKind, amount, creditedAmount, status } = row;
   return {
     id,
@@ -32,7 +32,7 @@ export function buildTopUp(row: TopUpRow, readerId: number, timeZone: string): T
     creditedAmount,
     status,
     fee: TOP_UP_FEE_KOPECKS,
-    paymentUrl: row.parentId === readerId ? row.paymentUrl : null,
+    paymentUrl: row.parentId === currentParentId ? row.paymentUrl : null,
     createdAt: formatInstant(row.createdAt, timeZone),
   };
 }
@@ -80,13 +80,12 @@ async function markTopUpPending(
   if (row?.status !== 'created') return;
 
   await updateTopUp(transaction, id, { ...payment, status: 'pending' });
-  await insertRows(transaction, 'operatorOutbox', [
-    {
-      channel: 'payment',
-      subjectId: id,
-      dueAt: addSeconds(now, FIRST_RECONCILIATION_DELAY_SECONDS),
-    },
-  ]);
+  await enqueueOperatorCall(
+    transaction,
+    'payment',
+    id,
+    addSeconds(now, FIRST_RECONCILIATION_DELAY_SECONDS),
+  );
 }
 
 export async function createTopUp(
