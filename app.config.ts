@@ -82,6 +82,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
   },
   plugins: [

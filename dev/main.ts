@@ -5,6 +5,7 @@ import { execa } from 'execa';
 import { z } from 'zod';
 import { getDatabaseUrl, openDatabase } from './databases.ts';
 import { HEADLESS_EXPO_ENVIRONMENT, OFFLINE_EXPO_ENVIRONMENT } from './expo.ts';
+import { LOOPBACK_HOST } from './httpApps.ts';
 import { assertPortsFree, findLanAddress } from './network.ts';
 import { SAMPLE_PHONE, SAMPLE_PUPILS, SAMPLE_SCHOOL } from './sample-data/pupils.ts';
 import { sendSampleData } from './sample-data/sendSampleData.ts';
@@ -68,18 +69,21 @@ async function startDevelopment(): Promise<void> {
   Add the card ${cardNumber} with the birth date ${birthDate}.
 `);
 
-  const addresses = {
-    EXPO_PUBLIC_API_URL: stack.urls.api,
-    EXPO_PUBLIC_PHONE_SERVICES_URL: stack.urls.phoneServices,
-  };
+  function buildAddresses(host: string): Record<string, string> {
+    return {
+      EXPO_PUBLIC_API_URL: `http://${host}:${ports.API_PORT}`,
+      EXPO_PUBLIC_PHONE_SERVICES_URL: `http://${host}:${ports.PHONE_SERVICES_PORT}`,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    };
+  }
   const expoProcesses = [
     execa('expo', ['start', 'dev/phone', '--go', '--port', String(ports.METRO_PORT)], {
-      env: { ...OFFLINE_EXPO_ENVIRONMENT, ...addresses, REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST },
+      env: { ...OFFLINE_EXPO_ENVIRONMENT, ...buildAddresses(DEV_HOST) },
       stdio: 'inherit',
       reject: false,
     }),
-    execa('expo', ['start', 'dev/preview', '--port', String(ports.PREVIEW_PORT)], {
-      env: { ...HEADLESS_EXPO_ENVIRONMENT, ...addresses },
+    execa('expo', ['start', 'dev/preview', '--localhost', '--port', String(ports.PREVIEW_PORT)], {
+      env: { ...HEADLESS_EXPO_ENVIRONMENT, ...buildAddresses(LOOPBACK_HOST) },
       stdio: ['ignore', 'ignore', 'inherit'],
       reject: false,
     }),

@@ -71,11 +71,12 @@ it('delivers the tap that started the app once', () => {
   expect(handler.mock.calls).toEqual([[PUSH.data]]);
 });
 
-it('dismisses delivered notifications even when unregistering fails offline', async () => {
+it('discards an unhandled tap even when unregistering fails offline', async () => {
+  Notifications.clearLastNotificationResponse.mockClear();
   Notifications.unregisterForNotificationsAsync.mockRejectedValue(
     new Error('SERVICE_NOT_AVAILABLE'),
   );
 
   await expect(pushChannel.unregister()).rejects.toThrow();
-  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

@@ -46,9 +46,10 @@ export const pushChannel: PushChannel = {
   requestPermission: async () => convertPermission(await Notifications.requestPermissionsAsync()),
   register: async () => convertToken(await Notifications.getDevicePushTokenAsync()),
 
+  dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
+
   async unregister() {
     Notifications.clearLastNotificationResponse();
-    await Notifications.dismissAllNotificationsAsync();
     await Notifications.unregisterForNotificationsAsync();
   },
 

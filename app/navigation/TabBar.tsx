@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/common/components/Icon';
 import { Text } from '@/common/components/Text';
-import { Touchable } from '@/common/components/Touchable';
+import { TAB_ROLE, Touchable } from '@/common/components/Touchable';
 import type { TabParams } from '@/common/services/navigationTypes';
 import { CARD_SHADOW, createStylesHook, RADII } from '@/common/theme';
 
@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

@@ -15,16 +15,18 @@ export function ConfirmButton({
   isDisabled,
   ...confirmation
 }: ConfirmButtonProps): ReactNode {
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   return (
     <>
       <Button
         variant={variant}
         label={label}
         isDisabled={isDisabled}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirmationOpen(true)}
       />
-      {isAsking && <ConfirmationSheet {...confirmation} onClose={() => setIsAsking(false)} />}
+      {isConfirmationOpen && (
+        <ConfirmationSheet {...confirmation} onClose={() => setIsConfirmationOpen(false)} />
+      )}
     </>
   );
 }

@@ -16,6 +16,7 @@ interface PagedQueryResult extends QueryResult<unknown> {
 
 interface QueryListProps<Item> {
   query: PagedQueryResult;
+  relatedQueries?: QueryResult<unknown>[];
   sections: Section<Item>[];
   getItemKey: (item: Item, index: number) => string;
   renderItem: (item: Item) => ReactNode;
@@ -26,6 +27,7 @@ interface QueryListProps<Item> {
 /** A virtualised screen of a query's rows, with one card for each section. */
 export function QueryList<Item>({
   query,
+  relatedQueries,
   sections,
   getItemKey,
   renderItem,
@@ -52,7 +54,9 @@ export function QueryList<Item>({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <QueryView query={query}>{() => sections.length === 0 && emptyMessage}</QueryView>
+          <QueryView query={query} relatedQueries={relatedQueries}>
+            {() => sections.length === 0 && emptyMessage}
+          </QueryView>
         </View>
       }
       ListFooterComponent={

@@ -5,15 +5,21 @@ import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface QueryViewProps<Data> {
   query: QueryResult<Data>;
+  /** Other queries on the same screen, whose age the banner also covers. */
+  relatedQueries?: QueryResult<unknown>[];
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data with its loading, error and offline states. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  relatedQueries = [],
+  children,
+}: QueryViewProps<Data>): ReactNode {
   if (query.currentData === undefined) return <QueryPlaceholder query={query} />;
   return (
     <>
-      <LastUpdatedBanner queries={[query]} />
+      <LastUpdatedBanner queries={[query, ...relatedQueries]} />
       {children(query.currentData)}
     </>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStylesHook, RADII } from '@/common/theme';
 import type { ChoiceProps } from './ChipGroup';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 export function SegmentedTabs<Value extends string>({
   label,
@@ -19,7 +19,7 @@ export function SegmentedTabs<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onSelect(option.value)}
             style={[styles.tab, isSelected && styles.selected]}

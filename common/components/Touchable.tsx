@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -7,6 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/common/theme';
+
+/** iOS has no accessibility trait for the `tab` role. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;

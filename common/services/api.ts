@@ -57,6 +57,8 @@ export const restoreQueries = createAction<Record<string, unknown>>('cache/resto
 export const api = createApi({
   baseQuery: sendQueryRequest,
   tagTypes: CACHE_TAGS,
+  // By default a push's invalidation would wait for every unrelated request to finish.
+  invalidationBehavior: 'immediately',
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,

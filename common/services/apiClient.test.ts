@@ -3,6 +3,7 @@ import { getProfileRoute } from '@balam/contract/profile';
 import { AxiosError } from 'axios';
 import { FakeApi, FakeApiError } from '@/dev/fakes/fakeApi';
 import { FakeStorage } from '@/dev/fakes/fakeStorage';
+import { setPhoneTime } from '@/tests/support/app/phoneTime';
 import { PARENT, TOKENS, UNAUTHORIZED } from '@/tests/support/app/responses';
 import { ApiClient } from './apiClient';
 import { buildRequest } from './apiRequest';
@@ -88,6 +89,16 @@ it("reports a proxy's error page as unreachable", async () => {
   );
 
   expect(results).toMatchObject([{ error: { code: 'UNREACHABLE' } }]);
+});
+
+it('repeats a read whose response waited while the app was suspended', async () => {
+  api.setHandler(getProfileRoute, () => {
+    setPhoneTime(Date.now() + 5 * 60_000);
+    api.setResponse(getProfileRoute, { ...PARENT, language: 'tt' });
+    return PARENT;
+  });
+
+  expect(await sendRequests(1)).toMatchObject([{ data: { language: 'tt' } }]);
 });
 
 it('gives a request 10 s', async () => {

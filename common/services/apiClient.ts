@@ -103,6 +103,7 @@ export class ApiClient {
     request: ApiRequest,
     accessToken?: string,
   ): Promise<ApiResult<Data>> {
+    const startTime = Date.now();
     try {
       const { data } = await this.http.request<Data>({
         method: request.method,
@@ -117,7 +118,9 @@ export class ApiClient {
           Authorization: accessToken && `Bearer ${accessToken}`,
         },
       });
-      return { data };
+      // A response that waited while the app was suspended would be timestamped as fresh.
+      const isOutdated = request.method === 'GET' && Date.now() - startTime > REQUEST_TIMEOUT_MS;
+      return isOutdated ? await this.sendOnce(request, accessToken) : { data };
     } catch (error) {
       return { error: buildRequestError(error) };
     }

@@ -14,9 +14,13 @@ export function startCacheSync(
   store: Store<ApiState>,
   { responseCache, sessionStore }: ThunkDependencies,
 ): Unsubscribe {
+  // Keeps a response that is too large for the cache from being serialised again on each change.
+  const handledQueries = new WeakSet<object>();
+
   function saveNewResponses(queries: Queries, sessionId: string): void {
     for (const [cacheKey, query] of Object.entries(queries)) {
-      if (query?.status !== QueryStatus.fulfilled) continue;
+      if (query?.status !== QueryStatus.fulfilled || handledQueries.has(query)) continue;
+      handledQueries.add(query);
       const { endpointName, originalArgs, data, fulfilledTimeStamp } = query;
       const saved = responseCache.getResponse(cacheKey);
       if (saved?.data === data && saved?.fulfilledTimeStamp === fulfilledTimeStamp) continue;
@@ -54,11 +58,11 @@ export function startCacheSync(
   return store.subscribe(syncQueries);
 }
 
-/** Removes every response from memory and from storage. Mounted queries then fetch again. */
+/** Removes every response and delivered notification. Mounted queries then fetch again. */
 export function clearCachedData(): AppThunk {
-  return async (dispatch, _getState, { responseCache }) => {
+  return async (dispatch, _getState, { responseCache, services }) => {
     const storageRemoval = responseCache.clearResponses();
     dispatch(api.util.resetApiState());
-    await storageRemoval;
+    await Promise.all([storageRemoval, services.pushChannel.dismissNotifications()]);
   };
 }

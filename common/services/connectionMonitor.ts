@@ -12,44 +12,43 @@ const PROBE_INTERVAL_MS = 5000;
 type ConnectionStore = Store<Parameters<typeof selectIsOffline>[0]>;
 
 /**
- * Probes the API while it is unreachable, and refetches mounted queries when it answers again or
+ * Probes the API after it was unreachable, and refetches mounted queries when it answers again or
  * the app returns to the foreground.
  */
 export function startConnectionMonitor(
   store: ConnectionStore,
   { apiClient, services }: ThunkDependencies,
 ): Unsubscribe {
-  async function probeServer(): Promise<void> {
-    if (!selectIsOffline(store.getState())) return;
-    const { error } = await apiClient.sendRequest(buildRequest(getHealthRoute, {}));
-    if (!error) store.dispatch(setIsOffline(false));
-  }
+  return setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost, onOnline }) => {
+    let isRefetchPending = false;
 
-  return setupListeners(
-    store.dispatch,
-    (dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
-      let wasOffline = false;
-      const unsubscribeFromStore = store.subscribe(() => {
-        const isOffline = selectIsOffline(store.getState());
-        if (isOffline === wasOffline) return;
-        wasOffline = isOffline;
-        dispatch(isOffline ? onOffline() : onOnline());
-      });
-      const unsubscribeFromNetwork = services.connectivity.onChange((isConnected) => {
-        if (isConnected) void probeServer();
-        else dispatch(setIsOffline(true));
-      });
-      const appStateSubscription = AppState.addEventListener('change', (state) => {
-        dispatch(state === 'active' ? onFocus() : onFocusLost());
-      });
-      const probeTimer = setInterval(() => void probeServer(), PROBE_INTERVAL_MS);
+    // Only a probe starts the refetch, so one route that keeps failing cannot cause a tight loop.
+    async function probeServer(): Promise<void> {
+      if (!isRefetchPending) return;
+      const { error } = await apiClient.sendRequest(buildRequest(getHealthRoute, {}));
+      if (error) return;
+      dispatch(setIsOffline(false));
+      isRefetchPending = false;
+      dispatch(onOnline());
+    }
 
-      return () => {
-        unsubscribeFromStore();
-        unsubscribeFromNetwork();
-        appStateSubscription.remove();
-        clearInterval(probeTimer);
-      };
-    },
-  );
+    const unsubscribeFromStore = store.subscribe(() => {
+      isRefetchPending ||= selectIsOffline(store.getState());
+    });
+    const unsubscribeFromNetwork = services.connectivity.onChange((isConnected) => {
+      if (isConnected) void probeServer();
+      else dispatch(setIsOffline(true));
+    });
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      dispatch(state === 'active' ? onFocus() : onFocusLost());
+    });
+    const probeTimer = setInterval(() => void probeServer(), PROBE_INTERVAL_MS);
+
+    return () => {
+      unsubscribeFromStore();
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+      clearInterval(probeTimer);
+    };
+  });
 }

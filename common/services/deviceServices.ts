@@ -47,7 +47,8 @@ export interface PushChannel {
   requestPermission: () => Promise<PushPermission>;
   /** Rejects where push is unavailable. */
   register: () => Promise<DeviceToken>;
-  /** Removes delivered notifications and invalidates the token. It can reject while offline. */
+  dismissNotifications: () => Promise<void>;
+  /** Discards an unhandled tap and invalidates the token. It can reject while offline. */
   unregister: () => Promise<void>;
   onTokenChange: (handler: (token: DeviceToken) => void) => Unsubscribe;
   /** Fires only while the app is in the foreground. */

@@ -78,7 +78,7 @@ export class ResponseCache {
     await this.removeRows(await this.listStorageKeys());
   }
 
-  /** Too many entries cost the oldest; too much text costs the largest, never Home's small ones. */
+  /** Evicts the oldest above MAX_ENTRY_COUNT and the largest above MAX_TOTAL_LENGTH. */
   private evictEntries(): string[] {
     const newestFirst = this.listEntries().sort(
       (left, right) => right.response.fulfilledTimeStamp - left.response.fulfilledTimeStamp,

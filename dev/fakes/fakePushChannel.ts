@@ -35,6 +35,10 @@ export class FakePushChannel implements PushChannel {
     return Promise.resolve(this.deviceToken);
   }
 
+  dismissNotifications(): Promise<void> {
+    return Promise.resolve();
+  }
+
   unregister(): Promise<void> {
     this.isRegistered = false;
     this.pendingTap = undefined;

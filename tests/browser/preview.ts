@@ -39,11 +39,12 @@ async function handleRoute(route) {
 }
 
 /** Opens the preview, signed in as a new parent of `pupils` when they are given. */
-export async function openPreview(page, language, pupils) {
+export async function openPreview(page, language, pupils, afterLinking) {
   const { control: origin } = getBackendUrls();
   const storage = { language };
   if (pupils) {
     const { session } = await createParent(pupils, language);
+    await afterLinking?.();
     Object.assign(storage, {
       installed: '1',
       'session.v1': JSON.stringify({

@@ -1,15 +1,18 @@
+import type { AttendanceDay } from '@balam/contract/attendance';
 import { getTimePart } from '@balam/contract/wallClock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { createStylesHook } from '@/common/theme';
-import { getDateAtOffset } from '@/common/utils/calendar';
-import { usePresenceStatus, type FetchedDay } from '../hooks/usePresenceStatus';
 import { formatDuration, formatPassageTime } from '../utils/attendanceText';
 import { CellText, TableColumns } from './TableColumns';
 
-interface AttendanceRowProps extends FetchedDay {
+interface AttendanceRowProps {
+  day: AttendanceDay;
+  /** The school's date when `day` was fetched. Only earlier days are complete. */
+  fetchDate: string;
+  isAtSchool: boolean;
   isToday: boolean;
   onPress: () => void;
 }
@@ -27,28 +30,26 @@ function TimeCell({ instant }: { instant: string | null }): ReactNode {
 }
 
 export function AttendanceRow({
-  child,
   day,
-  fetchedAt,
+  fetchDate,
+  isAtSchool,
   isToday,
   onPress,
 }: AttendanceRowProps): ReactNode {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
   const { formatDate } = useFormatters();
-  const isAtSchool = usePresenceStatus({ child, day, fetchedAt }) === 'atSchool';
   const { date, firstEntryAt, lastExitAt, durationMinutes, events } = day;
 
   function describeOutcome(): string | null {
     const lastEvent = events.at(-1);
-    if (!lastEvent)
-      return date > getDateAtOffset(fetchedAt, child.schoolUtcOffsetMinutes)
-        ? t('row.notLoaded')
-        : null;
+    if (!lastEvent) return date > fetchDate ? t('row.notLoaded') : null;
     if (isAtSchool) return t('row.atSchool');
     if (durationMinutes !== null) return formatDuration(t, durationMinutes);
     if (lastEvent.direction === 'out') return t('row.noEntry');
-    return isToday ? t('row.entryAt', { time: getTimePart(lastEvent.at) }) : t('row.noExit');
+    return date >= fetchDate
+      ? t('row.entryAt', { time: getTimePart(lastEvent.at) })
+      : t('row.noExit');
   }
 
   const outcome = describeOutcome();

@@ -4,6 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
+import { getDateAtOffset } from '@/common/utils/calendar';
+import { usePresenceStatus } from '../hooks/usePresenceStatus';
 import { AttendanceRow } from './AttendanceRow';
 import { DaySheet } from './DaySheet';
 import { CellText, TableColumns } from './TableColumns';
@@ -33,6 +35,12 @@ export function AttendanceTable({
   const [openDate, setOpenDate] = useState<string>();
   const openDay = days.find((day) => day.date === openDate);
   const visibleDays = days.filter((day) => day.date <= today).reverse();
+  const fetchDate = getDateAtOffset(fetchedAt, child.schoolUtcOffsetMinutes);
+  const presenceStatus = usePresenceStatus(
+    child,
+    days.find((day) => day.date === today),
+    fetchedAt,
+  );
 
   return (
     <Card style={styles.table}>
@@ -47,9 +55,9 @@ export function AttendanceTable({
       {visibleDays.map((day) => (
         <AttendanceRow
           key={day.date}
-          child={child}
           day={day}
-          fetchedAt={fetchedAt}
+          fetchDate={fetchDate}
+          isAtSchool={day.date === today && presenceStatus === 'atSchool'}
           isToday={day.date === today}
           onPress={() => setOpenDate(day.date)}
         />

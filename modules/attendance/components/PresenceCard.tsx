@@ -1,3 +1,5 @@
+import type { AttendanceDay } from '@balam/contract/attendance';
+import type { Child } from '@balam/contract/children';
 import { getTimePart } from '@balam/contract/wallClock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +12,7 @@ import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { createStylesHook, RADII, type Tone } from '@/common/theme';
 import { getWallClock } from '@/common/utils/calendar';
 import { describeSchool } from '@/modules/children/utils/childText';
-import { usePresenceStatus, type FetchedDay } from '../hooks/usePresenceStatus';
+import { usePresenceStatus } from '../hooks/usePresenceStatus';
 import { formatPassageTime } from '../utils/attendanceText';
 import type { PresenceStatus } from '../utils/presence';
 
@@ -19,11 +21,17 @@ const STATUS_TONES: Partial<Record<PresenceStatus, Tone>> = {
   left: 'primary',
 };
 
-export function PresenceCard({ child, day, fetchedAt }: FetchedDay): ReactNode {
+interface PresenceCardProps {
+  child: Child;
+  day: AttendanceDay;
+  fetchedAt: number;
+}
+
+export function PresenceCard({ child, day, fetchedAt }: PresenceCardProps): ReactNode {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
   const navigation = useMainNavigation();
-  const status = usePresenceStatus({ child, day, fetchedAt });
+  const status = usePresenceStatus(child, day, fetchedAt);
   // Without events, the status names the time up to which none was recorded.
   const time = getTimePart(
     day.events.at(-1)?.at ?? getWallClock(fetchedAt, child.schoolUtcOffsetMinutes),

@@ -73,6 +73,15 @@ it('marks a day that began after the last fetch as not loaded', async () => {
   expect(await screen.findByLabelText('Wednesday, 5 March, no data')).toBeOnTheScreen();
 });
 
+it('does not report a missing exit from data fetched during that day', async () => {
+  await openAttendance([buildDay(['in 07:58']), buildDay([], { date: '2025-03-05' })]);
+
+  setPhoneTime(buildInstant('09:00', '2025-03-05'));
+
+  await screen.findByLabelText(/^Wednesday/);
+  expect(await screen.findByLabelText('Tuesday, 4 March, entry at 07:58')).toBeOnTheScreen();
+});
+
 it('opens a sheet with every passage and its gate', async () => {
   await openAttendance([buildDay(['in 07:52', 'out 11:05', 'in 11:35'])]);
 

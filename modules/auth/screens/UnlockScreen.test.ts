@@ -83,6 +83,15 @@ it('falls back to the phone code at once after a lockout', async () => {
   expect(await screen.findByText('Get code')).toBeOnTheScreen();
 });
 
+it('opens a tapped push after unlocking by phone code', async () => {
+  app.services.pushChannel.emitTap({ ...PUSH.data, childId: TIMUR.id });
+  await launchLocked('unavailable');
+
+  await signInWithCode();
+
+  expect(await screen.findByLabelText('Child: Timur')).toBeOnTheScreen();
+});
+
 it('keeps the lock for the same parent after a phone code', async () => {
   await launchLocked();
   await pressButton('Sign in with a code');

@@ -5,8 +5,8 @@ import type { AppThunk } from '@/common/services/thunks';
 import { queueRevocation } from './revocationQueue';
 import { countEndedSession, updateSessionState } from './sessionSlice';
 
-/** The one way a session ends: the parent's data leaves the phone and their pushes stop. */
-export function endSession({ wasRefused = false } = {}): AppThunk {
+/** The only way a session ends. Deletes the parent's local data and stops their pushes. */
+export function endSession({ wasRefused = false, isSameParentContinuing = false } = {}): AppThunk {
   return async (dispatch, _getState, { sessionStore, services }) => {
     const session = sessionStore.getSession();
     if (!session) return dispatch(clearCachedData());
@@ -20,6 +20,7 @@ export function endSession({ wasRefused = false } = {}): AppThunk {
       await Promise.all([sessionStore.removeSession(), dispatch(clearCachedData())]);
     }
     dispatch(countEndedSession());
+    if (isSameParentContinuing) return;
     // It can fail offline; the queued revocation then stops the pushes on the server.
     await services.pushChannel.unregister().catch(() => undefined);
   };
@@ -59,7 +60,7 @@ export function restoreSession(): AppThunk {
 export function startSession({ parent, ...tokens }: SignInResult): AppThunk {
   return async (dispatch, _getState, { sessionStore, services }) => {
     const isSameParent = sessionStore.getSession()?.parentId === parent.id;
-    await dispatch(endSession());
+    await dispatch(endSession({ isSameParentContinuing: isSameParent }));
 
     const canUseBiometrics = await services.biometrics.isAvailable().catch(() => false);
     const details = { phone: parent.phone, isBiometricEnabled: canUseBiometrics && isSameParent };

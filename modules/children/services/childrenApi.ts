@@ -25,7 +25,7 @@ export const childrenApi = api.injectEndpoints({
     listChildren: builder.query<List<Child>, void>({
       query: () => buildRequest(listChildrenRoute, {}),
       providesTags: ['Children', 'Money'],
-      // A child can be removed here, on another phone or by the operator; the data leaves with it.
+      // A child can be removed here, on another phone or by the operator; delete its cached data.
       async onQueryStarted(_, lifecycle) {
         const previousChildren = lifecycle.getCacheEntry().data?.items ?? [];
         const result = await lifecycle.queryFulfilled.catch(() => null);

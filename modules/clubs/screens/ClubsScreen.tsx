@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { Banner } from '@/common/components/Banner';
 import { ListRow } from '@/common/components/ListRow';
+import { NoResultsMessage } from '@/common/components/NoResultsMessage';
 import { QueryList } from '@/common/components/QueryList';
 import { SegmentedTabs } from '@/common/components/SegmentedTabs';
-import { StateMessage } from '@/common/components/StateMessage';
 import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
@@ -21,7 +21,7 @@ const SORT_ORDERS = ['distance', 'name'] as const;
 const FILTER_DEBOUNCE_MS = 250;
 
 export function ClubsScreen({ navigation }: MainScreenProps<'Clubs'>): ReactNode {
-  const { t } = useTranslation(['clubs', 'common']);
+  const { t } = useTranslation('clubs');
   const { formatDecimal } = useFormatters();
   const { coordinates, problem } = usePosition();
   const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('distance');
@@ -74,13 +74,7 @@ export function ClubsScreen({ navigation }: MainScreenProps<'Clubs'>): ReactNode
           </Text>
         </ListRow>
       )}
-      emptyMessage={
-        <StateMessage
-          icon="search"
-          title={t('common:nothingFound.title')}
-          description={t('common:nothingFound.description')}
-        />
-      }
+      emptyMessage={<NoResultsMessage />}
     />
   );
 }

@@ -41,6 +41,7 @@ function ChildExpenses({ child }: { child: Child }): ReactNode {
   return (
     <QueryList
       query={query}
+      relatedQueries={[spendingQuery, summaryQuery]}
       sections={groupIntoSections(
         transactions,
         ({ occurredAt }) => getDatePart(occurredAt),

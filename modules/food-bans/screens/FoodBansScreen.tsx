@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoResultsMessage } from '@/common/components/NoResultsMessage';
 import { OfflineNotice } from '@/common/components/OfflineNotice';
 import { QueryList } from '@/common/components/QueryList';
 import { SearchField } from '@/common/components/SearchField';
@@ -17,7 +18,7 @@ import { matchesSearch } from '../utils/matchesSearch';
 const TABS = ['menu', 'banned'] as const;
 
 function ChildMenu({ childId }: { childId: string }): ReactNode {
-  const { t } = useTranslation(['foodBans', 'common', 'navigation']);
+  const { t } = useTranslation(['foodBans', 'navigation']);
   const [tab, setTab] = useState<(typeof TABS)[number]>('menu');
   const [search, setSearch] = useState('');
   const query = useGetMenuQuery(childId);
@@ -51,11 +52,7 @@ function ChildMenu({ childId }: { childId: string }): ReactNode {
       }
       emptyMessage={
         search ? (
-          <StateMessage
-            icon="search"
-            title={t('common:nothingFound.title')}
-            description={t('common:nothingFound.description')}
-          />
+          <NoResultsMessage />
         ) : (
           <StateMessage icon="fast-food-outline" title={t(`empty.${tab}`)} />
         )

@@ -1,3 +1,4 @@
+import type { Child } from '@balam/contract/children';
 import type { LibraryLoan } from '@balam/contract/library';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,15 @@ import { useFormatters } from '@/common/hooks/useFormatters';
 import { createSingleSection } from '@/common/utils/sections';
 import { ChildScope } from '@/modules/children/components/ChildScope';
 import { ChildSwitcher } from '@/modules/children/components/ChildSwitcher';
+import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { useListLoansQuery } from '../services/libraryApi';
 
-function LoanRow({ loan }: { loan: LibraryLoan }): ReactNode {
+function LoanRow({ loan, today }: { loan: LibraryLoan; today: string }): ReactNode {
   const { t } = useTranslation('library');
   const { formatDate } = useFormatters();
-  const { title, author, issuedAt, dueAt, isOverdue } = loan;
+  const { title, author, issuedAt, dueAt } = loan;
+  // A cached loan can become overdue after it was fetched.
+  const isOverdue = loan.isOverdue || dueAt < today;
 
   return (
     <ListRow
@@ -33,15 +37,16 @@ function LoanRow({ loan }: { loan: LibraryLoan }): ReactNode {
   );
 }
 
-function ChildLoans({ childId }: { childId: string }): ReactNode {
+function ChildLoans({ child }: { child: Child }): ReactNode {
   const { t } = useTranslation('library');
-  const query = useListLoansQuery(childId);
+  const today = useSchoolToday(child);
+  const query = useListLoansQuery(child.id);
   return (
     <QueryList
       query={query}
       sections={createSingleSection(query.currentData?.items)}
       getItemKey={({ id }) => id}
-      renderItem={(loan) => <LoanRow loan={loan} />}
+      renderItem={(loan) => <LoanRow loan={loan} today={today} />}
       header={<ChildSwitcher />}
       emptyMessage={
         <StateMessage
@@ -55,5 +60,5 @@ function ChildLoans({ childId }: { childId: string }): ReactNode {
 }
 
 export function LibraryScreen(): ReactNode {
-  return <ChildScope>{(child) => <ChildLoans childId={child.id} />}</ChildScope>;
+  return <ChildScope>{(child) => <ChildLoans child={child} />}</ChildScope>;
 }

@@ -79,6 +79,30 @@ it("opens a tapped push's child and screen from a cold start", async () => {
   expect(screen.getByLabelText('Child: Timur')).toBeOnTheScreen();
 });
 
+it('stays on Home when a push about an unlinked child is tapped', async () => {
+  await launchHome();
+
+  act(() => pushChannel.emitTap({ ...PUSH.data, childId: 'child-9' }));
+
+  expect(screen.getByText('Today’s lunch')).toBeOnTheScreen();
+});
+
+it('refetches a summary that was in flight when a push arrived', async () => {
+  let resolveSummary;
+  app.api.setHandler(getSummaryRoute, () => new Promise((resolve) => (resolveSummary = resolve)));
+  await app.launchSignedIn();
+  await waitFor(() => expect(resolveSummary).toBeDefined());
+  app.api.setResponse(
+    getSummaryRoute,
+    buildSummary({ attendance: buildDay(['in 07:58', 'out 14:10']) }),
+  );
+
+  act(() => pushChannel.emitMessage({ ...PUSH.data, type: 'exit', text: '' }));
+  resolveSummary(buildSummary({ attendance: buildDay(['in 07:58']) }));
+
+  expect(await screen.findByText('Left school at 14:10')).toBeOnTheScreen();
+});
+
 it('returns to the current month when a push is tapped', async () => {
   await launchHome();
   await pressControl('tab', 'Attendance');

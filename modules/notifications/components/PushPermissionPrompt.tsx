@@ -9,7 +9,9 @@ export function PushPermissionPrompt({ explainsDenial }: { explainsDenial?: bool
   const { t } = useTranslation('notifications');
   const { permission, requestPermission } = usePushPermission();
 
-  if (permission === 'undetermined') {
+  if (permission === undefined || permission === 'granted') return null;
+
+  if (permission === 'undetermined' && !explainsDenial) {
     return (
       <Banner
         icon="notifications"
@@ -19,13 +21,14 @@ export function PushPermissionPrompt({ explainsDenial }: { explainsDenial?: bool
       />
     );
   }
-  if (permission === 'denied' && explainsDenial) {
+  // After one denial Android can still ask again, so that state needs the explanation too.
+  if (explainsDenial) {
     return (
       <Banner
         icon="notifications-off"
         tone="warning"
         text={t('permission.denied')}
-        onPress={() => Linking.openSettings()}
+        onPress={permission === 'denied' ? () => Linking.openSettings() : requestPermission}
       />
     );
   }

@@ -10,10 +10,13 @@ import { NOTIFICATION_KINDS } from '../utils/notificationKinds';
 export function useOpenNotification(): (notification: PushData) => void {
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
-  const { selectChild } = useChildSelection();
+  const { linkedChildren, selectChild } = useChildSelection();
   const [markRead] = useMarkNotificationReadMutation();
 
   return ({ id, type, childId }) => {
+    // Opening an unlinked child's push would show another child's screen instead.
+    if (linkedChildren.length > 0 && !linkedChildren.some((child) => child.id === childId)) return;
+
     const { tag, target } = NOTIFICATION_KINDS[type];
     void markRead(id);
     dispatch(api.util.invalidateTags([tag]));

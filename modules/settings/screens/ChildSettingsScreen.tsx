@@ -54,7 +54,7 @@ function OtherAdults({ otherParents }: Pick<Child, 'otherParents'>): ReactNode {
 function ChildSettings({ child }: { child: Child }): ReactNode {
   const { t } = useTranslation(['settings', 'navigation']);
   const navigation = useMainNavigation();
-  const [unlinkChild] = useUnlinkChildMutation();
+  const [unlinkChild, { isLoading, isSuccess }] = useUnlinkChildMutation();
 
   async function removeChild(): Promise<void> {
     await unlinkChild(child.id).unwrap();
@@ -67,7 +67,8 @@ function ChildSettings({ child }: { child: Child }): ReactNode {
         {getFullName(child)}
       </Text>
       <OfflineNotice text={t('offline')} />
-      <ThresholdForm child={child} />
+      {/* Unmounted during removal, so that unsaved input does not block leaving the screen. */}
+      {!isLoading && !isSuccess && <ThresholdForm child={child} />}
       <SectionTitle>{t('navigation:screens.Inbox')}</SectionTitle>
       <Card isList>
         {TOGGLES.map((toggle) => (

@@ -7,13 +7,20 @@ import { useFormatters } from '@/common/hooks/useFormatters';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { PaymentSheet } from './PaymentSheet';
 
+interface TopUpResultProps {
+  topUp: TopUp;
+  /** A cached `pending` can be of a payment that has been made, so it opens no payment page. */
+  isStatusCurrent: boolean;
+}
+
 /** Only the server's status chooses what is shown; the payment page never does. */
-export function TopUpResult({ topUp }: { topUp: TopUp }): ReactNode {
+export function TopUpResult({ topUp, isStatusCurrent }: TopUpResultProps): ReactNode {
   const { t } = useTranslation(['topUps', 'common']);
   const { formatMoney } = useFormatters();
   const navigation = useMainNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(true);
-  const { status, paymentUrl, childId, accountKind, amount, creditedAmount } = topUp;
+  const { status, childId, accountKind, amount, creditedAmount } = topUp;
+  const paymentUrl = isStatusCurrent ? topUp.paymentUrl : null;
   const values = {
     amount: formatMoney(creditedAmount ?? amount),
     account: t(`common:accounts.${accountKind}`),

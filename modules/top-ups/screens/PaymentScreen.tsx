@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { QueryView } from '@/common/components/QueryView';
 import { ScrollScreen } from '@/common/components/ScrollScreen';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
@@ -7,9 +7,14 @@ import { usePolledTopUp } from '../hooks/usePolledTopUp';
 
 export function PaymentScreen({ route }: MainScreenProps<'Payment'>): ReactNode {
   const query = usePolledTopUp(route.params.topUpId);
+  const [openedAt] = useState(Date.now);
+  const isStatusCurrent = (query.fulfilledTimeStamp ?? 0) >= openedAt;
+
   return (
     <ScrollScreen>
-      <QueryView query={query}>{(topUp) => <TopUpResult topUp={topUp} />}</QueryView>
+      <QueryView query={query}>
+        {(topUp) => <TopUpResult topUp={topUp} isStatusCurrent={isStatusCurrent} />}
+      </QueryView>
     </ScrollScreen>
   );
 }

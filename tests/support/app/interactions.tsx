@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '@/app/App';
+import { TAB_ROLE } from '@/common/components/Touchable';
 import { SessionStore } from '@/common/services/sessionStore';
 import { STORAGE_KEYS } from '@/common/services/storageKeys';
 
@@ -28,7 +29,9 @@ export async function storeSession(services, session) {
 }
 
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(
+    await screen.findByRole(role === 'tab' ? TAB_ROLE : role, { name, disabled: false }),
+  );
 }
 
 export function pressButton(name) {
