@@ -1,5 +1,5 @@
 import { listChildrenRoute } from '@balam/contract/children';
-import { listNotificationsRoute } from '@balam/contract/notifications';
+import { getUnreadCountRoute } from '@balam/contract/notifications';
 import { getSummaryRoute } from '@balam/contract/summary';
 import { screen, waitFor } from '@testing-library/react-native';
 import { changeAppState, pressControl } from '@/tests/support/app/interactions';
@@ -8,7 +8,7 @@ import { ALIYA, buildDay, buildSummary, LUNCH, TIMUR } from '@/tests/support/app
 import { createTestApp } from '@/tests/support/app/testApp';
 import { buildInstant } from '@/tests/support/records';
 
-const HOME_ROUTES = [listChildrenRoute, getSummaryRoute, listNotificationsRoute];
+const HOME_ROUTES = [listChildrenRoute, getSummaryRoute, getUnreadCountRoute];
 
 let app;
 beforeEach(async () => {

@@ -47,6 +47,15 @@ export const listNotificationsRoute = {
   },
 } satisfies Route;
 
+export const getUnreadCountRoute = {
+  method: 'GET',
+  url: '/notifications/unread-count',
+  schema: {
+    summary: 'Count unread inbox items',
+    response: { 200: inboxPageSchema.pick({ unreadCount: true }) },
+  },
+} satisfies Route;
+
 export const markNotificationsReadRoute = {
   method: 'POST',
   url: '/notifications/read',

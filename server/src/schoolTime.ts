@@ -12,6 +12,7 @@ export interface InstantRange {
 // Looking an offset up through Intl is slow, and offsets change only on quarter hours.
 const OFFSET_PERIOD_MS = 15 * 60_000;
 const offsetsByPeriod = new LRUCache<string, number>({ max: 20_000 });
+const rangesByDay = new LRUCache<string, InstantRange>({ max: 1000 });
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
@@ -42,8 +43,14 @@ export function getLocalMonth(instant: Date, timeZone: string): string {
 }
 
 export function getDayRange(date: string, timeZone: string): InstantRange {
-  const start = parseISO(date, { in: tz(timeZone) });
-  return { start: new Date(start), end: new Date(addDays(start, 1)) };
+  const key = `${timeZone} ${date}`;
+  let range = rangesByDay.get(key);
+  if (!range) {
+    const start = parseISO(date, { in: tz(timeZone) });
+    range = { start: new Date(start), end: new Date(addDays(start, 1)) };
+    rangesByDay.set(key, range);
+  }
+  return range;
 }
 
 export function getMonthRange(month: string, timeZone: string): InstantRange {

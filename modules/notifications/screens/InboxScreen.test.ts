@@ -1,4 +1,5 @@
 import {
+  getUnreadCountRoute,
   listNotificationsRoute,
   markInboxReadRoute,
   markNotificationsReadRoute,
@@ -22,6 +23,7 @@ let app;
 beforeEach(async () => {
   app = createTestApp();
   app.api.setResponse(listNotificationsRoute, { items: [ITEM], nextCursor: null, unreadCount: 1 });
+  app.api.setResponse(getUnreadCountRoute, { unreadCount: 1 });
   await app.launchSignedIn();
   await pressButton('Notifications, unread: 1');
 });

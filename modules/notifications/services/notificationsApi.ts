@@ -1,4 +1,5 @@
 import {
+  getUnreadCountRoute,
   listNotificationsRoute,
   markInboxReadRoute,
   markNotificationsReadRoute,
@@ -17,10 +18,9 @@ export const {
   useRegisterPushTokenMutation,
 } = api.injectEndpoints({
   endpoints: (builder) => ({
-    // Separate from the list, so that refreshing the bell does not refetch every loaded page.
     getUnreadCount: builder.query<number, void>({
-      query: () => buildRequest(listNotificationsRoute, { querystring: {} }),
-      transformResponse: (page: InboxPage) => page.unreadCount,
+      query: () => buildRequest(getUnreadCountRoute, {}),
+      transformResponse: ({ unreadCount }: Pick<InboxPage, 'unreadCount'>) => unreadCount,
       providesTags: ['Notifications'],
     }),
     listNotifications: builder.infiniteQuery<InboxPage, void, Cursor>({

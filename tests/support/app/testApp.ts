@@ -3,7 +3,7 @@ import { requestCodeRoute, revokeSessionRoute, verifyCodeRoute } from '@balam/co
 import { listChildrenRoute } from '@balam/contract/children';
 import { getHealthRoute } from '@balam/contract/health';
 import {
-  listNotificationsRoute,
+  getUnreadCountRoute,
   markInboxReadRoute,
   markNotificationsReadRoute,
   registerPushTokenRoute,
@@ -39,7 +39,7 @@ function createDefaultApi() {
   api.setResponse(getSummaryRoute, buildSummary());
   api.setResponse(getAttendanceRoute, buildMonth([buildDay()]));
   api.setResponse(listTransactionsRoute, { items: [], nextCursor: null });
-  api.setResponse(listNotificationsRoute, { items: [], nextCursor: null, unreadCount: 0 });
+  api.setResponse(getUnreadCountRoute, { unreadCount: 0 });
   api.setResponse(markNotificationsReadRoute);
   api.setResponse(markInboxReadRoute);
   api.setResponse(registerPushTokenRoute);

@@ -56,6 +56,12 @@ it('keeps placeholder syntax in a name as text', async ({ server, parent }) => {
   ]);
 });
 
+it('counts unread items without listing them', async ({ server, parent }) => {
+  await server.postFeed('attendance', [ENTRY, EXIT]);
+
+  expect(await parent.getBody('/notifications/unread-count')).toEqual({ unreadCount: 2 });
+});
+
 it('gives a late entry its own time', async ({ server, parent }) => {
   await server.postFeed('attendance', EXIT);
   await server.postFeed('attendance', ENTRY);

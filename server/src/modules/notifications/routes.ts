@@ -1,4 +1,5 @@
 import {
+  getUnreadCountRoute,
   listNotificationsRoute,
   markInboxReadRoute,
   markNotificationsReadRoute,
@@ -8,7 +9,7 @@ import type { ServerContext } from '../../context.ts';
 import type { HttpApp } from '../../http/app.ts';
 import { getRequestLanguage } from '../../http/language.ts';
 import { getInboxPage } from './inbox.ts';
-import { markNotificationsRead } from './inboxQueries.ts';
+import { countUnreadNotifications, markNotificationsRead } from './inboxQueries.ts';
 import { savePushToken } from './pushQueries.ts';
 
 export function registerNotificationRoutes(app: HttpApp, { database, clock }: ServerContext): void {
@@ -20,6 +21,13 @@ export function registerNotificationRoutes(app: HttpApp, { database, clock }: Se
         { ...request.session, language: getRequestLanguage(request) },
         request.query.cursor,
       ),
+  });
+
+  app.route({
+    ...getUnreadCountRoute,
+    handler: async ({ session }) => ({
+      unreadCount: await countUnreadNotifications(database, session.parentId),
+    }),
   });
 
   app.route({
