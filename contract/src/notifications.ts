@@ -20,7 +20,6 @@ const notificationSchema = pushDataSchema.extend({
   createdAt: instantSchema,
   read: z.boolean(),
 });
-export type NotificationItem = z.infer<typeof notificationSchema>;
 
 const inboxPageSchema = createPageSchema(notificationSchema).extend({ unreadCount: z.int() });
 export type InboxPage = z.infer<typeof inboxPageSchema>;

@@ -28,9 +28,9 @@ export const textSchema = z
   .regex(/^[^\ud800-\udfff]*$/u, 'must be well-formed Unicode');
 
 export const identifierSchema = textSchema.min(1).max(MAX_IDENTIFIER_LENGTH);
-export const shortTextSchema = textSchema.max(MAX_SHORT_TEXT_LENGTH);
+export const shortTextSchema = textSchema.normalize().max(MAX_SHORT_TEXT_LENGTH);
 export const nameSchema = shortTextSchema.min(1);
-export const longTextSchema = textSchema.max(MAX_LONG_TEXT_LENGTH);
+export const longTextSchema = textSchema.normalize().max(MAX_LONG_TEXT_LENGTH);
 export const urlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an HTTP or HTTPS URL' })
   .max(MAX_URL_LENGTH);

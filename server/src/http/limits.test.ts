@@ -199,12 +199,13 @@ it('rejects a record with a __proto__ key alone', async ({ server }) => {
 });
 
 describe('feed JSON as other systems write it', () => {
-  const record = records.buildTransitRecord({ place: 'Автобус' });
+  const record = records.buildTransitRecord({ place: 'Автобус 35й' });
   const json = JSON.stringify(record, null, 2);
 
   it.for([
     ['a byte order mark', `\ufeff${json}`],
     ['CRLF', json.replaceAll('\n', '\r\n')],
+    ['decomposed letters', json.normalize('NFD')],
     ['escaped Cyrillic', json.replace('А', '\\u0410')],
     ['a whole number with a decimal point', json.replace('4200', '4200.0')],
     ['null for optional fields', JSON.stringify({ ...record, id: null, accountKind: null })],
