@@ -6,8 +6,13 @@ import { useRequestCodeMutation, useVerifyCodeMutation } from '../services/authA
 import { startSession } from '../services/sessionLifecycle';
 import { formatCountdown, getDeadline } from '../utils/countdown';
 
+/** After `failed` the server has not judged the code, so the same one can be sent again. */
+type CodeOutcome = 'accepted' | 'refused' | 'failed';
+
+const REFUSAL_CODES: unknown[] = ['WRONG_CODE', 'CODE_EXPIRED', 'PHONE_LOCKED'];
+
 interface CodeSignIn {
-  submitCode: (code: string) => Promise<void>;
+  submitCode: (code: string) => Promise<CodeOutcome>;
   resendCode: () => Promise<void>;
   isResending: boolean;
   error: unknown;
@@ -33,12 +38,14 @@ export function useCodeSignIn(phone: string, initialResendAt: number): CodeSignI
     else setError(failure);
   }
 
-  async function submitCode(code: string): Promise<void> {
+  async function submitCode(code: string): Promise<CodeOutcome> {
     setError(undefined);
     try {
       await dispatch(startSession(await verifyCode({ phone, code }).unwrap()));
+      return 'accepted';
     } catch (failure) {
       handleFailure(failure);
+      return REFUSAL_CODES.includes(getRequestError(failure)?.code) ? 'refused' : 'failed';
     }
   }
 

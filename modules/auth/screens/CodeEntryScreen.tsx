@@ -17,13 +17,9 @@ import { getRequestError } from '@/common/services/requestError';
 import { TEXT_VARIANTS } from '@/common/theme';
 import { SignInLayout } from '../components/SignInLayout';
 import { useCodeSignIn } from '../hooks/useCodeSignIn';
+import { readTypedCode } from '../utils/readTypedCode';
 
 const codeFormSchema = z.object({ code: signInCodeSchema });
-
-/** Keeps only the digits, so that a whole pasted SMS works. */
-function extractCode(text: string): string {
-  return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
-}
 
 export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntry'>): ReactNode {
   const { phone, resendAt } = route.params;
@@ -34,13 +30,17 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
   const {
     control,
     handleSubmit,
+    getValues,
+    resetField,
     formState: { errors, isSubmitting },
   } = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: { code: '' },
     reValidateMode: 'onSubmit',
   });
-  const submitForm = handleSubmit(({ code }) => submitCode(code));
+  const submitForm = handleSubmit(async ({ code }) => {
+    if ((await submitCode(code)) === 'refused') resetField('code');
+  });
   const isLocked = lockCountdown !== '';
 
   function getErrorText(): string | undefined {
@@ -64,7 +64,7 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
         autoComplete="one-time-code"
         autoFocus
         editable={!isLocked}
-        formatText={extractCode}
+        formatText={(text) => readTypedCode(text, getValues('code'))}
         onChangeText={(code) => {
           if (code.length === SIGN_IN_CODE_LENGTH && !isSubmitting) void submitForm();
         }}

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '@/app/App';
 import { TAB_ROLE } from '@/common/components/Touchable';
@@ -45,6 +45,17 @@ export async function openFromMoreTab(name) {
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Adds `text` after the field's current value in one change. */
+export async function pasteText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await fireEventAsync.changeText(input, input.props.value + text);
+}
+
+/** Adds `text` after the field's current value one key at a time, as a phone's keyboard does. */
+export async function pressKeys(label, text) {
+  for (const key of text) await pasteText(label, key);
 }
 
 export async function signInWithCode(phone = '9123456789', readCode = () => '123456') {
