@@ -1,8 +1,9 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
+const serverLayers = require('./server/eslint.layers.cjs');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/screens/**'];
 const SHARED_FEATURES = ['auth', 'children'];
@@ -52,6 +53,22 @@ module.exports = defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results']),
   expoConfig,
   {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [
+            { pattern: '@balam/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{js,cjs}'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
@@ -92,6 +109,7 @@ module.exports = defineConfig(
     ['^@/', '^@balam/server'],
     'The server and the contract import nothing from the app.',
   ),
+  serverLayers,
   {
     files: ['app/**', 'modules/**', 'common/**', 'device/**'],
     ignores: ['common/theme/**', ...TEST_FILES],

@@ -2,9 +2,12 @@ import {
   buildConnectionOptions,
   connectDatabase,
   type Database,
-} from '@balam/server/database/connection';
-import { migrateDatabase } from '@balam/server/database/migrator';
-import { databaseEnvironmentSchema, readEnvironment } from '@balam/server/environment';
+} from '@balam/server/infrastructure/database/connection';
+import { migrateDatabase } from '@balam/server/infrastructure/database/migrator';
+import {
+  databaseEnvironmentSchema,
+  readEnvironment,
+} from '@balam/server/infrastructure/environment';
 import { config as loadDotenv } from 'dotenv';
 import { createConnection, type Connection, type RowDataPacket } from 'mysql2/promise';
 import { SetupError } from './setupError.ts';

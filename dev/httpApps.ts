@@ -1,4 +1,4 @@
-import type { HttpApp } from '@balam/server/http/app';
+import type { HttpApp } from '@balam/server/infrastructure/http/app';
 import formBody from '@fastify/formbody';
 import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';

@@ -1,5 +1,5 @@
-import type { Database } from '@balam/server/database/connection';
-import { readEnvironment } from '@balam/server/environment';
+import type { Database } from '@balam/server/infrastructure/database/connection';
+import { readEnvironment } from '@balam/server/infrastructure/environment';
 import closeWithGrace from 'close-with-grace';
 import { execa } from 'execa';
 import { z } from 'zod';

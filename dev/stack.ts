@@ -1,10 +1,10 @@
-import type { Clock, ServerContext } from '@balam/server/context';
+import { startBackgroundTasks } from '@balam/server/backgroundTasks';
 import { createServer } from '@balam/server/createServer';
-import type { Database } from '@balam/server/database/connection';
-import { createOperatorGateway } from '@balam/server/gateways/operatorGateway';
-import { createKannelGateway } from '@balam/server/gateways/smsGateway';
-import { startBackgroundTasks } from '@balam/server/jobs/backgroundTasks';
-import { createLogger } from '@balam/server/logger';
+import type { Clock, ServerContext } from '@balam/server/infrastructure/context';
+import type { Database } from '@balam/server/infrastructure/database/connection';
+import { createOperatorGateway } from '@balam/server/infrastructure/gateways/operatorGateway';
+import { createKannelGateway } from '@balam/server/infrastructure/gateways/smsGateway';
+import { createLogger } from '@balam/server/infrastructure/logger';
 import { allowPreviewOrigin, createSimulatorApp, LOOPBACK_HOST } from './httpApps.ts';
 import { registerControlRoutes } from './operator/controlRoutes.ts';
 import { createFeedClient } from './operator/feedClient.ts';

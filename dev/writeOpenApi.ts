@@ -2,9 +2,9 @@
 import { writeFileSync } from 'node:fs';
 import { errorResponseSchema } from '@balam/contract/errors';
 import { MAX_FEED_RECORD_COUNT } from '@balam/contract/limits';
-import type { ServerContext } from '@balam/server/context';
 import { registerRoutes } from '@balam/server/createServer';
-import { FEED_STREAMS } from '@balam/server/modules/index';
+import { FEED_STREAMS } from '@balam/server/features';
+import type { ServerContext } from '@balam/server/infrastructure/context';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';

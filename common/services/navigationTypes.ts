@@ -1,8 +1,8 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Story } from '@balam/contract/stories';
 import type { TopUpRequest } from '@balam/contract/topUps';
 import type { Transaction } from '@balam/contract/transactions';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type AuthStackParams = {
   PhoneSignIn: undefined;

@@ -1,7 +1,7 @@
 import type { ChildRecord } from '@balam/contract/children';
 import { formatKopecks } from '@balam/contract/money';
 import { getDatePart, getTimePart } from '@balam/contract/wallClock';
-import { formatInstant } from '@balam/server/schoolTime';
+import { formatInstant } from '@balam/server/infrastructure/schoolTime';
 import { SAMPLE_MENU } from '../sample-data/menu.ts';
 import { SAMPLE_PHONE, SAMPLE_SCHOOL } from '../sample-data/pupils.ts';
 import { buildHtml, type Html } from './html.ts';

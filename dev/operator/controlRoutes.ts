@@ -1,7 +1,7 @@
 import { bookingRecordSchema } from '@balam/contract/bookings';
 import { dateSchema, timeSchema } from '@balam/contract/primitives';
-import type { ServerContext } from '@balam/server/context';
-import type { HttpApp } from '@balam/server/http/app';
+import type { ServerContext } from '@balam/server/infrastructure/context';
+import type { HttpApp } from '@balam/server/infrastructure/http/app';
 import { z } from 'zod';
 import { buildSchoolInstant } from '../sample-data/calendar.ts';
 import { renderControlPage } from './controlPage.ts';

@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@balam/contract/route';
-import type { HttpApp } from '@balam/server/http/app';
+import type { HttpApp } from '@balam/server/infrastructure/http/app';
 import { renderStoryImage } from '../sample-data/stories.ts';
 
 export function registerImageRoute(app: HttpApp): void {

@@ -1,7 +1,7 @@
 import { cardCredentialsSchema } from '@balam/contract/children';
 import { banListSchema, bookingRequestSchema } from '@balam/contract/operator';
 import { idParamsSchema } from '@balam/contract/route';
-import type { HttpApp } from '@balam/server/http/app';
+import type { HttpApp } from '@balam/server/infrastructure/http/app';
 import { registerPaymentApi } from './payments.ts';
 import type { Simulator } from './simulator.ts';
 

@@ -6,7 +6,7 @@ import {
   type PaymentState,
 } from '@balam/contract/operator';
 import { idParamsSchema } from '@balam/contract/route';
-import type { HttpApp } from '@balam/server/http/app';
+import type { HttpApp } from '@balam/server/infrastructure/http/app';
 import { addMinutes } from 'date-fns';
 import { z } from 'zod';
 import { buildHtml, sendPage } from './html.ts';

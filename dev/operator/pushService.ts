@@ -1,5 +1,5 @@
-import type { Push, PushSender } from '@balam/server/gateways/pushSender';
-import type { HttpApp } from '@balam/server/http/app';
+import type { Push, PushSender } from '@balam/server/infrastructure/gateways/pushSender';
+import type { HttpApp } from '@balam/server/infrastructure/http/app';
 import { z } from 'zod';
 
 const MAX_QUEUED_PUSH_COUNT = 20;

@@ -1,4 +1,4 @@
-import type { Database } from '@balam/server/database/connection';
+import type { Database } from '@balam/server/infrastructure/database/connection';
 import { getBanList } from '@balam/server/modules/food-bans/queries';
 import type { Simulator } from './simulator.ts';
 

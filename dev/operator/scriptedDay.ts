@@ -1,9 +1,9 @@
 import type { LoanRecord } from '@balam/contract/library';
 import { getDatePart, shiftDate } from '@balam/contract/wallClock';
-import type { ServerContext } from '@balam/server/context';
+import type { ServerContext } from '@balam/server/infrastructure/context';
+import { getLocalDate } from '@balam/server/infrastructure/schoolTime';
 import { getWalletBalance } from '@balam/server/modules/ledger/queries';
 import { sendLibraryReminders } from '@balam/server/modules/library/reminders';
-import { getLocalDate } from '@balam/server/schoolTime';
 import { delay } from 'es-toolkit';
 import { SAMPLE_SCHOOL } from '../sample-data/pupils.ts';
 import { CANTEEN } from '../sample-data/schoolDays.ts';

@@ -5,7 +5,7 @@ import type {
   PaymentRecord,
   PaymentRequest,
 } from '@balam/contract/operator';
-import type { Clock } from '@balam/server/context';
+import type { Clock } from '@balam/server/infrastructure/context';
 import type { PostFeed } from './feedClient.ts';
 
 export interface SmsMessage {

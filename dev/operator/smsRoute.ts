@@ -1,4 +1,4 @@
-import type { HttpApp } from '@balam/server/http/app';
+import type { HttpApp } from '@balam/server/infrastructure/http/app';
 import { z } from 'zod';
 import type { Simulator, SmsMessage } from './simulator.ts';
 

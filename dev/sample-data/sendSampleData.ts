@@ -1,4 +1,4 @@
-import { getLocalDate } from '@balam/server/schoolTime';
+import { getLocalDate } from '@balam/server/infrastructure/schoolTime';
 import { range } from 'es-toolkit';
 import type { Simulator } from '../operator/simulator.ts';
 import { listSchoolDates } from './calendar.ts';

@@ -1,10 +1,10 @@
 import { EventEmitter } from 'node:events';
-import type { ServerContext, ServerDependencies } from './context.ts';
-import { registerAccessControl } from './http/accessControl.ts';
-import { createHttpApp, type HttpApp } from './http/app.ts';
-import { registerParentRateLimit } from './http/rateLimit.ts';
-import { registerFeedRoutes } from './modules/feed/routes.ts';
-import { FEATURES, FEED_STREAMS } from './modules/index.ts';
+import { registerAccessControl } from './accessControl.ts';
+import { FEATURES, FEED_STREAMS } from './features.ts';
+import type { ServerContext, ServerDependencies } from './infrastructure/context.ts';
+import { registerFeedRoutes } from './infrastructure/feed/routes.ts';
+import { createHttpApp, type HttpApp } from './infrastructure/http/app.ts';
+import { registerParentRateLimit } from './infrastructure/http/rateLimit.ts';
 
 export interface Server {
   app: HttpApp;
@@ -19,7 +19,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
 /** Builds the API without listening or starting background tasks. */
 export function createServer(dependencies: ServerDependencies): Server {
   const context: ServerContext = { ...dependencies, events: new EventEmitter() };
-  const app = createHttpApp(context);
+  const app = createHttpApp(context.logger, context.settings.trustProxy);
   registerAccessControl(app, context);
   registerParentRateLimit(app);
 

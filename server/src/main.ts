@@ -1,5 +1,5 @@
-import { configurePushSenders } from './gateways/configurePushSenders.ts';
-import { createLogger } from './logger.ts';
+import { configurePushSenders } from './infrastructure/gateways/configurePushSenders.ts';
+import { createLogger } from './infrastructure/logger.ts';
 import { runServer } from './runServer.ts';
 
 const logger = createLogger('info');

@@ -1,6 +1,6 @@
-import { connectDatabase } from './database/connection.ts';
-import { migrateDatabase } from './database/migrator.ts';
-import { databaseEnvironmentSchema, readEnvironment } from './environment.ts';
+import { connectDatabase } from './infrastructure/database/connection.ts';
+import { migrateDatabase } from './infrastructure/database/migrator.ts';
+import { databaseEnvironmentSchema, readEnvironment } from './infrastructure/environment.ts';
 
 const database = connectDatabase(readEnvironment(databaseEnvironmentSchema).DATABASE_URL);
 try {

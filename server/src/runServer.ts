@@ -1,12 +1,12 @@
 import closeWithGrace from 'close-with-grace';
 import type { FastifyBaseLogger } from 'fastify';
+import { startBackgroundTasks } from './backgroundTasks.ts';
 import { createServer } from './createServer.ts';
-import { connectDatabase } from './database/connection.ts';
-import { readEnvironment, serverEnvironmentSchema } from './environment.ts';
-import { createOperatorGateway } from './gateways/operatorGateway.ts';
-import type { PushSenders } from './gateways/pushSender.ts';
-import { createKannelGateway } from './gateways/smsGateway.ts';
-import { startBackgroundTasks } from './jobs/backgroundTasks.ts';
+import { connectDatabase } from './infrastructure/database/connection.ts';
+import { readEnvironment, serverEnvironmentSchema } from './infrastructure/environment.ts';
+import { createOperatorGateway } from './infrastructure/gateways/operatorGateway.ts';
+import type { PushSenders } from './infrastructure/gateways/pushSender.ts';
+import { createKannelGateway } from './infrastructure/gateways/smsGateway.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 

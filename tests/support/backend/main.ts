@@ -1,6 +1,6 @@
 // Runs the development stack on a temporary database with its clock starting at NOW, and adds
 // routes through which a test in another process acts as the operator.
-import { JOBS } from '@balam/server/modules/index';
+import { JOBS } from '@balam/server/features';
 import closeWithGrace from 'close-with-grace';
 import getPort from 'get-port';
 import { createTemporaryDatabaseUrl, dropDatabases, openDatabase } from '../../../dev/databases.ts';

@@ -1,7 +1,7 @@
 import { createServer } from '@balam/server/createServer';
-import { createLogger } from '@balam/server/logger';
-import { JOBS, listOutboxConsumers } from '@balam/server/modules/index';
-import { OutboxWorker } from '@balam/server/outbox/worker';
+import { JOBS, listOutboxConsumers } from '@balam/server/features';
+import { createLogger } from '@balam/server/infrastructure/logger';
+import { OutboxWorker } from '@balam/server/infrastructure/outbox/worker';
 import { milliseconds } from 'date-fns';
 import { expect, vi } from 'vitest';
 import { CHILD, NOW, OTHER_CHILD } from '../records.ts';

@@ -1,6 +1,5 @@
 import { attendanceRecordSchema, type AttendanceRecord } from '@balam/contract/attendance';
-import { upsertRows } from '../../database/bulkWrite.ts';
-import { lockChildren } from '../children/locking.ts';
+import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import {
   isTooFarInFuture,
   rejectFutureInstant,
@@ -8,7 +7,8 @@ import {
   type FeedBatch,
   type FeedStream,
   type RecordOutcome,
-} from '../feed/stream.ts';
+} from '../../infrastructure/feed/stream.ts';
+import { lockChildren } from '../children/locking.ts';
 import { notifyLinkedParents, type ChildEvent } from '../notifications/creation.ts';
 import { listMatchingRows, type AttendanceRow } from './queries.ts';
 import { getEpochMinute } from './rules.ts';

@@ -1,4 +1,4 @@
-import type { Feature } from '../../feature.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
 import { attendanceStream } from './attendanceStream.ts';
 import { registerAttendanceRoutes } from './routes.ts';
 

@@ -1,8 +1,8 @@
 import type { AttendanceEvent } from '@balam/contract/attendance';
-import type { Database } from '../../database/connection.ts';
-import { buildKeyCondition } from '../../database/keyCondition.ts';
-import type { Tables } from '../../database/tables/index.ts';
-import { formatInstant, type InstantRange } from '../../schoolTime.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import { buildKeyCondition } from '../../infrastructure/database/keyCondition.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import { formatInstant, type InstantRange } from '../../infrastructure/schoolTime.ts';
 import type { LinkedChild } from '../children/access.ts';
 import { getEpochMinute } from './rules.ts';
 

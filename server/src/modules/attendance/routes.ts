@@ -1,7 +1,7 @@
 import { getAttendanceRoute } from '@balam/contract/attendance';
-import type { ServerContext } from '../../context.ts';
-import type { HttpApp } from '../../http/app.ts';
-import { getLocalMonth, getMonthRange } from '../../schoolTime.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
+import { getLocalMonth, getMonthRange } from '../../infrastructure/schoolTime.ts';
 import { listAttendanceEvents } from './queries.ts';
 import { buildAttendanceMonth } from './rules.ts';
 

@@ -2,7 +2,7 @@ import type { AttendanceDay, AttendanceEvent, AttendanceMonth } from '@balam/con
 import { getDatePart, getTimePart } from '@balam/contract/wallClock';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { groupBy } from 'es-toolkit';
-import { listMonthDates } from '../../schoolTime.ts';
+import { listMonthDates } from '../../infrastructure/schoolTime.ts';
 
 export function getEpochMinute(instant: Date | string): number {
   return Math.floor(new Date(instant).getTime() / millisecondsInMinute);

@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns';
-import { DAILY, type Job } from '../../jobs/scheduler.ts';
-import { deleteExpiredQuotas } from '../quotas/quotas.ts';
+import { DAILY, type Job } from '../../infrastructure/jobs/scheduler.ts';
+import { deleteExpiredQuotas } from '../../infrastructure/quotas/quotas.ts';
 import { deleteSignInStatesBefore } from './codeQueries.ts';
 import { deleteExpiredRefreshTokens, deleteSessionsRefreshedBefore } from './sessionQueries.ts';
 import { REFRESH_TOKEN_LIFETIME_DAYS } from './sessions.ts';

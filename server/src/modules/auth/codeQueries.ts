@@ -1,9 +1,9 @@
 import type { Selectable } from 'kysely';
-import { upsertRows } from '../../database/bulkWrite.ts';
-import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/index.ts';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
-import { hashText } from '../../hash.ts';
+import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
+import { hashText } from '../../infrastructure/hash.ts';
 
 export type SignInState = Selectable<Tables['signInCodes']>;
 

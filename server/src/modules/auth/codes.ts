@@ -4,11 +4,14 @@ import { SIGN_IN_CODE_LENGTH } from '@balam/contract/limits';
 import type { Language } from '@balam/contract/primitives';
 import { addMinutes, addSeconds } from 'date-fns';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import type { ServerContext } from '../../context.ts';
-import { runTransaction, type DatabaseTransaction } from '../../database/transaction.ts';
-import { ApiError, createRetryError } from '../../http/errors.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import {
+  runTransaction,
+  type DatabaseTransaction,
+} from '../../infrastructure/database/transaction.ts';
+import { ApiError, createRetryError } from '../../infrastructure/http/errors.ts';
+import { releaseQuotas, reserveQuotas, type Quota } from '../../infrastructure/quotas/quotas.ts';
 import { buildParent, findOrCreateParent } from '../profile/parents.ts';
-import { releaseQuotas, reserveQuotas, type Quota } from '../quotas/quotas.ts';
 import { lockSignInState, updateSignInState, type SignInState } from './codeQueries.ts';
 import {
   CODE_EXPIRED,

@@ -1,4 +1,4 @@
-import type { ErrorDefinition } from '../../http/errors.ts';
+import type { ErrorDefinition } from '../../infrastructure/http/errors.ts';
 
 export const INVALID_PHONE: ErrorDefinition = {
   statusCode: 422,

@@ -1,4 +1,4 @@
-import type { Feature } from '../../feature.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
 import { credentialCleanupJob } from './cleanup.ts';
 import { registerAuthRoutes } from './routes.ts';
 

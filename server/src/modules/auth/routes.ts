@@ -5,10 +5,10 @@ import {
   verifyCodeRoute,
 } from '@balam/contract/auth';
 import { normalizePhone } from '@balam/contract/phone';
-import type { ServerContext } from '../../context.ts';
-import type { HttpApp } from '../../http/app.ts';
-import { ApiError } from '../../http/errors.ts';
-import { getRequestLanguage } from '../../http/language.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
+import { ApiError } from '../../infrastructure/http/errors.ts';
+import { getRequestLanguage } from '../../infrastructure/http/language.ts';
 import { RESEND_INTERVAL_SECONDS, sendSignInCode, verifySignInCode } from './codes.ts';
 import { INVALID_PHONE } from './errors.ts';
 import { refreshSession, revokeSession } from './sessions.ts';

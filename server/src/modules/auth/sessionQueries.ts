@@ -1,15 +1,8 @@
-import type { Language } from '@balam/contract/primitives';
 import type { Insertable, Selectable, Updateable } from 'kysely';
-import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/index.ts';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
-
-export interface Session {
-  id: number;
-  parentId: number;
-  language: Language;
-  refreshedAt: Date;
-}
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
+import type { Session } from '../../infrastructure/http/session.ts';
 
 export function findSession(
   database: Database,

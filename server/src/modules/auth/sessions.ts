@@ -2,11 +2,15 @@ import { randomBytes } from 'node:crypto';
 import type { TokenPair } from '@balam/contract/auth';
 import { ACCESS_TOKEN_LIFETIME_MINUTES } from '@balam/contract/limits';
 import { addDays, addMinutes } from 'date-fns';
-import type { ServerContext } from '../../context.ts';
-import { insertRows } from '../../database/bulkWrite.ts';
-import { runTransaction, type DatabaseTransaction } from '../../database/transaction.ts';
-import { hashText } from '../../hash.ts';
-import { ApiError, UNAUTHORIZED } from '../../http/errors.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
+import {
+  runTransaction,
+  type DatabaseTransaction,
+} from '../../infrastructure/database/transaction.ts';
+import { hashText } from '../../infrastructure/hash.ts';
+import { ApiError, UNAUTHORIZED } from '../../infrastructure/http/errors.ts';
+import type { Session } from '../../infrastructure/http/session.ts';
 import {
   deleteSession,
   findRefreshToken,
@@ -15,7 +19,6 @@ import {
   lockSession,
   markRefreshTokensReplaced,
   updateSession,
-  type Session,
 } from './sessionQueries.ts';
 
 export const REFRESH_TOKEN_LIFETIME_DAYS = 90;

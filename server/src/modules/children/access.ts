@@ -1,5 +1,10 @@
-import type { Database } from '../../database/connection.ts';
-import { ApiError, NOT_FOUND } from '../../http/errors.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import { ApiError, NOT_FOUND } from '../../infrastructure/http/errors.ts';
+
+export interface LinkKey {
+  parentId: number;
+  childId: string;
+}
 
 export interface LinkedChild {
   id: string;
@@ -7,6 +12,13 @@ export interface LinkedChild {
   birthDate: string;
   schoolId: string;
   timeZone: string;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route under `/children/:id`. */
+    child: LinkedChild;
+  }
 }
 
 /** The one access check for a child's data. Throws `NOT_FOUND` unless the parent is linked. */

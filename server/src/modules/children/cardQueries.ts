@@ -1,4 +1,4 @@
-import type { Database } from '../../database/connection.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
 
 /** Maps each known card number, current or replaced, to its child's id. An owner never changes. */
 export async function findCardOwners(

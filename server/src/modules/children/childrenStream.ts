@@ -1,16 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import { childRecordSchema, type ChildRecord } from '@balam/contract/children';
 import { accountKindSchema } from '@balam/contract/primitives';
-import { insertRows, upsertRows } from '../../database/bulkWrite.ts';
-import type { Tables } from '../../database/tables/index.ts';
+import { insertRows, upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import {
   rejectConflict,
   rejectUnknownReference,
   type FeedBatch,
   type FeedStream,
   type RecordOutcome,
-} from '../feed/stream.ts';
-import { findKnownIds } from '../feed/upsertQueries.ts';
+} from '../../infrastructure/feed/stream.ts';
+import { findKnownIds } from '../../infrastructure/feed/upsertQueries.ts';
 import { findCardOwners } from './cardQueries.ts';
 import { lockChildren } from './locking.ts';
 import { findChildren } from './queries.ts';

@@ -1,9 +1,7 @@
 import { schoolRecordSchema } from '@balam/contract/children';
-import type { Feature } from '../../feature.ts';
-import { createUpsertStream } from '../feed/upsertStream.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
+import { createUpsertStream } from '../../infrastructure/feed/upsertStream.ts';
 import { childrenStream } from './childrenStream.ts';
-import { linkRevocationsStream } from './revocations.ts';
-import { registerChildRoutes } from './routes.ts';
 
 const schoolsStream = createUpsertStream({
   name: 'schools',
@@ -14,6 +12,5 @@ const schoolsStream = createUpsertStream({
 });
 
 export const childrenFeature: Feature = {
-  registerRoutes: registerChildRoutes,
-  feedStreams: [schoolsStream, childrenStream, linkRevocationsStream],
+  feedStreams: [schoolsStream, childrenStream],
 };

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 
 /**
  * Locks the rows of `childIds` and returns the ids that exist. Every writer of a child's events,

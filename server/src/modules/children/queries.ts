@@ -1,24 +1,5 @@
-import type { Selectable, Updateable } from 'kysely';
-import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/index.ts';
-
-export interface LinkKey {
-  parentId: number;
-  childId: string;
-}
-
-export interface LinkedChildRow
-  extends Selectable<Tables['parentChildren']>, Omit<Tables['children'], 'id' | 'schoolId'> {
-  schoolName: string;
-  timeZone: string;
-  walletBalance: number;
-  transportBalance: number;
-}
-
-export interface LinkedParentRow extends LinkKey {
-  phone: string;
-  linkedAt: Date;
-}
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
 export async function findChildren(
   database: Database,
@@ -30,82 +11,4 @@ export async function findChildren(
     .where('id', 'in', childIds)
     .execute();
   return new Map(children.map((child) => [child.id, child]));
-}
-
-export function listLinkedChildren(
-  database: Database,
-  parentId: number,
-): Promise<LinkedChildRow[]> {
-  return database
-    .selectFrom('parentChildren')
-    .innerJoin('children', 'children.id', 'parentChildren.childId')
-    .innerJoin('schools', 'schools.id', 'children.schoolId')
-    .innerJoin('accounts as wallet', (join) =>
-      join.onRef('wallet.childId', '=', 'children.id').on('wallet.kind', '=', 'wallet'),
-    )
-    .innerJoin('accounts as transport', (join) =>
-      join.onRef('transport.childId', '=', 'children.id').on('transport.kind', '=', 'transport'),
-    )
-    .selectAll('parentChildren')
-    .select(['cardNumber', 'firstName', 'lastName', 'birthDate', 'className', 'timeZone'])
-    .select([
-      'schools.name as schoolName',
-      'wallet.balance as walletBalance',
-      'transport.balance as transportBalance',
-    ])
-    .where('parentId', '=', parentId)
-    .orderBy('linkedAt')
-    .orderBy('parentChildren.childId')
-    .execute();
-}
-
-export function listLinkedParents(
-  database: Database,
-  childIds: string[],
-): Promise<LinkedParentRow[]> {
-  return database
-    .selectFrom('parentChildren')
-    .innerJoin('parents', 'parents.id', 'parentChildren.parentId')
-    .select(['childId', 'parentId', 'phone', 'linkedAt'])
-    .where('childId', 'in', childIds)
-    .orderBy('linkedAt')
-    .execute();
-}
-
-export async function updateLink(
-  database: Database,
-  { parentId, childId }: LinkKey,
-  changes: Updateable<Tables['parentChildren']>,
-): Promise<void> {
-  await database
-    .updateTable('parentChildren')
-    .set(changes)
-    .where('childId', '=', childId)
-    .where('parentId', '=', parentId)
-    .execute();
-}
-
-export async function deleteLink(
-  database: Database,
-  { parentId, childId }: LinkKey,
-): Promise<void> {
-  await database
-    .deleteFrom('parentChildren')
-    .where('childId', '=', childId)
-    .where('parentId', '=', parentId)
-    .execute();
-}
-
-export async function isLinkRevoked(
-  database: Database,
-  childId: string,
-  phoneHash: Buffer,
-): Promise<boolean> {
-  const revocation = await database
-    .selectFrom('linkRevocations')
-    .select('childId')
-    .where('childId', '=', childId)
-    .where('phoneHash', '=', phoneHash)
-    .executeTakeFirst();
-  return revocation !== undefined;
 }

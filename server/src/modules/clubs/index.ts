@@ -1,7 +1,10 @@
 import { clubRecordSchema, slotRecordSchema } from '@balam/contract/clubs';
-import type { Feature } from '../../feature.ts';
-import { createUpsertStream } from '../feed/upsertStream.ts';
-import { registerClubRoutes } from './routes.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
+import { createUpsertStream } from '../../infrastructure/feed/upsertStream.ts';
+import { createOperatorConsumer } from '../../infrastructure/outbox/operatorOutbox.ts';
+import { registerBookingRoutes } from './bookingRoutes.ts';
+import { bookingsStream, sendBooking } from './bookingSync.ts';
+import { registerClubRoutes } from './clubRoutes.ts';
 
 const DEFAULT_CLUB_TIME_ZONE = 'Europe/Moscow';
 
@@ -23,6 +26,10 @@ const slotsStream = createUpsertStream({
 });
 
 export const clubsFeature: Feature = {
-  registerRoutes: registerClubRoutes,
-  feedStreams: [clubsStream, slotsStream],
+  feedStreams: [clubsStream, slotsStream, bookingsStream],
+  createOutboxConsumers: () => [createOperatorConsumer('booking', sendBooking)],
+  registerRoutes(app, context) {
+    registerClubRoutes(app, context);
+    registerBookingRoutes(app, context);
+  },
 };

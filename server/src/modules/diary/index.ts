@@ -1,4 +1,4 @@
-import type { Feature } from '../../feature.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
 import { registerDiaryRoutes } from './routes.ts';
 import { gradesStream, homeworkStream, lessonsStream } from './streams.ts';
 

@@ -1,7 +1,7 @@
 import type { DateRange, Grade, Homework, Lesson } from '@balam/contract/diary';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../../database/connection.ts';
-import { NO_LESSON_INDEX } from '../../database/tables/schoolLife.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import { NO_LESSON_INDEX } from '../../infrastructure/database/tables/diary.ts';
 
 function buildRangeCondition(childId: string, { from, to }: DateRange): RawBuilder<boolean> {
   return sql`childId = ${childId} AND date BETWEEN ${from} AND ${to}`;

@@ -1,6 +1,6 @@
 import { listGradesRoute, listHomeworkRoute, listLessonsRoute } from '@balam/contract/diary';
-import type { ServerContext } from '../../context.ts';
-import type { HttpApp } from '../../http/app.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
 import { buildGradeList } from './grades.ts';
 import { listGrades, listHomework, listLessons } from './queries.ts';
 

@@ -1,7 +1,7 @@
 import { gradeRecordSchema, homeworkRecordSchema, lessonRecordSchema } from '@balam/contract/diary';
 import { omit } from 'es-toolkit';
-import { NO_LESSON_INDEX } from '../../database/tables/schoolLife.ts';
-import { createUpsertStream } from '../feed/upsertStream.ts';
+import { NO_LESSON_INDEX } from '../../infrastructure/database/tables/diary.ts';
+import { createUpsertStream } from '../../infrastructure/feed/upsertStream.ts';
 
 const CHILD_REFERENCE = { column: 'childId', table: 'children' } as const;
 

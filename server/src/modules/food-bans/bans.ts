@@ -1,11 +1,14 @@
 import type { Ban, MenuItem } from '@balam/contract/foodBans';
-import type { ServerContext } from '../../context.ts';
-import { insertRows, upsertRows } from '../../database/bulkWrite.ts';
-import type { Database } from '../../database/connection.ts';
-import { runTransaction } from '../../database/transaction.ts';
-import { ApiError, NOT_FOUND, type ErrorDefinition } from '../../http/errors.ts';
-import { enqueueOperatorCall, type OperatorCall } from '../../outbox/operatorOutbox.ts';
-import { formatInstant } from '../../schoolTime.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import { insertRows, upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import { runTransaction } from '../../infrastructure/database/transaction.ts';
+import { ApiError, NOT_FOUND, type ErrorDefinition } from '../../infrastructure/http/errors.ts';
+import {
+  enqueueOperatorCall,
+  type OperatorCall,
+} from '../../infrastructure/outbox/operatorOutbox.ts';
+import { formatInstant } from '../../infrastructure/schoolTime.ts';
 import type { LinkedChild } from '../children/access.ts';
 import { lockChildren } from '../children/locking.ts';
 import {

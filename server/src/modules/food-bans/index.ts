@@ -1,7 +1,7 @@
 import { menuItemRecordSchema } from '@balam/contract/foodBans';
-import type { Feature } from '../../feature.ts';
-import { createOperatorConsumer } from '../../outbox/operatorOutbox.ts';
-import { createUpsertStream } from '../feed/upsertStream.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
+import { createUpsertStream } from '../../infrastructure/feed/upsertStream.ts';
+import { createOperatorConsumer } from '../../infrastructure/outbox/operatorOutbox.ts';
 import { sendBanList } from './bans.ts';
 import { registerFoodBanRoutes } from './routes.ts';
 

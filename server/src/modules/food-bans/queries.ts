@@ -1,7 +1,7 @@
 import type { BanList } from '@balam/contract/operator';
 import type { Selectable } from 'kysely';
-import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/index.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
 type MenuItemRow = Selectable<Tables['menuItems']>;
 export type BanRow = Tables['foodBans'] & { syncedVersion: number };

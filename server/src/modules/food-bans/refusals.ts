@@ -1,6 +1,6 @@
 import type { RefusedPurchaseRecord } from '@balam/contract/transactions';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
-import type { RecordOutcome } from '../feed/stream.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
+import type { RecordOutcome } from '../../infrastructure/feed/stream.ts';
 
 export interface Refusal extends RefusedPurchaseRecord {
   childId: string;

@@ -1,6 +1,6 @@
 import { allowMenuItemRoute, banMenuItemRoute, getMenuRoute } from '@balam/contract/foodBans';
-import type { ServerContext } from '../../context.ts';
-import type { HttpApp } from '../../http/app.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
 import { listMenu, setBan } from './bans.ts';
 
 export function registerFoodBanRoutes(app: HttpApp, context: ServerContext): void {

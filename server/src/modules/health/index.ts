@@ -1,8 +1,8 @@
 import { getHealthRoute } from '@balam/contract/health';
 import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
-import type { Feature } from '../../feature.ts';
-import { ApiError, type ErrorDefinition } from '../../http/errors.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
+import { ApiError, type ErrorDefinition } from '../../infrastructure/http/errors.ts';
 
 const DATABASE_TIMEOUT_MS = 2000;
 

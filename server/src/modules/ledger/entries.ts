@@ -4,7 +4,7 @@ import {
   type RefusedPurchaseRecord,
   type TransactionRecord,
 } from '@balam/contract/transactions';
-import { hashText } from '../../hash.ts';
+import { hashText } from '../../infrastructure/hash.ts';
 import type { LedgerEntry, Movement } from './queries.ts';
 
 type EntryContent = Omit<LedgerEntry, 'id' | 'childId' | 'contentHash'>;

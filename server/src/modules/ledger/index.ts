@@ -1,4 +1,4 @@
-import type { Feature } from '../../feature.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
 import { registerLedgerRoutes } from './routes.ts';
 import { transactionsStream } from './transactionsStream.ts';
 

@@ -1,6 +1,6 @@
 import type { AccountKind } from '@balam/contract/primitives';
-import { insertRows, upsertRows } from '../../database/bulkWrite.ts';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
+import { insertRows, upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import { notifyAboutEntries, type AppliedEntry } from './ledgerNotifications.ts';
 import { listAccounts, type Account, type LedgerEntry } from './queries.ts';
 

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
-import { upsertRows } from '../../database/bulkWrite.ts';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
+import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import { createNotifications, type AddressedNotification } from '../notifications/creation.ts';
 import type { NotificationDetails } from '../notifications/details.ts';
 import { findRecipientsByChild, type Recipient } from '../notifications/recipientQueries.ts';

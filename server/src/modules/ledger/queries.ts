@@ -1,7 +1,7 @@
-import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/index.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
-import type { InstantRange } from '../../schoolTime.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import { PAGE_QUERY_LIMIT } from '../../infrastructure/http/pagination.ts';
+import type { InstantRange } from '../../infrastructure/schoolTime.ts';
 
 export type LedgerEntry = Tables['transactions'];
 export type Account = Tables['accounts'];

@@ -1,8 +1,8 @@
 import { getSpendingRoute } from '@balam/contract/spending';
 import { getTransactionRoute, listTransactionsRoute } from '@balam/contract/transactions';
-import type { ServerContext } from '../../context.ts';
-import type { HttpApp } from '../../http/app.ts';
-import { getLocalMonth, getMonthRange } from '../../schoolTime.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
+import { getLocalMonth, getMonthRange } from '../../infrastructure/schoolTime.ts';
 import { getTransaction, listTransactions } from './history.ts';
 import { listMovements } from './queries.ts';
 import { buildSpending } from './spending.ts';

@@ -1,6 +1,6 @@
 import type { Spending } from '@balam/contract/spending';
 import { groupBy, sum } from 'es-toolkit';
-import { getLocalDate, listMonthDates } from '../../schoolTime.ts';
+import { getLocalDate, listMonthDates } from '../../infrastructure/schoolTime.ts';
 import type { DatedMovement } from './queries.ts';
 
 export const ESTIMATE_WINDOW_DAY_COUNT = 30;

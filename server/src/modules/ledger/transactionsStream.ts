@@ -1,6 +1,4 @@
 import { transactionRecordSchema, type TransactionRecord } from '@balam/contract/transactions';
-import { findCardOwners } from '../children/cardQueries.ts';
-import { lockChildren } from '../children/locking.ts';
 import {
   isTooFarInFuture,
   rejectConflict,
@@ -10,7 +8,9 @@ import {
   type FeedStream,
   type RecordOutcome,
   type Rejection,
-} from '../feed/stream.ts';
+} from '../../infrastructure/feed/stream.ts';
+import { findCardOwners } from '../children/cardQueries.ts';
+import { lockChildren } from '../children/locking.ts';
 import { recordRefusal, type Refusal } from '../food-bans/refusals.ts';
 import { buildLedgerEntry } from './entries.ts';
 import { appendLedgerEntries } from './ledger.ts';

@@ -1,7 +1,7 @@
 import { listLoansRoute, loanRecordSchema } from '@balam/contract/library';
-import type { Feature } from '../../feature.ts';
-import { getLocalDate } from '../../schoolTime.ts';
-import { createUpsertStream } from '../feed/upsertStream.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
+import { createUpsertStream } from '../../infrastructure/feed/upsertStream.ts';
+import { getLocalDate } from '../../infrastructure/schoolTime.ts';
 import { listUnreturnedLoans } from './queries.ts';
 import { libraryReminderJob } from './reminders.ts';
 

@@ -1,5 +1,5 @@
 import type { LoanRecord } from '@balam/contract/library';
-import type { Database } from '../../database/connection.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
 
 export interface ReminderFilter {
   timeZone: string;

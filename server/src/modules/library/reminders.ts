@@ -1,8 +1,11 @@
 import { getTimePart, shiftDate } from '@balam/contract/wallClock';
-import type { ServerContext } from '../../context.ts';
-import { runTransaction, type DatabaseTransaction } from '../../database/transaction.ts';
-import type { Job } from '../../jobs/scheduler.ts';
-import { formatInstant, getLocalDate } from '../../schoolTime.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import {
+  runTransaction,
+  type DatabaseTransaction,
+} from '../../infrastructure/database/transaction.ts';
+import type { Job } from '../../infrastructure/jobs/scheduler.ts';
+import { formatInstant, getLocalDate } from '../../infrastructure/schoolTime.ts';
 import { lockChildren } from '../children/locking.ts';
 import { notifyLinkedParents, type ChildEvent } from '../notifications/creation.ts';
 import {

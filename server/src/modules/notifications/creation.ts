@@ -1,9 +1,9 @@
 import type { NotificationType } from '@balam/contract/notifications';
 import type { Insertable } from 'kysely';
 import { v7 as createTimeOrderedUuid } from 'uuid';
-import { insertRows } from '../../database/bulkWrite.ts';
-import type { Tables } from '../../database/tables/index.ts';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
+import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import type { NotificationDetails } from './details.ts';
 import { findRecipientsByChild, type Recipient } from './recipientQueries.ts';
 

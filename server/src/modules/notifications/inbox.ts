@@ -1,9 +1,9 @@
 import type { InboxPage } from '@balam/contract/notifications';
 import { z } from 'zod';
-import type { Database } from '../../database/connection.ts';
-import { buildPage, decodeCursor } from '../../http/pagination.ts';
-import { formatInstant } from '../../schoolTime.ts';
-import type { Session } from '../auth/sessionQueries.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import { buildPage, decodeCursor } from '../../infrastructure/http/pagination.ts';
+import type { Session } from '../../infrastructure/http/session.ts';
+import { formatInstant } from '../../infrastructure/schoolTime.ts';
 import { countUnreadNotifications, listInboxRows } from './inboxQueries.ts';
 import { renderNotification } from './text.ts';
 

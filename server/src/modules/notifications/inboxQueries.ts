@@ -1,6 +1,6 @@
-import type { Database } from '../../database/connection.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
-import type { LinkKey } from '../children/queries.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import { PAGE_QUERY_LIMIT } from '../../infrastructure/http/pagination.ts';
+import type { LinkKey } from '../children/access.ts';
 import type { NotificationSource } from './text.ts';
 
 export function listInboxRows(

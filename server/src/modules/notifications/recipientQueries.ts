@@ -1,7 +1,7 @@
 import type { PushPlatform } from '@balam/contract/notifications';
 import type { Selectable } from 'kysely';
-import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/index.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
 /** A parent's link to a child, with that parent's devices. */
 export interface Recipient extends Omit<Selectable<Tables['parentChildren']>, 'linkedAt'> {

@@ -3,16 +3,14 @@ import {
   listNotificationsRoute,
   markInboxReadRoute,
   markNotificationsReadRoute,
-  registerPushTokenRoute,
 } from '@balam/contract/notifications';
-import type { ServerContext } from '../../context.ts';
-import type { HttpApp } from '../../http/app.ts';
-import { getRequestLanguage } from '../../http/language.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
+import { getRequestLanguage } from '../../infrastructure/http/language.ts';
 import { getInboxPage } from './inbox.ts';
 import { countUnreadNotifications, markNotificationsRead } from './inboxQueries.ts';
-import { savePushToken } from './pushQueries.ts';
 
-export function registerNotificationRoutes(app: HttpApp, { database, clock }: ServerContext): void {
+export function registerNotificationRoutes(app: HttpApp, { database }: ServerContext): void {
   app.route({
     ...listNotificationsRoute,
     handler: (request) =>
@@ -42,19 +40,6 @@ export function registerNotificationRoutes(app: HttpApp, { database, clock }: Se
     ...markInboxReadRoute,
     handler: async ({ session, body }, reply) => {
       await markNotificationsRead(database, session.parentId, body);
-      reply.code(204);
-    },
-  });
-
-  app.route({
-    ...registerPushTokenRoute,
-    handler: async ({ session, body }, reply) => {
-      await savePushToken(database, {
-        ...body,
-        sessionId: session.id,
-        parentId: session.parentId,
-        registeredAt: clock.getNow(),
-      });
       reply.code(204);
     },
   });

@@ -1,4 +1,4 @@
-import type { LocalizedText } from '../../http/language.ts';
+import type { LocalizedText } from '../../infrastructure/http/language.ts';
 
 // `{time}` is the event's time with its preposition. The data has no gender, so the wording is neutral.
 export const TEMPLATES = {

@@ -3,7 +3,7 @@ import type { NotificationType } from '@balam/contract/notifications';
 import type { Language } from '@balam/contract/primitives';
 import { getDatePart, getTimePart } from '@balam/contract/wallClock';
 import { mapValues } from 'es-toolkit';
-import { formatInstant, getLocalDate } from '../../schoolTime.ts';
+import { formatInstant, getLocalDate } from '../../infrastructure/schoolTime.ts';
 import type { NotificationDetails } from './details.ts';
 import { TEMPLATES, type TemplateName } from './templates.ts';
 

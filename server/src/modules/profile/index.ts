@@ -1,8 +1,4 @@
-import type { Feature } from '../../feature.ts';
-import { accountDeletionJob } from './deletion.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
 import { registerProfileRoutes } from './routes.ts';
 
-export const profileFeature: Feature = {
-  registerRoutes: registerProfileRoutes,
-  jobs: [accountDeletionJob],
-};
+export const profileFeature: Feature = { registerRoutes: registerProfileRoutes };

@@ -1,5 +1,5 @@
 import type { Parent } from '@balam/contract/profile';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import {
   deleteParent,
   insertParent,

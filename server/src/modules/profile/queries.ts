@@ -1,7 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
-import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/index.ts';
-import type { DatabaseTransaction } from '../../database/transaction.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 
 export type ParentRow = Selectable<Tables['parents']>;
 export type NewParent = Insertable<Tables['parents']>;

@@ -1,13 +1,10 @@
-import { deleteAccountRoute, getProfileRoute, updateProfileRoute } from '@balam/contract/profile';
-import type { ServerContext } from '../../context.ts';
-import type { HttpApp } from '../../http/app.ts';
-import { flagAccountForDeletion } from './deletion.ts';
+import { getProfileRoute, updateProfileRoute } from '@balam/contract/profile';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
 import { buildParent } from './parents.ts';
 import { getParent, updateParent } from './queries.ts';
 
-export function registerProfileRoutes(app: HttpApp, context: ServerContext): void {
-  const { database } = context;
-
+export function registerProfileRoutes(app: HttpApp, { database }: ServerContext): void {
   app.route({
     ...getProfileRoute,
     handler: async ({ session }) => buildParent(await getParent(database, session.parentId)),
@@ -18,14 +15,6 @@ export function registerProfileRoutes(app: HttpApp, context: ServerContext): voi
     handler: async ({ session, body }) => {
       if (Object.keys(body).length > 0) await updateParent(database, session.parentId, body);
       return buildParent(await getParent(database, session.parentId));
-    },
-  });
-
-  app.route({
-    ...deleteAccountRoute,
-    handler: async ({ session }, reply) => {
-      await flagAccountForDeletion(context, session.parentId);
-      reply.code(204);
     },
   });
 }

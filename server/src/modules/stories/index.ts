@@ -1,6 +1,6 @@
 import { storyRecordSchema } from '@balam/contract/stories';
-import type { Feature } from '../../feature.ts';
-import { createUpsertStream } from '../feed/upsertStream.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
+import { createUpsertStream } from '../../infrastructure/feed/upsertStream.ts';
 import { registerStoryRoutes } from './routes.ts';
 
 const storiesStream = createUpsertStream({

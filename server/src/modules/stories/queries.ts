@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@balam/contract/limits';
 import type { Story } from '@balam/contract/stories';
-import type { Database } from '../../database/connection.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
 
 export async function listNewestStories(
   database: Database,

@@ -1,8 +1,8 @@
 import { listStoriesRoute, markStorySeenRoute } from '@balam/contract/stories';
-import type { ServerContext } from '../../context.ts';
-import { upsertRows } from '../../database/bulkWrite.ts';
-import type { HttpApp } from '../../http/app.ts';
-import { ApiError, NOT_FOUND } from '../../http/errors.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
+import { ApiError, NOT_FOUND } from '../../infrastructure/http/errors.ts';
 import { isStoryPublished, listNewestStories } from './queries.ts';
 
 export function registerStoryRoutes(app: HttpApp, { database, clock }: ServerContext): void {

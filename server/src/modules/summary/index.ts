@@ -1,5 +1,5 @@
 import { getSummaryRoute } from '@balam/contract/summary';
-import type { Feature } from '../../feature.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
 import { getSummary } from './summary.ts';
 
 export const summaryFeature: Feature = {

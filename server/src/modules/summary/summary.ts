@@ -1,7 +1,7 @@
 import type { Summary } from '@balam/contract/summary';
 import { shiftDate } from '@balam/contract/wallClock';
-import type { ServerContext } from '../../context.ts';
-import { getDayRange, getLocalDate } from '../../schoolTime.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import { getDayRange, getLocalDate } from '../../infrastructure/schoolTime.ts';
 import { listAttendanceEvents } from '../attendance/queries.ts';
 import { buildAttendanceDay } from '../attendance/rules.ts';
 import type { LinkedChild } from '../children/access.ts';

@@ -1,7 +1,7 @@
 import { MAX_TOP_UP_KOPECKS, MIN_TOP_UP_KOPECKS } from '@balam/contract/limits';
 import { formatKopecks } from '@balam/contract/money';
 import type { Language } from '@balam/contract/primitives';
-import type { ErrorDefinition } from '../../http/errors.ts';
+import type { ErrorDefinition } from '../../infrastructure/http/errors.ts';
 
 function formatRange(language: Language): string {
   return `${formatKopecks(MIN_TOP_UP_KOPECKS, language)} – ${formatKopecks(MAX_TOP_UP_KOPECKS, language)}`;

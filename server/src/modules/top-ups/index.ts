@@ -1,5 +1,5 @@
-import type { Feature } from '../../feature.ts';
-import { createOperatorConsumer } from '../../outbox/operatorOutbox.ts';
+import type { Feature } from '../../infrastructure/feature.ts';
+import { createOperatorConsumer } from '../../infrastructure/outbox/operatorOutbox.ts';
 import { paymentsStream } from './paymentsStream.ts';
 import { reconcileTopUp } from './reconciliation.ts';
 import { registerTopUpRoutes } from './routes.ts';

@@ -1,5 +1,5 @@
 import { paymentRecordSchema, type PaymentRecord } from '@balam/contract/operator';
-import { lockChildren } from '../children/locking.ts';
+import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import {
   isTooFarInFuture,
   rejectFutureInstant,
@@ -7,10 +7,10 @@ import {
   type FeedBatch,
   type FeedStream,
   type RecordOutcome,
-} from '../feed/stream.ts';
+} from '../../infrastructure/feed/stream.ts';
+import { lockChildren } from '../children/locking.ts';
 import { appendLedgerEntries } from '../ledger/ledger.ts';
 import type { LedgerEntry } from '../ledger/queries.ts';
-import { upsertRows } from '../../database/bulkWrite.ts';
 import { listTopUps, type TopUpRow } from './queries.ts';
 
 function buildCredit(

@@ -1,5 +1,5 @@
-import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/index.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
 export type TopUpRow = Tables['topUps'];
 

@@ -1,5 +1,5 @@
-import type { OperatorCall } from '../../outbox/operatorOutbox.ts';
-import { ingestBatch } from '../feed/ingestion.ts';
+import { ingestBatch } from '../../infrastructure/feed/ingestion.ts';
+import type { OperatorCall } from '../../infrastructure/outbox/operatorOutbox.ts';
 import { paymentsStream } from './paymentsStream.ts';
 import { listTopUps } from './queries.ts';
 

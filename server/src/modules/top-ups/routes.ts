@@ -1,6 +1,6 @@
 import { createTopUpRoute, getTopUpRoute, paymentReturnRoute } from '@balam/contract/topUps';
-import type { ServerContext } from '../../context.ts';
-import type { HttpApp } from '../../http/app.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { HttpApp } from '../../infrastructure/http/app.ts';
 import { createTopUp, getTopUp } from './topUps.ts';
 
 const PAYMENT_RETURN_PAGE = `<!doctype html>

@@ -6,7 +6,7 @@ import {
   runConcurrently,
 } from '../../../../tests/support/server/fixtures.ts';
 import { OTHER_PHONE } from '../../../../tests/support/server/testServer.ts';
-import { ApiError, OPERATOR_UNAVAILABLE } from '../../http/errors.ts';
+import { ApiError, OPERATOR_UNAVAILABLE } from '../../infrastructure/http/errors.ts';
 
 function postTopUp(parent, overrides) {
   return parent.post(

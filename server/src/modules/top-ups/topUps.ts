@@ -3,12 +3,15 @@ import type { CreatedPayment } from '@balam/contract/operator';
 import { paymentReturnRoute, type TopUp, type TopUpRequest } from '@balam/contract/topUps';
 import { addSeconds } from 'date-fns';
 import { v7 as createTimeOrderedUuid } from 'uuid';
-import type { ServerContext } from '../../context.ts';
-import type { Database } from '../../database/connection.ts';
-import { runTransaction, type DatabaseTransaction } from '../../database/transaction.ts';
-import { ApiError, NOT_FOUND } from '../../http/errors.ts';
-import { enqueueOperatorCall } from '../../outbox/operatorOutbox.ts';
-import { formatInstant } from '../../schoolTime.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import {
+  runTransaction,
+  type DatabaseTransaction,
+} from '../../infrastructure/database/transaction.ts';
+import { ApiError, NOT_FOUND } from '../../infrastructure/http/errors.ts';
+import { enqueueOperatorCall } from '../../infrastructure/outbox/operatorOutbox.ts';
+import { formatInstant } from '../../infrastructure/schoolTime.ts';
 import { requireLinkedChild } from '../children/access.ts';
 import { lockChildren } from '../children/locking.ts';
 import { AMOUNT_OUT_OF_RANGE, IDEMPOTENCY_CONFLICT } from './errors.ts';

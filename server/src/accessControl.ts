@@ -1,0 +1,42 @@
+import { timingSafeEqual } from 'node:crypto';
+import type { FastifyRequest } from 'fastify';
+import type { ServerContext } from './infrastructure/context.ts';
+import { hashText } from './infrastructure/hash.ts';
+import type { HttpApp } from './infrastructure/http/app.ts';
+import { ApiError, UNAUTHORIZED } from './infrastructure/http/errors.ts';
+import { authenticateSession } from './modules/auth/sessions.ts';
+import { requireLinkedChild } from './modules/children/access.ts';
+
+function getBearerToken(request: FastifyRequest): string {
+  const token = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (token === undefined) throw new ApiError(UNAUTHORIZED);
+  return token;
+}
+
+/** Makes every route authenticated by default, and guards every route under `/children/:id`. */
+export function registerAccessControl(app: HttpApp, context: ServerContext): void {
+  const feedTokenHash = hashText(context.settings.feedToken);
+  app.decorateRequest('session');
+  app.decorateRequest('child');
+
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+
+    const token = getBearerToken(request);
+    if (access === 'operator') {
+      if (!timingSafeEqual(hashText(token), feedTokenHash)) throw new ApiError(UNAUTHORIZED);
+      return;
+    }
+    request.session = await authenticateSession(context, token);
+  });
+
+  app.addHook<{ Params: { id: string } }>('preHandler', async (request) => {
+    if (!request.routeOptions.url?.startsWith('/children/:id')) return;
+    request.child = await requireLinkedChild(
+      context.database,
+      request.session.parentId,
+      request.params.id,
+    );
+  });
+}

@@ -1,0 +1,28 @@
+import type { Generated } from 'kysely';
+import type { BooleanColumnWithDefault } from './columns.ts';
+
+export interface AuthTables {
+  signInCodes: {
+    phoneHash: Buffer;
+    codeHash: Buffer | null;
+    sentAt: Date | null;
+    wrongAttemptCount: Generated<number>;
+    lockedUntil: Date | null;
+  };
+  sessions: {
+    id: Generated<number>;
+    parentId: number;
+    accessTokenHash: Buffer;
+    /** The generation of the newest refresh token. */
+    generation: number;
+    refreshedAt: Date;
+  };
+  refreshTokens: {
+    tokenHash: Buffer;
+    sessionId: number;
+    generation: number;
+    /** A replaced token cannot refresh, but it can still revoke its session. */
+    isReplaced: BooleanColumnWithDefault;
+    expiresAt: Date;
+  };
+}

@@ -1,0 +1,49 @@
+import type { RejectionCode } from '@balam/contract/feed';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { FastifyBaseLogger } from 'fastify';
+import type { z } from 'zod';
+import type { DatabaseTransaction } from '../database/transaction.ts';
+import type { Violation } from '../validation.ts';
+
+export interface Rejection {
+  code: RejectionCode;
+  violations: Violation[];
+}
+
+export type RecordOutcome = 'accepted' | 'duplicate' | Rejection;
+
+export interface FeedBatch {
+  transaction: DatabaseTransaction;
+  now: Date;
+  logger: FastifyBaseLogger;
+}
+
+/** The handler of `POST /feed/<name>`. */
+export interface FeedStream<FeedRecord = unknown> {
+  name: string;
+  recordSchema: z.ZodType<FeedRecord>;
+  /** Applies one or more valid records in array order and returns one outcome for each. */
+  ingestRecords(records: FeedRecord[], batch: FeedBatch): Promise<RecordOutcome[]>;
+}
+
+export function rejectUnknownReference(field: string, value: string): Rejection {
+  return {
+    code: 'UNKNOWN_REFERENCE',
+    violations: [{ field, requirement: 'must refer to a known record', value }],
+  };
+}
+
+export function rejectConflict(violation: Violation): Rejection {
+  return { code: 'CONFLICT', violations: [violation] };
+}
+
+export function isTooFarInFuture(instant: string, now: Date): boolean {
+  return Date.parse(instant) - now.getTime() > millisecondsInDay;
+}
+
+export function rejectFutureInstant(field: string, value: string): Rejection {
+  return {
+    code: 'INVALID_RECORD',
+    violations: [{ field, requirement: 'must be at most 24 hours in the future', value }],
+  };
+}

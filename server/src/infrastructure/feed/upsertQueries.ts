@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/connection.ts';
+import { buildKeyCondition } from '../database/keyCondition.ts';
+import type { Tables } from '../database/tables/index.ts';
+
+export type Row = Record<string, unknown>;
+
+export async function selectRowsByKey(
+  database: Database,
+  table: keyof Tables,
+  keyColumns: string[],
+  rows: Row[],
+): Promise<Row[]> {
+  const result =
+    await sql<Row>`SELECT * FROM ${sql.table(table)} WHERE ${buildKeyCondition(keyColumns, rows)}`.execute(
+      database,
+    );
+  return result.rows;
+}
+
+export async function deleteRowsByKey(
+  database: Database,
+  table: keyof Tables,
+  keyColumns: string[],
+  rows: Row[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  await sql`DELETE FROM ${sql.table(table)} WHERE ${buildKeyCondition(keyColumns, rows)}`.execute(
+    database,
+  );
+}
+
+/** Returns those of `ids` that are the `id` of a row in `table`. */
+export async function findKnownIds(
+  database: Database,
+  table: keyof Tables,
+  ids: unknown[],
+): Promise<Set<unknown>> {
+  const result =
+    await sql<Row>`SELECT id FROM ${sql.table(table)} WHERE id IN (${sql.join(ids)})`.execute(
+      database,
+    );
+  return new Set(result.rows.map((row) => row.id));
+}

@@ -1,0 +1,75 @@
+import { expect, it } from 'vitest';
+import { PUSH } from '../../../../tests/support/records.ts';
+import { startLoopbackServer } from '../../../../tests/support/server/loopbackServer.ts';
+import { createFcmSender } from './fcmSender.ts';
+
+const BAD_REQUEST_DETAIL = { '@type': 'type.googleapis.com/google.rpc.BadRequest' };
+
+function buildErrorBody(errorCode, ...otherDetails) {
+  return {
+    error: {
+      details: [
+        { '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode },
+        ...otherDetails,
+      ],
+    },
+  };
+}
+
+async function connectSender(response, timeoutMs) {
+  const { url, requests } = await startLoopbackServer(response);
+  return {
+    requests,
+    sender: createFcmSender({
+      url,
+      projectId: 'balam',
+      getAccessToken: async () => 'oauth',
+      timeoutMs,
+    }),
+  };
+}
+
+it('posts a notification message whose data.body is a JSON string', async () => {
+  const { sender, requests } = await connectSender({ body: { name: 'projects/balam/messages/1' } });
+
+  expect(await sender.sendPush(PUSH)).toEqual({ status: 'sent' });
+  expect(requests[0]).toMatchObject({
+    url: '/v1/projects/balam/messages:send',
+    headers: { authorization: 'Bearer oauth' },
+  });
+  expect(JSON.parse(requests[0].body).message).toEqual({
+    token: 'token-1',
+    notification: { title: 'Balam', body: 'Text' },
+    data: { body: '{"id":"n1","type":"entry","childId":"child-1"}', tag: 'n1' },
+    android: { priority: 'HIGH', ttl: '86400s', notification: { channelId: 'default', tag: 'n1' } },
+  });
+});
+
+it.each([
+  [404, 'tokenInvalid', buildErrorBody('UNREGISTERED')],
+  [400, 'tokenInvalid', buildErrorBody('INVALID_ARGUMENT')],
+  [400, 'refused', buildErrorBody('INVALID_ARGUMENT', BAD_REQUEST_DETAIL)],
+  [403, 'refused', buildErrorBody('SENDER_ID_MISMATCH')],
+  [503, 'retry', buildErrorBody('UNAVAILABLE')],
+  [404, 'retry', '<html>'],
+  [200, 'retry', '<html>'],
+])('reports status %i as %s for the body %j', async (status, expectedStatus, body) => {
+  const { sender } = await connectSender({ status, body });
+
+  expect((await sender.sendPush(PUSH)).status).toBe(expectedStatus);
+});
+
+it.each([
+  [{ 'retry-after': '120' }, 120],
+  [{}, 60],
+])('waits after a 429 with the headers %j for %i s', async (headers, retryAfterSeconds) => {
+  const { sender } = await connectSender({ status: 429, headers });
+
+  expect(await sender.sendPush(PUSH)).toMatchObject({ status: 'retry', retryAfterSeconds });
+});
+
+it('rejects when FCM does not answer in time', async () => {
+  const { sender } = await connectSender(null, 50);
+
+  await expect(sender.sendPush(PUSH)).rejects.toThrow('timed out');
+});

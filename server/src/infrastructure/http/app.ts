@@ -1,0 +1,82 @@
+import helmet from '@fastify/helmet';
+import buildSerializer, { type Schema } from 'fast-json-stringify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { validateInput } from '../validation.ts';
+import { handleError } from './errorHandler.ts';
+import { ApiError, NOT_FOUND, ValidationError } from './errors.ts';
+
+export type HttpApp = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+const MAX_PARENT_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+// Far above any valid identifier, so that an overlong one fails validation instead of routing.
+const MAX_PARAMETER_LENGTH = 16 * 1024;
+
+/** Creates a Fastify instance with validation, error handling and logging, but no routes. */
+export function createHttpApp(logger: FastifyBaseLogger, trustProxy: string): HttpApp {
+  const app = Fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    exposeHeadRoutes: false,
+    // Unknown fields are ignored, so one record with such a key must not fail its whole batch.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+    return503OnClosing: false,
+    trustProxy,
+    bodyLimit: MAX_PARENT_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.register(helmet);
+  app.removeContentTypeParser('text/plain');
+  // The serializer writes only the fields that the contract names.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) =>
+    buildSerializer(
+      z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' }) as Schema,
+    ),
+  );
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'request' }) => (input) => {
+    const result = validateInput(schema, input, httpPart);
+    return result.isValid
+      ? { value: result.value }
+      : { error: new ValidationError(result.violations) };
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError(NOT_FOUND);
+  });
+
+  app.addHook('onSend', async (_request, reply) => {
+    // Keeps a child's data out of the phone's HTTP cache, which sign-out does not clear.
+    reply.header('Cache-Control', 'no-store');
+    // A connection that stayed open after its last response would delay the shutdown.
+    if (!app.server.listening) reply.header('Connection', 'close');
+  });
+
+  // Logs the route pattern, because a URL can contain personal data.
+  app.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
+    const { method, routeOptions } = request;
+    request.log.info(
+      { method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) },
+      'Request completed',
+    );
+  });
+  return app;
+}

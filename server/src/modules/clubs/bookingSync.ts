@@ -1,0 +1,50 @@
+import { bookingRecordSchema, type BookingRecord } from '@balam/contract/bookings';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
+import {
+  rejectConflict,
+  rejectUnknownReference,
+  type FeedStream,
+  type RecordOutcome,
+} from '../../infrastructure/feed/stream.ts';
+import type { OperatorCall } from '../../infrastructure/outbox/operatorOutbox.ts';
+import { ACTIVE_STATUSES, changeBookingStatus, findBooking } from './bookingQueries.ts';
+
+export const sendBooking: OperatorCall = async ({ database, operatorGateway }, bookingId) => {
+  const booking = await findBooking(database, bookingId);
+  if (booking?.status !== 'requested' && booking?.status !== 'cancelled') return 'done';
+
+  const { slotId, childId, status } = booking;
+  const operatorResult = await operatorGateway.sendBooking(bookingId, { slotId, childId, status });
+  if (operatorResult === 'refused')
+    await changeBookingStatus(database, bookingId, ['requested'], 'rejected');
+
+  // A cancellation can arrive before this call, so a status that changed meanwhile is sent again.
+  return (await findBooking(database, bookingId))?.status === status ? 'done' : 'repeat';
+};
+
+async function applyBookingRecord(
+  transaction: DatabaseTransaction,
+  { id, status }: BookingRecord,
+): Promise<RecordOutcome> {
+  const fromStatuses = ACTIVE_STATUSES.filter((activeStatus) => activeStatus !== status);
+  if (await changeBookingStatus(transaction, id, fromStatuses, status)) return 'accepted';
+
+  const booking = await findBooking(transaction, id);
+  if (!booking) return rejectUnknownReference('id', id);
+  if (booking.status === status) return 'duplicate';
+  return rejectConflict({
+    field: 'status',
+    requirement: `must not change a ${booking.status} booking`,
+    value: status,
+  });
+}
+
+export const bookingsStream: FeedStream<BookingRecord> = {
+  name: 'bookings',
+  recordSchema: bookingRecordSchema,
+  async ingestRecords(records, { transaction }) {
+    const outcomes: RecordOutcome[] = [];
+    for (const record of records) outcomes.push(await applyBookingRecord(transaction, record));
+    return outcomes;
+  },
+};

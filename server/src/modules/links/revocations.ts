@@ -1,0 +1,46 @@
+import { linkRevocationRecordSchema, type LinkRevocationRecord } from '@balam/contract/children';
+import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
+import {
+  rejectUnknownReference,
+  type FeedStream,
+  type RecordOutcome,
+} from '../../infrastructure/feed/stream.ts';
+import { hashText } from '../../infrastructure/hash.ts';
+import { lockChildren } from '../children/locking.ts';
+import { isLinkRevoked, listLinkedParents } from './queries.ts';
+import { unlinkChildren } from './unlinking.ts';
+
+async function revokeLink(
+  transaction: DatabaseTransaction,
+  { childId, phone }: LinkRevocationRecord,
+): Promise<RecordOutcome> {
+  const phoneHash = hashText(phone);
+  if (await isLinkRevoked(transaction, childId, phoneHash)) return 'duplicate';
+  await insertRows(transaction, 'linkRevocations', [{ childId, phoneHash }]);
+
+  const linkedParents = await listLinkedParents(transaction, [childId]);
+  const parent = linkedParents.find((linkedParent) => linkedParent.phone === phone);
+  if (parent) await unlinkChildren(transaction, parent.parentId, [childId]);
+  return 'accepted';
+}
+
+export const linkRevocationsStream: FeedStream<LinkRevocationRecord> = {
+  name: 'link-revocations',
+  recordSchema: linkRevocationRecordSchema,
+  async ingestRecords(records, { transaction }) {
+    const knownChildIds = await lockChildren(
+      transaction,
+      records.map((record) => record.childId),
+    );
+    const outcomes: RecordOutcome[] = [];
+    for (const record of records) {
+      outcomes.push(
+        knownChildIds.has(record.childId)
+          ? await revokeLink(transaction, record)
+          : rejectUnknownReference('childId', record.childId),
+      );
+    }
+    return outcomes;
+  },
+};

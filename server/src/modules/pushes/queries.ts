@@ -1,0 +1,78 @@
+import { pushPlatformSchema } from '@balam/contract/notifications';
+import type { Language } from '@balam/contract/primitives';
+import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import { runTransaction } from '../../infrastructure/database/transaction.ts';
+import { lockSession } from '../auth/sessionQueries.ts';
+import type { NotificationSource } from '../notifications/text.ts';
+
+export interface QueuedPush extends NotificationSource {
+  outboxRowId: number;
+  attemptCount: number;
+  token: string;
+  language: Language;
+}
+
+/** Omits a row whose device token or inbox item was deleted after the row was queued. */
+export function listQueuedPushes(
+  database: Database,
+  outboxRowIds: number[],
+): Promise<QueuedPush[]> {
+  return database
+    .selectFrom('pushOutbox')
+    .innerJoin('pushTokens', 'pushTokens.sessionId', 'pushOutbox.sessionId')
+    .innerJoin('parents', 'parents.id', 'pushOutbox.parentId')
+    .innerJoin('notifications', (join) =>
+      join
+        .onRef('notifications.parentId', '=', 'pushOutbox.parentId')
+        .onRef('notifications.id', '=', 'pushOutbox.notificationId'),
+    )
+    .innerJoin('children', 'children.id', 'notifications.childId')
+    .innerJoin('schools', 'schools.id', 'children.schoolId')
+    .select(['pushOutbox.id as outboxRowId', 'attemptCount', 'token', 'language'])
+    .select(['notifications.id', 'notifications.createdAt', 'childId', 'detailsJson'])
+    .select(['firstName', 'timeZone'])
+    .where('pushOutbox.id', 'in', outboxRowIds)
+    .execute();
+}
+
+/** Replaces the session's previous token, and takes the token from any other session. */
+export async function savePushToken(database: Database, row: Tables['pushTokens']): Promise<void> {
+  // Every cold start registers the same token again, which takes one statement.
+  const { numUpdatedRows } = await database
+    .updateTable('pushTokens')
+    .set({ platform: row.platform, registeredAt: row.registeredAt })
+    .where('sessionId', '=', row.sessionId)
+    .where('token', '=', row.token)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) return;
+
+  await runTransaction(database, async (transaction) => {
+    if (!(await lockSession(transaction, row.sessionId))) return;
+    await transaction.deleteFrom('pushTokens').where('sessionId', '=', row.sessionId).execute();
+    await transaction.deleteFrom('pushTokens').where('token', '=', row.token).execute();
+    await insertRows(transaction, 'pushTokens', [row]);
+  });
+}
+
+/** Keeps a token that was registered again after `invalidSince`. */
+export async function deleteInvalidPushToken(
+  database: Database,
+  token: string,
+  invalidSince: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('pushTokens')
+    .where('token', '=', token)
+    .where('registeredAt', '<=', invalidSince)
+    .execute();
+}
+
+export async function deletePushesDueBefore(database: Database, dueAt: Date): Promise<void> {
+  await database
+    .deleteFrom('pushOutbox')
+    .where('channel', 'in', pushPlatformSchema.options)
+    .where('dueAt', '<', dueAt)
+    .execute();
+}
