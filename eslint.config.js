@@ -49,6 +49,12 @@ const themeRestrictions = [
   },
 ];
 
+const sqlListRestriction = {
+  selector:
+    'CallExpression[arguments.1.value=/^(not )?in$/], TemplateElement[value.raw=/ IN \\($/]',
+  message: 'Use buildInCondition or buildKeyCondition, which accept an empty list.',
+};
+
 module.exports = defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results']),
   expoConfig,
@@ -110,6 +116,11 @@ module.exports = defineConfig(
     'The server and the contract import nothing from the app.',
   ),
   serverLayers,
+  {
+    files: ['server/src/**'],
+    ignores: ['server/src/infrastructure/database/conditions.ts', ...TEST_FILES],
+    rules: { 'no-restricted-syntax': ['error', sqlListRestriction] },
+  },
   {
     files: ['app/**', 'modules/**', 'common/**', 'device/**'],
     ignores: ['common/theme/**', ...TEST_FILES],

@@ -1,6 +1,5 @@
-import { CompiledQuery, Kysely } from 'kysely';
+import { CompiledQuery, Kysely, MysqlDialect } from 'kysely';
 import { createPool, type ConnectionOptions } from 'mysql2';
-import { EmptyListMysqlDialect } from './dialect.ts';
 import type { Tables } from './tables/index.ts';
 
 /** A connection pool or an open transaction. */
@@ -30,7 +29,7 @@ export function buildConnectionOptions(databaseUrl: string): ConnectionOptions {
 
 export function connectDatabase(databaseUrl: string): Database {
   return new Kysely<Tables>({
-    dialect: new EmptyListMysqlDialect({
+    dialect: new MysqlDialect({
       pool: createPool({ ...buildConnectionOptions(databaseUrl), connectionLimit: POOL_SIZE }),
       onCreateConnection: async (connection) => {
         for (const statement of SESSION_STATEMENTS)

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { buildInCondition, buildKeyCondition } from '../database/conditions.ts';
 import type { Database } from '../database/connection.ts';
-import { buildKeyCondition } from '../database/keyCondition.ts';
 import type { Tables } from '../database/tables/index.ts';
 
 export type Row = Record<string, unknown>;
@@ -37,7 +37,7 @@ export async function findKnownIds(
   ids: unknown[],
 ): Promise<Set<unknown>> {
   const result =
-    await sql<Row>`SELECT id FROM ${sql.table(table)} WHERE id IN (${sql.join(ids)})`.execute(
+    await sql<Row>`SELECT id FROM ${sql.table(table)} WHERE ${buildInCondition('id', ids)}`.execute(
       database,
     );
   return new Set(result.rows.map((row) => row.id));

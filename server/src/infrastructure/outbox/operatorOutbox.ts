@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context.ts';
 import { insertRows } from '../database/bulkWrite.ts';
+import { buildInCondition } from '../database/conditions.ts';
 import type { Tables } from '../database/tables/index.ts';
 import type { DatabaseTransaction } from '../database/transaction.ts';
 import { calculateRetryTime, type BackoffPolicy } from './backoff.ts';
@@ -55,7 +56,7 @@ export function createOperatorConsumer(
       const rows = await context.database
         .selectFrom('operatorOutbox')
         .selectAll()
-        .where('id', 'in', rowIds)
+        .where(buildInCondition('id', rowIds))
         .execute();
       return new Map(
         rows.map((row) => [row.id, () => deliverRow(context, row.subjectId, row.attemptCount)]),

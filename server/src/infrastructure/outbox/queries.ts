@@ -1,5 +1,6 @@
 import { addMilliseconds } from 'date-fns';
 import { sql } from 'kysely';
+import { buildInCondition } from '../database/conditions.ts';
 import type { Database } from '../database/connection.ts';
 import { runTransaction } from '../database/transaction.ts';
 
@@ -31,7 +32,7 @@ export function claimOutboxRows(
     await transaction
       .updateTable(table)
       .set({ dueAt: addMilliseconds(now, LEASE_DURATION_MS), attemptCount: sql`attemptCount + 1` })
-      .where('id', 'in', rowIds)
+      .where(buildInCondition('id', rowIds))
       .execute();
     return rowIds;
   });
@@ -43,7 +44,7 @@ export async function deleteOutboxRows(
   rowIds: number[],
 ): Promise<void> {
   if (rowIds.length === 0) return;
-  await database.deleteFrom(table).where('id', 'in', rowIds).execute();
+  await database.deleteFrom(table).where(buildInCondition('id', rowIds)).execute();
 }
 
 export async function rescheduleOutboxRows(
@@ -56,6 +57,6 @@ export async function rescheduleOutboxRows(
   await database
     .updateTable(table)
     .set({ dueAt: sql`CASE id ${sql.join(branches, sql` `)} END` })
-    .where('id', 'in', [...dueTimesById.keys()])
+    .where(buildInCondition('id', [...dueTimesById.keys()]))
     .execute();
 }

@@ -1,4 +1,5 @@
-import { upsertRows } from '../database/bulkWrite.ts';
+import { lockOrInsertRows, upsertRows } from '../database/bulkWrite.ts';
+import { buildInCondition } from '../database/conditions.ts';
 import type { Database } from '../database/connection.ts';
 import type { DatabaseTransaction } from '../database/transaction.ts';
 import { hashText } from '../hash.ts';
@@ -19,16 +20,16 @@ async function updateUsageTimes(
   getNewTimes: (usageTimes: number[], quota: Quota) => number[],
 ): Promise<void> {
   const keyHashes = quotas.map((quota) => hashText(quota.key));
-  await upsertRows(
+  await lockOrInsertRows(
     transaction,
     'quotas',
+    'keyHash',
     keyHashes.map((keyHash) => ({ keyHash, usageTimesJson: '[]', expiresAt: now })),
-    ['keyHash'],
   );
   const storedRows = await transaction
     .selectFrom('quotas')
     .selectAll()
-    .where('keyHash', 'in', keyHashes)
+    .where(buildInCondition('keyHash', keyHashes))
     .execute();
 
   const rows = quotas.map((quota) => {

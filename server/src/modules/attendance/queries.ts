@@ -1,6 +1,6 @@
 import type { AttendanceEvent } from '@balam/contract/attendance';
+import { buildKeyCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
-import { buildKeyCondition } from '../../infrastructure/database/keyCondition.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { formatInstant, type InstantRange } from '../../infrastructure/schoolTime.ts';
 import type { LinkedChild } from '../children/access.ts';

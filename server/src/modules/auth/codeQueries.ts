@@ -1,5 +1,5 @@
 import type { Selectable } from 'kysely';
-import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import { lockOrInsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
@@ -13,7 +13,7 @@ export async function lockSignInState(
   phone: string,
 ): Promise<SignInState> {
   const phoneHash = hashText(phone);
-  await upsertRows(transaction, 'signInCodes', [{ phoneHash }], ['phoneHash']);
+  await lockOrInsertRows(transaction, 'signInCodes', 'phoneHash', [{ phoneHash }]);
   return transaction
     .selectFrom('signInCodes')
     .selectAll()

@@ -1,3 +1,4 @@
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 
 /** Maps each known card number, current or replaced, to its child's id. An owner never changes. */
@@ -8,7 +9,7 @@ export async function findCardOwners(
   const cards = await database
     .selectFrom('cards')
     .selectAll()
-    .where('cardNumber', 'in', cardNumbers)
+    .where(buildInCondition('cardNumber', cardNumbers))
     .execute();
   return new Map(cards.map((card) => [card.cardNumber, card.childId]));
 }

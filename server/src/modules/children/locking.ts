@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 
 /**
@@ -10,10 +11,8 @@ export async function lockChildren(
   transaction: DatabaseTransaction,
   childIds: string[],
 ): Promise<Set<string>> {
-  if (childIds.length === 0) return new Set();
-
   const { rows } = await sql<{ id: string }>`
     SELECT id FROM children FORCE INDEX (PRIMARY)
-    WHERE id IN (${childIds}) ORDER BY id FOR UPDATE`.execute(transaction);
+    WHERE ${buildInCondition('id', childIds)} ORDER BY id FOR UPDATE`.execute(transaction);
   return new Set(rows.map((row) => row.id));
 }

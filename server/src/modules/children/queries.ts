@@ -1,3 +1,4 @@
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
@@ -8,7 +9,7 @@ export async function findChildren(
   const children = await database
     .selectFrom('children')
     .selectAll()
-    .where('id', 'in', childIds)
+    .where(buildInCondition('id', childIds))
     .execute();
   return new Map(children.map((child) => [child.id, child]));
 }

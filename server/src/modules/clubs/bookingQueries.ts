@@ -1,4 +1,5 @@
 import type { Booking, BookingStatus } from '@balam/contract/bookings';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { formatInstant } from '../../infrastructure/schoolTime.ts';
@@ -53,8 +54,8 @@ export function listActiveBookings(
   return database
     .selectFrom('bookings')
     .selectAll()
-    .where('slotId', 'in', slotIds)
-    .where('status', 'in', ACTIVE_STATUSES)
+    .where(buildInCondition('slotId', slotIds))
+    .where(buildInCondition('status', ACTIVE_STATUSES))
     .execute();
 }
 
@@ -69,7 +70,7 @@ export async function changeBookingStatus(
     .updateTable('bookings')
     .set({ status })
     .where('id', '=', bookingId)
-    .where('status', 'in', fromStatuses)
+    .where(buildInCondition('status', fromStatuses))
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }

@@ -1,5 +1,6 @@
 import type { BanList } from '@balam/contract/operator';
 import type { Selectable } from 'kysely';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
@@ -16,10 +17,7 @@ export function listMenuItems(
     .selectFrom('menuItems')
     .selectAll()
     .where((builder) =>
-      builder.or([
-        builder('schoolId', '=', schoolId),
-        ...bannedItemIds.map((id) => builder('id', '=', id)),
-      ]),
+      builder.or([builder('schoolId', '=', schoolId), buildInCondition('id', bannedItemIds)]),
     )
     .orderBy('category')
     .orderBy('name')

@@ -1,4 +1,6 @@
 import type { RefusedPurchaseRecord } from '@balam/contract/transactions';
+import { insertMissingRows } from '../../infrastructure/database/bulkWrite.ts';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import type { RecordOutcome } from '../../infrastructure/feed/stream.ts';
 
@@ -15,19 +17,19 @@ export async function recordRefusal(
   const occurredAt = new Date(refusal.occurredAt);
   const menuItemIds = refusal.items.map((item) => item.menuItemId);
 
-  const { numInsertedOrUpdatedRows } = await transaction
-    .insertInto('refusedItems')
-    .ignore()
-    .values(menuItemIds.map((menuItemId) => ({ childId, menuItemId, reason, occurredAt })))
-    .executeTakeFirstOrThrow();
-  if (!numInsertedOrUpdatedRows) return 'duplicate';
+  const insertedCount = await insertMissingRows(
+    transaction,
+    'refusedItems',
+    menuItemIds.map((menuItemId) => ({ childId, menuItemId, reason, occurredAt })),
+  );
+  if (insertedCount === 0) return 'duplicate';
 
   if (reason === 'banned') {
     await transaction
       .updateTable('foodBans')
       .set({ lastRefusedAt: occurredAt })
       .where('childId', '=', childId)
-      .where('menuItemId', 'in', menuItemIds)
+      .where(buildInCondition('menuItemId', menuItemIds))
       .where((builder) => builder('lastRefusedAt', 'is', null).or('lastRefusedAt', '<', occurredAt))
       .execute();
   }

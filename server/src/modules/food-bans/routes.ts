@@ -11,18 +11,19 @@ export function registerFoodBanRoutes(app: HttpApp, context: ServerContext): voi
     }),
   });
 
-  for (const route of [banMenuItemRoute, allowMenuItemRoute]) {
-    app.route({
-      ...route,
-      handler: async ({ session, child, params }, reply) => {
-        await setBan(context, {
-          child,
-          parentId: session.parentId,
-          menuItemId: params.menuItemId,
-          isBanned: route === banMenuItemRoute,
-        });
-        reply.code(204);
-      },
-    });
-  }
+  app.route({
+    ...banMenuItemRoute,
+    handler: async ({ session: { parentId }, child, params: { menuItemId } }, reply) => {
+      await setBan(context, { child, parentId, menuItemId, isBanned: true });
+      reply.code(204);
+    },
+  });
+
+  app.route({
+    ...allowMenuItemRoute,
+    handler: async ({ session: { parentId }, child, params: { menuItemId } }, reply) => {
+      await setBan(context, { child, parentId, menuItemId, isBanned: false });
+      reply.code(204);
+    },
+  });
 }

@@ -1,12 +1,11 @@
-import { pick } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
-import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import { createNotifications, type AddressedNotification } from '../notifications/creation.ts';
 import type { NotificationDetails } from '../notifications/details.ts';
 import { findRecipientsByChild, type Recipient } from '../notifications/recipientQueries.ts';
 import { parseItems } from './entries.ts';
-import type { LedgerEntry } from './queries.ts';
+import { setLowBalanceAlerted, type LedgerEntry } from './queries.ts';
 
 export interface AppliedEntry {
   entry: LedgerEntry;
@@ -34,16 +33,6 @@ function describeEntry(entry: LedgerEntry): NotificationDetails & { at: string }
   };
 }
 
-/** An alerted parent is re-armed above the threshold; any other is alerted below it. */
-function hasCrossedThreshold(
-  { isLowBalanceAlerted, lowBalanceThreshold }: Recipient,
-  walletBalance: number,
-): boolean {
-  return isLowBalanceAlerted
-    ? walletBalance > lowBalanceThreshold
-    : walletBalance < lowBalanceThreshold;
-}
-
 export async function notifyAboutEntries(
   transaction: DatabaseTransaction,
   appliedEntries: AppliedEntry[],
@@ -53,18 +42,23 @@ export async function notifyAboutEntries(
     transaction,
     appliedEntries.map(({ entry }) => entry.childId),
   );
+  const previouslyAlerted = [...recipientsByChild.values()]
+    .flat()
+    .filter((recipient) => recipient.isLowBalanceAlerted);
+  const alertedRecipients = new Set(previouslyAlerted);
   const notifications: AddressedNotification[] = [];
-  const changedRecipients = new Set<Recipient>();
 
   for (const { entry, balanceAfter } of appliedEntries) {
     const details = describeEntry(entry);
     for (const recipient of recipientsByChild.get(entry.childId) ?? []) {
       notifications.push({ recipient, details });
-      if (entry.accountKind !== 'wallet' || !hasCrossedThreshold(recipient, balanceAfter)) continue;
+      if (entry.accountKind !== 'wallet') continue;
 
-      recipient.isLowBalanceAlerted = recipient.isLowBalanceAlerted ? 0 : 1;
-      changedRecipients.add(recipient);
-      if (recipient.isLowBalanceAlerted) {
+      const threshold = recipient.lowBalanceThreshold;
+      if (balanceAfter > threshold) {
+        alertedRecipients.delete(recipient);
+      } else if (balanceAfter < threshold && !alertedRecipients.has(recipient)) {
+        alertedRecipients.add(recipient);
         notifications.push({
           recipient,
           details: { type: 'lowBalance', at: details.at, amount: balanceAfter },
@@ -73,12 +67,8 @@ export async function notifyAboutEntries(
     }
   }
 
-  // Every link exists, so the upsert is a multi-row update of one column.
-  const links = [...changedRecipients].map((recipient) => ({
-    ...pick(recipient, ['childId', 'parentId', 'lowBalanceThreshold']),
-    isLowBalanceAlerted: Boolean(recipient.isLowBalanceAlerted),
-    linkedAt: now,
-  }));
-  await upsertRows(transaction, 'parentChildren', links, ['isLowBalanceAlerted']);
+  const currentlyAlerted = [...alertedRecipients];
+  await setLowBalanceAlerted(transaction, difference(currentlyAlerted, previouslyAlerted), true);
+  await setLowBalanceAlerted(transaction, difference(previouslyAlerted, currentlyAlerted), false);
   await createNotifications(transaction, notifications, now);
 }

@@ -1,7 +1,9 @@
+import { buildInCondition, buildKeyCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { PAGE_QUERY_LIMIT } from '../../infrastructure/http/pagination.ts';
 import type { InstantRange } from '../../infrastructure/schoolTime.ts';
+import type { LinkKey } from '../children/access.ts';
 
 export type LedgerEntry = Tables['transactions'];
 export type Account = Tables['accounts'];
@@ -73,13 +75,17 @@ export async function findContentHashes(
   const rows = await database
     .selectFrom('transactions')
     .select(['id', 'contentHash'])
-    .where('id', 'in', entryIds)
+    .where(buildInCondition('id', entryIds))
     .execute();
   return new Map(rows.map((row) => [row.id, row.contentHash]));
 }
 
 export function listAccounts(database: Database, childIds: string[]): Promise<Account[]> {
-  return database.selectFrom('accounts').selectAll().where('childId', 'in', childIds).execute();
+  return database
+    .selectFrom('accounts')
+    .selectAll()
+    .where(buildInCondition('childId', childIds))
+    .execute();
 }
 
 export function listMovements(
@@ -104,4 +110,17 @@ export async function getWalletBalance(database: Database, childId: string): Pro
     .where('kind', '=', 'wallet')
     .executeTakeFirstOrThrow();
   return balance;
+}
+
+export async function setLowBalanceAlerted(
+  database: Database,
+  links: LinkKey[],
+  isLowBalanceAlerted: boolean,
+): Promise<void> {
+  if (links.length === 0) return;
+  await database
+    .updateTable('parentChildren')
+    .set({ isLowBalanceAlerted })
+    .where(buildKeyCondition(['childId', 'parentId'], links))
+    .execute();
 }

@@ -1,4 +1,5 @@
 import type { LoanRecord } from '@balam/contract/library';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 
 export interface ReminderFilter {
@@ -36,7 +37,7 @@ export function listLoansToRemind(
     .innerJoin('schools', 'schools.id', 'children.schoolId')
     .selectAll('libraryLoans')
     .where('timeZone', '=', timeZone)
-    .where('dueAt', 'in', dueDates)
+    .where(buildInCondition('dueAt', dueDates))
     .where('returnedAt', 'is', null)
     .where((builder) => builder('lastReminderDate', 'is', null).or('lastReminderDate', '<', today))
     .orderBy('libraryLoans.id')
@@ -52,6 +53,6 @@ export async function markLoansReminded(
   await database
     .updateTable('libraryLoans')
     .set({ lastReminderDate: today })
-    .where('id', 'in', loanIds)
+    .where(buildInCondition('id', loanIds))
     .execute();
 }

@@ -1,4 +1,5 @@
 import type { Selectable, Updateable } from 'kysely';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import type { LinkKey } from '../children/access.ts';
@@ -51,7 +52,7 @@ export function listLinkedParents(
     .selectFrom('parentChildren')
     .innerJoin('parents', 'parents.id', 'parentChildren.parentId')
     .select(['childId', 'parentId', 'phone', 'linkedAt'])
-    .where('childId', 'in', childIds)
+    .where(buildInCondition('childId', childIds))
     .orderBy('linkedAt')
     .execute();
 }

@@ -1,3 +1,4 @@
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { PAGE_QUERY_LIMIT } from '../../infrastructure/http/pagination.ts';
 import type { LinkKey } from '../children/access.ts';
@@ -45,7 +46,7 @@ export async function markNotificationsRead(
     .where('parentId', '=', parentId);
   await (
     'ids' in selection
-      ? query.where('id', 'in', selection.ids)
+      ? query.where(buildInCondition('id', selection.ids))
       : query.where('id', '<=', selection.newestId)
   ).execute();
 }

@@ -1,5 +1,6 @@
 import type { PushPlatform } from '@balam/contract/notifications';
 import type { Selectable } from 'kysely';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
@@ -24,7 +25,7 @@ export async function findRecipientsByChild(
       'isLowBalanceAlerted',
     ])
     .select(['notifyEntryExit', 'notifySpending', 'notifyLowBalance', 'notifyLibrary'])
-    .where('childId', 'in', childIds)
+    .where(buildInCondition('childId', childIds))
     .execute();
 
   const recipientsByChild = new Map<string, Recipient[]>();

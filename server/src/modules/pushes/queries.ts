@@ -1,6 +1,7 @@
 import { pushPlatformSchema } from '@balam/contract/notifications';
 import type { Language } from '@balam/contract/primitives';
 import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { runTransaction } from '../../infrastructure/database/transaction.ts';
@@ -33,7 +34,7 @@ export function listQueuedPushes(
     .select(['pushOutbox.id as outboxRowId', 'attemptCount', 'token', 'language'])
     .select(['notifications.id', 'notifications.createdAt', 'childId', 'detailsJson'])
     .select(['firstName', 'timeZone'])
-    .where('pushOutbox.id', 'in', outboxRowIds)
+    .where(buildInCondition('pushOutbox.id', outboxRowIds))
     .execute();
 }
 
@@ -72,7 +73,7 @@ export async function deleteInvalidPushToken(
 export async function deletePushesDueBefore(database: Database, dueAt: Date): Promise<void> {
   await database
     .deleteFrom('pushOutbox')
-    .where('channel', 'in', pushPlatformSchema.options)
+    .where(buildInCondition('channel', pushPlatformSchema.options))
     .where('dueAt', '<', dueAt)
     .execute();
 }

@@ -1,6 +1,6 @@
 import { listStoriesRoute, markStorySeenRoute } from '@balam/contract/stories';
 import type { ServerContext } from '../../infrastructure/context.ts';
-import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import { insertMissingRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { HttpApp } from '../../infrastructure/http/app.ts';
 import { ApiError, NOT_FOUND } from '../../infrastructure/http/errors.ts';
 import { isStoryPublished, listNewestStories } from './queries.ts';
@@ -19,12 +19,9 @@ export function registerStoryRoutes(app: HttpApp, { database, clock }: ServerCon
     handler: async ({ session, params }, reply) => {
       if (!(await isStoryPublished(database, params.id, clock.getNow())))
         throw new ApiError(NOT_FOUND);
-      await upsertRows(
-        database,
-        'storyViews',
-        [{ parentId: session.parentId, storyId: params.id }],
-        ['storyId'],
-      );
+      await insertMissingRows(database, 'storyViews', [
+        { parentId: session.parentId, storyId: params.id },
+      ]);
       reply.code(204);
     },
   });

@@ -1,10 +1,15 @@
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
 export type TopUpRow = Tables['topUps'];
 
 export function listTopUps(database: Database, topUpIds: string[]): Promise<TopUpRow[]> {
-  return database.selectFrom('topUps').selectAll().where('id', 'in', topUpIds).execute();
+  return database
+    .selectFrom('topUps')
+    .selectAll()
+    .where(buildInCondition('id', topUpIds))
+    .execute();
 }
 
 export function findTopUpByKey(
