@@ -20,6 +20,8 @@ const notificationTogglesSchema = z.object({
   library: z.boolean(),
 });
 export type NotificationToggles = z.infer<typeof notificationTogglesSchema>;
+export type ToggleName = keyof NotificationToggles;
+export const TOGGLE_NAMES = notificationTogglesSchema.keyof().options;
 
 const childSchema = z.object({
   id: z.string(),

@@ -1,4 +1,4 @@
-import type { Child, NotificationToggles } from '@balam/contract/children';
+import type { Child, ToggleName } from '@balam/contract/children';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/common/components/ErrorBanner';
@@ -11,7 +11,7 @@ export function NotificationToggle({
   toggle,
 }: {
   child: Child;
-  toggle: keyof NotificationToggles;
+  toggle: ToggleName;
 }): ReactNode {
   const { t } = useTranslation('settings');
   const isOffline = useIsOffline();

@@ -1,4 +1,4 @@
-import type { Child } from '@balam/contract/children';
+import { TOGGLE_NAMES, type Child } from '@balam/contract/children';
 import { getDatePart } from '@balam/contract/wallClock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +17,6 @@ import { useUnlinkChildMutation } from '@/modules/children/services/childrenApi'
 import { getFullName } from '@/modules/children/utils/childText';
 import { NotificationToggle } from '../components/NotificationToggle';
 import { ThresholdForm } from '../components/ThresholdForm';
-
-const TOGGLES = ['entryExit', 'spending', 'lowBalance', 'library'] as const;
 
 function OtherAdults({ otherParents }: Pick<Child, 'otherParents'>): ReactNode {
   const { t } = useTranslation('settings');
@@ -71,7 +69,7 @@ function ChildSettings({ child }: { child: Child }): ReactNode {
       {!isLoading && !isSuccess && <ThresholdForm child={child} />}
       <SectionTitle>{t('navigation:screens.Inbox')}</SectionTitle>
       <Card isList>
-        {TOGGLES.map((toggle) => (
+        {TOGGLE_NAMES.map((toggle) => (
           <NotificationToggle key={toggle} child={child} toggle={toggle} />
         ))}
       </Card>

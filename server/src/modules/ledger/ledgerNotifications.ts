@@ -13,7 +13,7 @@ export interface AppliedEntry {
 }
 
 /** Keeps a purchase of 100 items within the 4 KB limit of a push. */
-const MAX_SUBJECT_LENGTH = 120;
+const MAX_ITEM_NAMES_LENGTH = 120;
 
 function describeEntry(entry: LedgerEntry): NotificationDetails & { at: string } {
   const { type, accountKind, place } = entry;
@@ -29,7 +29,7 @@ function describeEntry(entry: LedgerEntry): NotificationDetails & { at: string }
     at,
     transactionType: type,
     amount,
-    subject: truncate(itemNames || place, { length: MAX_SUBJECT_LENGTH }),
+    subject: truncate(itemNames || place, { length: MAX_ITEM_NAMES_LENGTH }),
   };
 }
 

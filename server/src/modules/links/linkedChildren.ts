@@ -1,5 +1,7 @@
 import type { Child } from '@balam/contract/children';
+import { mapValues } from 'es-toolkit';
 import type { ServerContext } from '../../infrastructure/context.ts';
+import { TOGGLE_COLUMNS } from '../../infrastructure/database/tables/links.ts';
 import { ApiError, NOT_FOUND } from '../../infrastructure/http/errors.ts';
 import { formatInstant, getUtcOffsetMinutes } from '../../infrastructure/schoolTime.ts';
 import type { LinkKey } from '../children/access.ts';
@@ -28,12 +30,7 @@ function buildChild(row: LinkedChildRow, linkedParents: LinkedParentRow[], now: 
     cardLastDigits: row.cardNumber.slice(-VISIBLE_DIGIT_COUNT),
     balances: { wallet: row.walletBalance, transport: row.transportBalance },
     lowBalanceThreshold: row.lowBalanceThreshold,
-    notify: {
-      entryExit: Boolean(row.notifyEntryExit),
-      spending: Boolean(row.notifySpending),
-      lowBalance: Boolean(row.notifyLowBalance),
-      library: Boolean(row.notifyLibrary),
-    },
+    notify: mapValues(TOGGLE_COLUMNS, (column) => Boolean(row[column])),
     otherParents: linkedParents
       .filter(({ childId, parentId }) => childId === row.childId && parentId !== row.parentId)
       .map(({ phone, linkedAt }) => ({

@@ -1,5 +1,6 @@
-import type { Child, ChildSettingsPatch } from '@balam/contract/children';
+import { TOGGLE_NAMES, type Child, type ChildSettingsPatch } from '@balam/contract/children';
 import type { ServerContext } from '../../infrastructure/context.ts';
+import { TOGGLE_COLUMNS } from '../../infrastructure/database/tables/links.ts';
 import { runTransaction } from '../../infrastructure/database/transaction.ts';
 import type { LinkKey } from '../children/access.ts';
 import { lockChildren } from '../children/locking.ts';
@@ -20,10 +21,7 @@ export async function updateChildSettings(
     await updateLink(transaction, link, {
       lowBalanceThreshold,
       isLowBalanceAlerted: child.balances.wallet > lowBalanceThreshold ? false : undefined,
-      notifyEntryExit: notify?.entryExit,
-      notifySpending: notify?.spending,
-      notifyLowBalance: notify?.lowBalance,
-      notifyLibrary: notify?.library,
+      ...Object.fromEntries(TOGGLE_NAMES.map((name) => [TOGGLE_COLUMNS[name], notify?.[name]])),
     });
   });
   return getChild(context, link);

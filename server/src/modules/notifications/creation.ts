@@ -1,10 +1,11 @@
-import type { NotificationType } from '@balam/contract/notifications';
 import type { Insertable } from 'kysely';
 import { v7 as createTimeOrderedUuid } from 'uuid';
 import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import { TOGGLE_COLUMNS } from '../../infrastructure/database/tables/links.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import type { NotificationDetails } from './details.ts';
+import { NOTIFICATION_KINDS } from './kinds.ts';
 import { findRecipientsByChild, type Recipient } from './recipientQueries.ts';
 
 export interface ChildEvent {
@@ -17,15 +18,6 @@ export interface AddressedNotification {
   details: NotificationDetails;
 }
 
-/** A type without a toggle is always sent. */
-const TOGGLES_BY_TYPE: Partial<Record<NotificationType, keyof Recipient>> = {
-  entry: 'notifyEntryExit',
-  exit: 'notifyEntryExit',
-  spend: 'notifySpending',
-  lowBalance: 'notifyLowBalance',
-  libraryDue: 'notifyLibrary',
-};
-
 /** Writes an inbox item, and a push for each device, unless the recipient's toggle is off. */
 export async function createNotifications(
   transaction: DatabaseTransaction,
@@ -36,8 +28,8 @@ export async function createNotifications(
   const outboxRows: Insertable<Tables['pushOutbox']>[] = [];
 
   for (const { recipient, details } of notifications) {
-    const toggle = TOGGLES_BY_TYPE[details.type];
-    if (toggle && !recipient[toggle]) continue;
+    const { toggle } = NOTIFICATION_KINDS[details.type];
+    if (toggle && !recipient[TOGGLE_COLUMNS[toggle]]) continue;
 
     const { parentId, childId, devices } = recipient;
     const id = createTimeOrderedUuid();

@@ -13,6 +13,7 @@ export type NotificationDetails =
       at: string;
       transactionType: Exclude<TransactionType, 'topup'>;
       amount: number;
+      /** The item names, or the place of a transaction without items. */
       subject: string;
     }
   | { type: 'topup'; at: string; accountKind: AccountKind; amount: number }

@@ -3,6 +3,7 @@ import type { Selectable } from 'kysely';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
+import { TOGGLE_COLUMNS } from '../../infrastructure/database/tables/links.ts';
 
 /** A parent's link to a child, with that parent's devices. */
 export interface Recipient extends Omit<Selectable<Tables['parentChildren']>, 'linkedAt'> {
@@ -24,7 +25,7 @@ export async function findRecipientsByChild(
       'lowBalanceThreshold',
       'isLowBalanceAlerted',
     ])
-    .select(['notifyEntryExit', 'notifySpending', 'notifyLowBalance', 'notifyLibrary'])
+    .select(Object.values(TOGGLE_COLUMNS))
     .where(buildInCondition('childId', childIds))
     .execute();
 

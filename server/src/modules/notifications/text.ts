@@ -5,6 +5,7 @@ import { getDatePart, getTimePart } from '@balam/contract/wallClock';
 import { mapValues } from 'es-toolkit';
 import { formatInstant, getLocalDate } from '../../infrastructure/schoolTime.ts';
 import type { NotificationDetails } from './details.ts';
+import { selectTemplate } from './kinds.ts';
 import { TEMPLATES, type TemplateName } from './templates.ts';
 
 /** A stored notification with the child's current name and time zone. */
@@ -33,21 +34,6 @@ function fillTemplate(
     .trim();
 }
 
-function selectTemplate(details: NotificationDetails): { name: TemplateName; subject?: string } {
-  switch (details.type) {
-    case 'spend':
-      return { name: details.transactionType, subject: details.subject };
-    case 'topup':
-      return { name: `${details.accountKind}TopUp` };
-    case 'libraryDue':
-      return { name: details.type, subject: details.title };
-    case 'parentLinked':
-      return { name: details.type, subject: details.maskedPhone };
-    default:
-      return { name: details.type };
-  }
-}
-
 function formatEventTime(
   details: NotificationDetails,
   { createdAt, timeZone }: NotificationSource,
@@ -70,9 +56,9 @@ export function renderNotification(
   language: Language,
 ): { type: NotificationType; text: string } {
   const details = JSON.parse(source.detailsJson) as NotificationDetails;
-  const { name, subject = '' } = selectTemplate(details);
+  const { name, values } = selectTemplate(details.type, details);
   const text = fillTemplate(name, language, {
-    subject,
+    ...values,
     name: source.firstName,
     time: formatEventTime(details, source, language),
     amount: 'amount' in details ? formatKopecks(details.amount, language) : '',

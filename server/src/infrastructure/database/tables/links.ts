@@ -1,15 +1,22 @@
+import type { ToggleName } from '@balam/contract/children';
 import type { BooleanColumnWithDefault } from './columns.ts';
 
+/** The column of `parentChildren` that stores each notification toggle. */
+export const TOGGLE_COLUMNS = {
+  entryExit: 'notifyEntryExit',
+  spending: 'notifySpending',
+  lowBalance: 'notifyLowBalance',
+  library: 'notifyLibrary',
+} as const satisfies Record<ToggleName, string>;
+
+type ToggleColumns = Record<(typeof TOGGLE_COLUMNS)[ToggleName], BooleanColumnWithDefault>;
+
 export interface LinkTables {
-  parentChildren: {
+  parentChildren: ToggleColumns & {
     childId: string;
     parentId: number;
     lowBalanceThreshold: number;
     isLowBalanceAlerted: BooleanColumnWithDefault;
-    notifyEntryExit: BooleanColumnWithDefault;
-    notifySpending: BooleanColumnWithDefault;
-    notifyLowBalance: BooleanColumnWithDefault;
-    notifyLibrary: BooleanColumnWithDefault;
     linkedAt: Date;
   };
   linkRevocations: {
