@@ -8,6 +8,7 @@ const serverLayers = require('./server/eslint.layers.cjs');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/screens/**'];
 const SHARED_FEATURES = ['auth', 'children'];
 const COMPOSING_FEATURES = ['home', 'settings'];
+const FEATURE_DEPENDENCIES = { expenses: ['top-ups'] };
 const SPACING_GRID = [0, 2, 4, 8, 12, 16, 20, 24, 32, 40, 48];
 
 function restrictImports(files, forbiddenPatterns, message) {
@@ -25,12 +26,13 @@ function restrictImports(files, forbiddenPatterns, message) {
 function restrictFeatureImports(feature) {
   const forbiddenPatterns = ['^@/(app|device)/', '^@balam/server', '^\\.\\./\\.\\./'];
   if (!COMPOSING_FEATURES.includes(feature)) {
-    forbiddenPatterns.push(`^@/modules/(?!(${SHARED_FEATURES.join('|')})/)`);
+    const allowedFeatures = [...SHARED_FEATURES, ...(FEATURE_DEPENDENCIES[feature] ?? [])];
+    forbiddenPatterns.push(`^@/modules/(?!(${allowedFeatures.join('|')})/)`);
   }
   return restrictImports(
     [`modules/${feature}/**`],
     forbiddenPatterns,
-    'A feature imports common, auth and children; only home and settings compose other features.',
+    'A feature imports common, auth, children and its FEATURE_DEPENDENCIES.',
   );
 }
 

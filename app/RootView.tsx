@@ -15,6 +15,7 @@ import { MainNavigator } from './navigation/MainNavigator';
 const CONTENT_BY_STATUS: Record<SessionStatus, ComponentType> = {
   signedOut: AuthNavigator,
   locked: UnlockScreen,
+  unlockingByCode: AuthNavigator,
   biometricOffer: BiometricOfferScreen,
   active: MainNavigator,
 };

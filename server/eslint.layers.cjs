@@ -76,7 +76,7 @@ module.exports = {
   files: ['server/src/**/*.ts'],
   ignores: ['**/*.test.ts'],
   rules: {
-    'import/no-cycle': ['error', { ignoreExternal: true }],
+    'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     'import/no-restricted-paths': [
       'error',
       {

@@ -1,6 +1,11 @@
 import type { Page } from '@balam/contract/route';
 import { createAction } from '@reduxjs/toolkit';
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import {
+  createApi,
+  type BaseQueryFn,
+  type CombinedState,
+  type EndpointDefinitions,
+} from '@reduxjs/toolkit/query/react';
 import type { ApiRequest } from './apiRequest';
 import { setIsOffline } from './connectionSlice';
 import type { RequestError } from './requestError';
@@ -50,8 +55,10 @@ const sendQueryRequest: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
   return result;
 };
 
-/** Carries saved responses by cache key. Unlike an upsert, it keeps their original timestamps. */
-export const restoreQueries = createAction<Record<string, unknown>>('cache/restoreQueries');
+export type CacheState = CombinedState<EndpointDefinitions, CacheTag, 'api'>;
+
+/** Merges `queries` into the cache. Unlike an upsert, it keeps their original timestamps. */
+export const restoreQueries = createAction<CacheState>('cache/restoreQueries');
 
 /** Each feature injects its own endpoints. */
 export const api = createApi({
@@ -63,10 +70,6 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
-  // RTK Query reads only these parts of the state. Naming its type here would be circular.
-  extractRehydrationInfo: (action) =>
-    restoreQueries.match(action)
-      ? ({ queries: action.payload, mutations: {}, provided: { tags: {}, keys: {} } } as never)
-      : undefined,
+  extractRehydrationInfo: (action) => (restoreQueries.match(action) ? action.payload : undefined),
   endpoints: () => ({}),
 });

@@ -1,10 +1,24 @@
 import type { Store } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
-import { api, restoreQueries } from './api';
+import { api, restoreQueries, type CacheState } from './api';
 import type { Unsubscribe } from './deviceServices';
+import type { CachedResponse } from './responseCache';
 import type { ApiState, AppThunk, ThunkDependencies } from './thunks';
 
 type Queries = ApiState['api']['queries'];
+
+function buildFulfilledQuery(
+  cacheKey: string,
+  response: CachedResponse,
+): CacheState['queries'][string] {
+  return {
+    ...response,
+    status: QueryStatus.fulfilled,
+    requestId: cacheKey,
+    startedTimeStamp: response.fulfilledTimeStamp,
+    error: undefined,
+  };
+}
 
 /**
  * Saves each new response, and puts saved responses into the store: at startup, and whenever
@@ -32,15 +46,18 @@ export function startCacheSync(
   }
 
   function restoreMissingQueries(queries: Queries): void {
-    const missingQueries = responseCache
+    const missingEntries = responseCache
       .listEntries()
-      .filter(({ cacheKey }) => !(cacheKey in queries))
-      .map(
-        ({ cacheKey, response }) =>
-          [cacheKey, { ...response, status: QueryStatus.fulfilled }] as const,
-      );
-    if (missingQueries.length > 0)
-      store.dispatch(restoreQueries(Object.fromEntries(missingQueries)));
+      .filter(({ cacheKey }) => !(cacheKey in queries));
+    if (missingEntries.length === 0) return;
+
+    const savedQueries = Object.fromEntries(
+      missingEntries.map(({ cacheKey, response }) => [
+        cacheKey,
+        buildFulfilledQuery(cacheKey, response),
+      ]),
+    );
+    store.dispatch(restoreQueries({ ...store.getState().api, queries: savedQueries }));
   }
 
   let syncedQueries: Queries | undefined;

@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
 import { useLanguage } from '@/common/hooks/useLanguage';
-import { useRetryUntilSuccess } from '@/common/hooks/useRetryUntilSuccess';
+import { retryUntilSuccess } from '@/common/utils/retryUntilSuccess';
 import { useUpdateProfileMutation } from '../services/authApi';
 import { selectSession } from '../services/sessionSlice';
 
@@ -14,8 +15,13 @@ export function useProfileSync(): void {
   const { isBiometricEnabled } = useSelector(selectSession);
   const [updateProfile] = useUpdateProfileMutation(SHARED_RESULT);
 
-  useRetryUntilSuccess([language, isBiometricEnabled, isOffline].join(), () =>
-    updateProfile({ language, biometricEnabled: isBiometricEnabled }).unwrap(),
+  // `isOffline` is a dependency so that a restored connection does not wait for the retry timer.
+  useEffect(
+    () =>
+      retryUntilSuccess(() =>
+        updateProfile({ language, biometricEnabled: isBiometricEnabled }).unwrap(),
+      ),
+    [updateProfile, language, isBiometricEnabled, isOffline],
   );
 }
 

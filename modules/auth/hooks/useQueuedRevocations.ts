@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useAppDispatch } from '@/common/hooks/useAppDispatch';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
-import { useRetryUntilSuccess } from '@/common/hooks/useRetryUntilSuccess';
+import { retryUntilSuccess } from '@/common/utils/retryUntilSuccess';
 import { sendQueuedRevocations } from '../services/revocationQueue';
 import { selectSession } from '../services/sessionSlice';
 
@@ -10,7 +11,8 @@ export function useQueuedRevocations(): void {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
   const { endedSessionCount } = useSelector(selectSession);
-  useRetryUntilSuccess([endedSessionCount, isOffline].join(), () =>
-    dispatch(sendQueuedRevocations()),
+  useEffect(
+    () => retryUntilSuccess(() => dispatch(sendQueuedRevocations())),
+    [dispatch, endedSessionCount, isOffline],
   );
 }

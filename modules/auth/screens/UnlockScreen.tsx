@@ -15,24 +15,28 @@ export function UnlockScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const showPrompt = useBiometricPrompt();
-  const [promptCount, setPromptCount] = useState(1);
+  const [isPromptOpen, setIsPromptOpen] = useState(true);
   const [failureCount, setFailureCount] = useState(0);
 
   function switchToPhoneCode(): void {
-    dispatch(updateSessionState({ status: 'signedOut' }));
+    dispatch(updateSessionState({ status: 'unlockingByCode' }));
   }
 
   function handleResult(result: BiometricResult): void {
-    if (result === 'success') dispatch(updateSessionState({ status: 'active' }));
-    else if (result === 'unavailable' || promptCount >= MAX_FAILED_PROMPT_COUNT)
+    if (result === 'success') {
+      dispatch(updateSessionState({ status: 'active' }));
+    } else if (result === 'unavailable' || failureCount + 1 === MAX_FAILED_PROMPT_COUNT) {
       switchToPhoneCode();
-    else setFailureCount(promptCount);
+    } else {
+      setFailureCount(failureCount + 1);
+      setIsPromptOpen(false);
+    }
   }
 
   const attemptUnlock = useEffectEvent(() => showPrompt().then(handleResult));
   useEffect(() => {
-    void attemptUnlock();
-  }, [promptCount]);
+    if (isPromptOpen) void attemptUnlock();
+  }, [isPromptOpen]);
 
   return (
     <FormScreen
@@ -40,8 +44,8 @@ export function UnlockScreen(): ReactNode {
         <>
           <Button
             label={t('unlock.submit')}
-            isDisabled={failureCount < promptCount}
-            onPress={() => setPromptCount(failureCount + 1)}
+            isDisabled={isPromptOpen}
+            onPress={() => setIsPromptOpen(true)}
           />
           <Button variant="text" label={t('unlock.useCode')} onPress={switchToPhoneCode} />
         </>

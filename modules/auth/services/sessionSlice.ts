@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type SessionStatus = 'signedOut' | 'locked' | 'biometricOffer' | 'active';
+/** While `locked` or `unlockingByCode`, the session is live but its data stays hidden. */
+export type SessionStatus =
+  'signedOut' | 'locked' | 'unlockingByCode' | 'biometricOffer' | 'active';
 
 /** What screens may know of the session. The tokens stay in `SessionStore`. */
 interface SessionState {

@@ -9,12 +9,12 @@ import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { PresenceCard } from '@/modules/attendance/components/PresenceCard';
-import { PendingTopUps } from '@/modules/children/components/PendingTopUps';
 import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { useListChildrenQuery } from '@/modules/children/services/childrenApi';
 import { useGetSummaryQuery } from '@/modules/children/services/summaryApi';
 import { PushPermissionPrompt } from '@/modules/notifications/components/PushPermissionPrompt';
 import { StoryStrip } from '@/modules/stories/components/StoryStrip';
+import { PendingTopUps } from '@/modules/top-ups/components/PendingTopUps';
 import { BalanceCard } from './BalanceCard';
 import { LunchCard } from './LunchCard';
 

@@ -2,7 +2,7 @@ import type { DeviceToken } from '@balam/contract/notifications';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
-import { useRetryUntilSuccess } from '@/common/hooks/useRetryUntilSuccess';
+import { retryUntilSuccess } from '@/common/utils/retryUntilSuccess';
 import { useRegisterPushTokenMutation } from '../services/notificationsApi';
 
 /**
@@ -14,14 +14,22 @@ export function usePushRegistration(): void {
   const { pushChannel } = useDeviceServices();
   const [registerPushToken] = useRegisterPushTokenMutation();
   const [deviceToken, setDeviceToken] = useState<DeviceToken>();
+  const { platform, token } = deviceToken ?? {};
   const channelName = t('channelName');
 
   useEffect(() => pushChannel.onTokenChange(setDeviceToken), [pushChannel]);
-  useRetryUntilSuccess(channelName, async () => {
-    await pushChannel.configureChannel(channelName);
-    setDeviceToken(await pushChannel.register());
-  });
-  useRetryUntilSuccess(deviceToken?.token, async () => {
-    if (deviceToken) await registerPushToken(deviceToken).unwrap();
-  });
+
+  useEffect(
+    () =>
+      retryUntilSuccess(async () => {
+        await pushChannel.configureChannel(channelName);
+        setDeviceToken(await pushChannel.register());
+      }),
+    [pushChannel, channelName],
+  );
+
+  useEffect(() => {
+    if (!platform || !token) return;
+    return retryUntilSuccess(() => registerPushToken({ platform, token }).unwrap());
+  }, [registerPushToken, platform, token]);
 }

@@ -3,7 +3,7 @@ import { truncate } from 'es-toolkit/compat';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import { createNotifications, type AddressedNotification } from '../notifications/creation.ts';
 import type { NotificationDetails } from '../notifications/details.ts';
-import { findRecipientsByChild, type Recipient } from '../notifications/recipientQueries.ts';
+import { findRecipientsByChild } from '../notifications/recipientQueries.ts';
 import { parseItems } from './entries.ts';
 import { setLowBalanceAlerted, type LedgerEntry } from './queries.ts';
 
