@@ -7,7 +7,7 @@ import { getDatabaseUrl, openDatabase } from './databases.ts';
 import { HEADLESS_EXPO_ENVIRONMENT, OFFLINE_EXPO_ENVIRONMENT } from './expo.ts';
 import { LOOPBACK_HOST } from './httpApps.ts';
 import { assertPortsFree, findLanAddress } from './network.ts';
-import { SAMPLE_PHONE, SAMPLE_PUPILS, SAMPLE_SCHOOL } from './sample-data/pupils.ts';
+import { SAMPLE_PHONE, SAMPLE_CHILDREN, SAMPLE_SCHOOL } from './sample-data/children.ts';
 import { sendSampleData } from './sample-data/sendSampleData.ts';
 import { exitOnSetupError, SetupError } from './setupError.ts';
 import { startStack } from './stack.ts';
@@ -58,7 +58,7 @@ async function startDevelopment(): Promise<void> {
   });
   await sendSampleData(stack.simulator);
 
-  const [{ cardNumber, birthDate }] = SAMPLE_PUPILS;
+  const [{ cardNumber, birthDate }] = SAMPLE_CHILDREN;
   console.log(`
   Browser preview     http://localhost:${ports.PREVIEW_PORT}
   Phone (Expo Go)     exp://${DEV_HOST}:${ports.METRO_PORT}

@@ -1,4 +1,4 @@
-/** A problem with the developer's machine. Its message says what to change. */
+/** A misconfiguration of the developer's machine. Its message says what to change. */
 export class SetupError extends Error {}
 
 /** Prints a `SetupError` without a stack trace and exits; rethrows any other error. */

@@ -5,14 +5,12 @@ import { PaymentView } from './PaymentView';
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const onReturn = jest.fn();
-const onProblem = jest.fn();
+const onError = jest.fn();
 
 beforeEach(() => {
   jest.clearAllMocks();
   Linking.openURL.mockResolvedValue();
-  render(
-    <PaymentView paymentUrl="https://pay.example/1" onReturn={onReturn} onProblem={onProblem} />,
-  );
+  render(<PaymentView paymentUrl="https://pay.example/1" onReturn={onReturn} onError={onError} />);
 });
 
 function requestLoad(url) {
@@ -46,7 +44,7 @@ it('reports a bank app that is not installed', async () => {
 
   requestLoad('bank100000000111://qr.example/AD1');
 
-  await waitFor(() => expect(onProblem).toHaveBeenCalledWith('bankAppMissing'));
+  await waitFor(() => expect(onError).toHaveBeenCalledWith('bankAppMissing'));
 });
 
 it('detects the return URL after a POST', () => {

@@ -4,7 +4,7 @@ import { WebView } from 'react-native-webview';
 import type { PaymentViewProps } from '@/common/services/deviceServices';
 import { decidePaymentNavigation, isReturnUrl } from './paymentNavigation';
 
-export function PaymentView({ paymentUrl, onReturn, onProblem }: PaymentViewProps): ReactNode {
+export function PaymentView({ paymentUrl, onReturn, onError }: PaymentViewProps): ReactNode {
   const [crashCount, setCrashCount] = useState(0);
 
   function remountWebView(): void {
@@ -15,7 +15,7 @@ export function PaymentView({ paymentUrl, onReturn, onProblem }: PaymentViewProp
     if (isReturnUrl(url)) onReturn();
     const navigation = decidePaymentNavigation(url, paymentUrl);
     if (navigation.action === 'openApp')
-      Linking.openURL(navigation.appUrl).catch(() => onProblem('bankAppMissing'));
+      Linking.openURL(navigation.appUrl).catch(() => onError('bankAppMissing'));
     return navigation.action === 'load';
   }
 
@@ -33,7 +33,7 @@ export function PaymentView({ paymentUrl, onReturn, onProblem }: PaymentViewProp
       onNavigationStateChange={({ url }) => {
         if (isReturnUrl(url)) onReturn();
       }}
-      onError={() => onProblem('loadFailed')}
+      onError={() => onError('loadFailed')}
       renderError={() => <></>}
       onRenderProcessGone={remountWebView}
       onContentProcessDidTerminate={remountWebView}

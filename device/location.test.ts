@@ -26,19 +26,19 @@ it.each(['getLastKnownPositionAsync', 'getCurrentPositionAsync'])(
 it('reports a denied permission', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 
-  expect(await location.getPosition()).toEqual({ problem: 'denied' });
+  expect(await location.getPosition()).toEqual({ errorCode: 'denied' });
 });
 
 it('reports location services that are off', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);
 
-  expect(await location.getPosition()).toEqual({ problem: 'off' });
+  expect(await location.getPosition()).toEqual({ errorCode: 'off' });
 });
 
-it('gives up on a position after 8 s', async () => {
+it('times out a position request after 8 s', async () => {
   const position = location.getPosition();
 
   await jest.advanceTimersByTimeAsync(8000);
 
-  expect(await position).toEqual({ problem: 'unavailable' });
+  expect(await position).toEqual({ errorCode: 'unavailable' });
 });

@@ -19,13 +19,14 @@ function requestCurrentPosition(): Promise<Location.LocationObject | null> {
 
 export const location: LocationService = {
   async getPosition() {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted) return { problem: 'denied' };
-    if (!(await Location.hasServicesEnabledAsync())) return { problem: 'off' };
+    if (!(await Location.requestForegroundPermissionsAsync()).granted)
+      return { errorCode: 'denied' };
+    if (!(await Location.hasServicesEnabledAsync())) return { errorCode: 'off' };
 
     const position =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
       (await requestCurrentPosition());
-    if (!position) return { problem: 'unavailable' };
+    if (!position) return { errorCode: 'unavailable' };
     return { coordinates: { lat: position.coords.latitude, lon: position.coords.longitude } };
   },
 };

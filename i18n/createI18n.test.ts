@@ -28,7 +28,7 @@ it.each([
 ])('uses the plural forms of %s without a native Intl.PluralRules', async (language, expected) => {
   const i18n = await createI18n(language);
 
-  expect([1, 2, 5, 21].map((count) => i18n.t('attendance:row.passageCount', { count }))).toEqual(
+  expect([1, 2, 5, 21].map((count) => i18n.t('attendance:row.eventCount', { count }))).toEqual(
     expected,
   );
 });

@@ -10,8 +10,8 @@ export function useAmountSchema(minKopecks: number, maxKopecks: number): z.ZodTy
 
   return z.string().transform((text, context) => {
     const amount = parseTypedAmount(text);
-    if (amount.problem) {
-      context.addIssue(t(`amount.${amount.problem}`));
+    if (amount.errorCode) {
+      context.addIssue(t(`amount.${amount.errorCode}`));
       return z.NEVER;
     }
     if (amount.kopecks < minKopecks)

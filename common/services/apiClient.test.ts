@@ -91,7 +91,7 @@ it("reports a proxy's error page as unreachable", async () => {
   expect(results).toMatchObject([{ error: { code: 'UNREACHABLE' } }]);
 });
 
-it('repeats a read whose response waited while the app was suspended', async () => {
+it('retries a read whose response waited while the app was suspended', async () => {
   api.setHandler(getProfileRoute, () => {
     setPhoneTime(Date.now() + 5 * 60_000);
     api.setResponse(getProfileRoute, { ...PARENT, language: 'tt' });
@@ -101,7 +101,7 @@ it('repeats a read whose response waited while the app was suspended', async () 
   expect(await sendRequests(1)).toMatchObject([{ data: { language: 'tt' } }]);
 });
 
-it('gives a request 10 s', async () => {
+it('times out a request after 10 s', async () => {
   const adapter = jest.fn(api.adapter);
 
   await sendRequests(1, adapter);

@@ -57,13 +57,13 @@ export interface PushChannel {
   onTap: (handler: (data: PushData) => void) => Unsubscribe;
 }
 
-export type PaymentProblem = 'loadFailed' | 'bankAppMissing';
+export type PaymentErrorCode = 'loadFailed' | 'bankAppMissing';
 
 export interface PaymentViewProps {
   paymentUrl: string;
   /** The page reached the return URL, which says nothing about the result. */
   onReturn: () => void;
-  onProblem: (problem: PaymentProblem) => void;
+  onError: (errorCode: PaymentErrorCode) => void;
 }
 
 export interface Coordinates {
@@ -73,11 +73,11 @@ export interface Coordinates {
 
 export interface PositionResult {
   coordinates?: Coordinates;
-  problem?: 'denied' | 'off' | 'unavailable';
+  errorCode?: 'denied' | 'off' | 'unavailable';
 }
 
 export interface LocationService {
-  /** Asks for the permission if needed, and resolves with either coordinates or a problem. */
+  /** Asks for the permission if needed, and resolves with either coordinates or an `errorCode`. */
   getPosition: () => Promise<PositionResult>;
 }
 

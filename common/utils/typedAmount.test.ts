@@ -20,8 +20,8 @@ it.each([
   ['1e3', 'format'],
   ['-300', 'format'],
   ['1.2.3', 'format'],
-])('reports "%s" as %s', (text, problem) => {
-  expect(parseTypedAmount(text)).toEqual({ problem });
+])('reports "%s" as %s', (text, errorCode) => {
+  expect(parseTypedAmount(text)).toEqual({ errorCode });
 });
 
 it.each([

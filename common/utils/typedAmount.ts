@@ -1,7 +1,7 @@
 import { KOPECKS_PER_RUBLE } from '@balam/contract/money';
 
 type ParsedAmount =
-  { kopecks: number; problem?: undefined } | { problem: 'empty' | 'format' | 'precision' };
+  { kopecks: number; errorCode?: undefined } | { errorCode: 'empty' | 'format' | 'precision' };
 
 const CURRENCY_PATTERN = /^₽|(₽|р|руб[а-я]*|сум|rub)\.?$/i;
 /** English grouping is unambiguous only before a decimal point: `1,000` could be one ruble. */
@@ -10,12 +10,12 @@ const COMMA_GROUPING_PATTERN = /^\d{1,3}(,\d{3})+\./;
 /** Reads rubles as people type them, without floating point. */
 export function parseTypedAmount(text: string): ParsedAmount {
   let number = text.replace(/\s/g, '').replace(CURRENCY_PATTERN, '');
-  if (number === '') return { problem: 'empty' };
+  if (number === '') return { errorCode: 'empty' };
   if (COMMA_GROUPING_PATTERN.test(number)) number = number.replace(/,/g, '');
 
   const [, rubles, fraction = ''] = /^(\d+)(?:[.,](\d*))?$/.exec(number) ?? [];
-  if (rubles === undefined) return { problem: 'format' };
-  if (fraction.length > 2) return { problem: 'precision' };
+  if (rubles === undefined) return { errorCode: 'format' };
+  if (fraction.length > 2) return { errorCode: 'precision' };
   return { kopecks: Number(rubles) * KOPECKS_PER_RUBLE + Number(fraction.padEnd(2, '0')) };
 }
 

@@ -27,7 +27,7 @@ function matchesRoute({ method, url }: Route, config: InternalAxiosRequestConfig
 }
 
 /**
- * An in-memory fake of the routes. It repeats no business rule: it answers what it is given, after
+ * An in-memory fake of the routes. It implements no business rule: it answers what it is given, after
  * checking the request body and the response against the contract.
  */
 export class FakeApi {

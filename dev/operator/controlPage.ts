@@ -2,23 +2,23 @@ import type { ChildRecord } from '@balam/contract/children';
 import { formatKopecks } from '@balam/contract/money';
 import { getDatePart, getTimePart } from '@balam/contract/wallClock';
 import { formatInstant } from '@balam/server/infrastructure/schoolTime';
+import { SAMPLE_PHONE, SAMPLE_SCHOOL } from '../sample-data/children.ts';
 import { SAMPLE_MENU } from '../sample-data/menu.ts';
-import { SAMPLE_PHONE, SAMPLE_SCHOOL } from '../sample-data/pupils.ts';
 import { buildHtml, type Html } from './html.ts';
 import type { Simulator } from './simulator.ts';
 
 const VISIBLE_SMS_COUNT = 5;
 
-function renderPupil(pupil: ChildRecord, now: string): Html {
+function renderChild(child: ChildRecord, now: string): Html {
   const menuOptions = SAMPLE_MENU.map(
     ({ id, name, price }) =>
       buildHtml`<option value="${id}">${name}, ${formatKopecks(price, 'en')}</option>`,
   );
   return buildHtml`<section>
-    <h2>${pupil.firstName} ${pupil.lastName}</h2>
-    <p>Card <b>${pupil.cardNumber}</b>, born <b>${pupil.birthDate}</b></p>
+    <h2>${child.firstName} ${child.lastName}</h2>
+    <p>Card <b>${child.cardNumber}</b>, born <b>${child.birthDate}</b></p>
     <form method="post" action="/events">
-      <input type="hidden" name="childId" value="${pupil.id}">
+      <input type="hidden" name="childId" value="${child.id}">
       <input type="date" name="date" value="${getDatePart(now)}" aria-label="Date" required>
       <input type="time" name="time" value="${getTimePart(now)}" aria-label="School time" required>
       <select name="menuItemId" aria-label="Item to buy">${menuOptions}</select><br>
@@ -58,6 +58,6 @@ function renderBookings({ unansweredBookings }: Simulator): Html {
 export function renderControlPage(simulator: Simulator): Html {
   const now = formatInstant(simulator.clock.getNow(), SAMPLE_SCHOOL.timeZone);
   return buildHtml`${renderSmsMessages(simulator)}
-    ${simulator.pupils.map((pupil) => renderPupil(pupil, now))}
+    ${simulator.children.map((child) => renderChild(child, now))}
     ${renderBookings(simulator)}`;
 }

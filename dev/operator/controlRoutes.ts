@@ -8,7 +8,7 @@ import { renderControlPage } from './controlPage.ts';
 import { sendPage } from './html.ts';
 import { playScriptedDay } from './scriptedDay.ts';
 import type { Simulator } from './simulator.ts';
-import { sendPassage, sendPurchase, sendRide } from './terminals.ts';
+import { sendAttendanceEvent, sendPurchase, sendRide } from './terminals.ts';
 
 const eventFormSchema = z.object({
   action: z.enum(['entry', 'exit', 'purchase', 'ride', 'scriptedDay']),
@@ -29,13 +29,13 @@ export function registerControlRoutes(
   );
 
   app.post('/events', { schema: { body: eventFormSchema } }, async ({ body }, reply) => {
-    const pupil = simulator.pupils.find(({ id }) => id === body.childId);
-    if (!pupil) return reply.code(404).send(`childId ${body.childId} is not a known pupil`);
+    const child = simulator.children.find(({ id }) => id === body.childId);
+    if (!child) return reply.code(404).send(`childId ${body.childId} is not a known child`);
 
-    const tap = { pupil, instant: buildSchoolInstant(body.date, body.time) };
+    const tap = { child, instant: buildSchoolInstant(body.date, body.time) };
     const actions: Record<typeof body.action, () => Promise<void>> = {
-      entry: () => sendPassage(simulator, tap, 'in'),
-      exit: () => sendPassage(simulator, tap, 'out'),
+      entry: () => sendAttendanceEvent(simulator, tap, 'in'),
+      exit: () => sendAttendanceEvent(simulator, tap, 'out'),
       purchase: () => sendPurchase(simulator, tap, [body.menuItemId]),
       ride: () => sendRide(simulator, tap),
       scriptedDay: () => playScriptedDay(simulator, context, tap),

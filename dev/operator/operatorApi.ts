@@ -12,10 +12,10 @@ export function registerOperatorApi(app: HttpApp, simulator: Simulator, token: s
   });
 
   app.post('/cards/verify', { schema: { body: cardCredentialsSchema } }, ({ body }, reply) => {
-    const pupil = simulator.pupils.find(
+    const child = simulator.children.find(
       ({ cardNumber, birthDate }) => cardNumber === body.cardNumber && birthDate === body.birthDate,
     );
-    return pupil ? { childId: pupil.id } : reply.code(404).send();
+    return child ? { childId: child.id } : reply.code(404).send();
   });
 
   app.put(

@@ -5,10 +5,10 @@ import { getLocalDate } from '@balam/server/infrastructure/schoolTime';
 import { getWalletBalance } from '@balam/server/modules/ledger/queries';
 import { sendLibraryReminders } from '@balam/server/modules/library/reminders';
 import { delay } from 'es-toolkit';
-import { SAMPLE_SCHOOL } from '../sample-data/pupils.ts';
+import { SAMPLE_SCHOOL } from '../sample-data/children.ts';
 import { CANTEEN } from '../sample-data/schoolDays.ts';
 import type { Simulator } from './simulator.ts';
-import { sendPassage, sendPurchase, type CardTap } from './terminals.ts';
+import { sendAttendanceEvent, sendPurchase, type CardTap } from './terminals.ts';
 
 const STEP_INTERVAL_MS = 2000;
 const LOW_BALANCE_KOPECKS = 5000;
@@ -19,7 +19,7 @@ export async function playScriptedDay(
   context: ServerContext,
   tap: CardTap,
 ): Promise<void> {
-  const { id: childId, cardNumber } = tap.pupil;
+  const { id: childId, cardNumber } = tap.child;
 
   function postTransaction(fields: object): Promise<void> {
     return simulator.postFeed('transactions', [
@@ -55,7 +55,7 @@ export async function playScriptedDay(
   }
 
   const steps: (() => Promise<void>)[] = [
-    () => sendPassage(simulator, tap, 'in'),
+    () => sendAttendanceEvent(simulator, tap, 'in'),
     () => sendPurchase(simulator, tap, ['m17', 'm21']),
     spendToLowBalance,
     remindAboutBook,

@@ -17,7 +17,7 @@ export interface SmsMessage {
 export interface Simulator {
   clock: Clock;
   postFeed: PostFeed;
-  pupils: ChildRecord[];
+  children: ChildRecord[];
   smsMessages: SmsMessage[];
   /** The address of the payment page and the images, as a phone reaches it. */
   publicUrl: string;
@@ -31,7 +31,7 @@ export function createSimulator(
 ): Simulator {
   return {
     ...options,
-    pupils: [],
+    children: [],
     smsMessages: [],
     payments: new Map(),
     banLists: new Map(),

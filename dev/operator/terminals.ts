@@ -5,20 +5,20 @@ import { buildPurchaseItem, SAMPLE_MENU } from '../sample-data/menu.ts';
 import { BUS_RIDE, CANTEEN, MAIN_GATE } from '../sample-data/schoolDays.ts';
 import type { Simulator } from './simulator.ts';
 
-/** A pupil's card, held to a terminal at `instant`. */
+/** A child's card, held to a terminal at `instant`. */
 export interface CardTap {
-  pupil: ChildRecord;
+  child: ChildRecord;
   instant: string;
 }
 
-export async function sendPassage(
+export async function sendAttendanceEvent(
   { postFeed }: Simulator,
-  { pupil, instant }: CardTap,
+  { child, instant }: CardTap,
   direction: Direction,
 ): Promise<void> {
   const record: AttendanceRecord = {
     id: crypto.randomUUID(),
-    childId: pupil.id,
+    childId: child.id,
     direction,
     at: instant,
     gate: MAIN_GATE,
@@ -28,12 +28,12 @@ export async function sendPassage(
 
 export async function sendRide(
   { postFeed }: Simulator,
-  { pupil, instant }: CardTap,
+  { child, instant }: CardTap,
 ): Promise<void> {
   const record: TransactionRecord = {
     ...BUS_RIDE,
     id: crypto.randomUUID(),
-    cardNumber: pupil.cardNumber,
+    cardNumber: child.cardNumber,
     occurredAt: instant,
   };
   await postFeed('transactions', [record]);
@@ -41,19 +41,19 @@ export async function sendRide(
 
 export async function sendPurchase(
   simulator: Simulator,
-  { pupil, instant }: CardTap,
+  { child, instant }: CardTap,
   menuItemIds: string[],
 ): Promise<void> {
   const items = SAMPLE_MENU.filter(({ id }) => menuItemIds.includes(id)).map(buildPurchaseItem);
   const purchase = {
     id: crypto.randomUUID(),
-    cardNumber: pupil.cardNumber,
+    cardNumber: child.cardNumber,
     place: CANTEEN,
     occurredAt: instant,
     items,
   };
   const hasBannedItem = simulator.banLists
-    .get(pupil.id)
+    .get(child.id)
     ?.menuItemIds.some((id) => menuItemIds.includes(id));
   const record: TransactionRecord = hasBannedItem
     ? { ...purchase, type: 'refusedPurchase', reason: 'banned' }

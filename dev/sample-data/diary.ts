@@ -20,7 +20,7 @@ const LESSON_TIMES = [
   ['12:40', '13:20'],
 ] as const;
 
-/** Seeded by pupil and date, so every run generates the same records. */
+/** Seeded by child and date, so every run generates the same records. */
 export function generateDiaryDay(
   childId: string,
   date: string,

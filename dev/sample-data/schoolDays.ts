@@ -17,7 +17,7 @@ interface Activity {
   transactions: TransactionRecord[];
 }
 
-/** Seeded by pupil and date, so every run generates the same records. */
+/** Seeded by child and date, so every run generates the same records. */
 function generateSchoolDay({ id: childId, cardNumber }: ChildRecord, date: string): Activity {
   const random = createRandom(`${childId} ${date}`);
   const activity: Activity = { attendance: [], transactions: [] };
@@ -29,7 +29,7 @@ function generateSchoolDay({ id: childId, cardNumber }: ChildRecord, date: strin
     ).toISOString();
   }
 
-  function addPassage(direction: Direction, at: string, gate = MAIN_GATE): void {
+  function addAttendanceEvent(direction: Direction, at: string, gate = MAIN_GATE): void {
     activity.attendance.push({ id: `${childId}-${at}`, childId, direction, at, gate });
   }
 
@@ -44,22 +44,22 @@ function generateSchoolDay({ id: childId, cardNumber }: ChildRecord, date: strin
   if (isAbsent) return activity;
 
   activity.transactions.push({ ...BUS_RIDE, cardNumber, occurredAt: pickInstant('07:20', 12) });
-  addPassage('in', pickInstant('07:46', 18));
+  addAttendanceEvent('in', pickInstant('07:46', 18));
   if (random.pickBoolean(0.3)) addPurchase(pickInstant('09:35', 10), ['Буфет']);
   if (random.pickBoolean(0.15)) {
-    addPassage('out', pickInstant('11:00', 5), 'Спортзал');
-    addPassage('in', pickInstant('11:35', 5), 'Спортзал');
+    addAttendanceEvent('out', pickInstant('11:00', 5), 'Спортзал');
+    addAttendanceEvent('in', pickInstant('11:35', 5), 'Спортзал');
   }
   addPurchase(pickInstant('12:00', 20), ['Горячее', 'Напитки']);
-  if (random.pickBoolean(0.93)) addPassage('out', pickInstant('13:40', 60));
+  if (random.pickBoolean(0.93)) addAttendanceEvent('out', pickInstant('13:40', 60));
   if (random.pickBoolean(0.7))
     activity.transactions.push({ ...BUS_RIDE, cardNumber, occurredAt: pickInstant('14:45', 15) });
   return activity;
 }
 
 /** The week starts with top-ups of about what it will cost, which keeps the balances steady. */
-export function generateSchoolWeek(pupil: ChildRecord, dates: string[]): Activity {
-  const days = dates.map((date) => generateSchoolDay(pupil, date));
+export function generateSchoolWeek(child: ChildRecord, dates: string[]): Activity {
+  const days = dates.map((date) => generateSchoolDay(child, date));
   const debits = days.flatMap((day) => day.transactions);
   const costs = {
     wallet: sumBy(debits, (record) =>
@@ -69,7 +69,7 @@ export function generateSchoolWeek(pupil: ChildRecord, dates: string[]): Activit
   };
   const topUps = accountKindSchema.options.map((accountKind): TransactionRecord => ({
     type: 'topup',
-    cardNumber: pupil.cardNumber,
+    cardNumber: child.cardNumber,
     place: 'Онлайн-банк',
     occurredAt: buildSchoolInstant(dates[0] ?? '', '07:00'),
     accountKind,

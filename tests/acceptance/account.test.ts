@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, signInWithCode, typeText } from '../support/app/interactions';
-import { createPupil, generatePhone, readSmsCode } from '../support/backend/client';
+import { createChild, generatePhone, readSmsCode } from '../support/backend/client';
 import { createPhone, launchAsParentOf } from './phone';
 
 it('check 1: the correct code leads to the biometric offer and then to an empty Home', async () => {
@@ -15,11 +15,11 @@ it('check 1: the correct code leads to the biometric offer and then to an empty 
 });
 
 it('check 2: a valid card and birth date put the child in the switcher with both balances', async () => {
-  const pupil = await createPupil();
+  const child = await createChild();
   await launchAsParentOf([]);
 
   await pressButton('Add a child');
-  await typeText('Card number', pupil.cardNumber);
+  await typeText('Card number', child.cardNumber);
   await typeText('Child’s birth date', '04.03.2015');
   await pressButton('Add');
   await pressButton('Done');

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openFromMoreTab, pressButton, pressControl, typeText } from '../support/app/interactions';
-import { createClient, createPupil, postFeed } from '../support/backend/client';
+import { createClient, createChild, postFeed } from '../support/backend/client';
 import { buildInstant, buildPurchaseRecord, TODAY } from '../support/records';
 import { launchAsParentOf } from './phone';
 
 it('check 3: a confirmed top-up of 300 ₽ gives a push, a balance of 800 ₽ and a row with a fee of 0', async () => {
-  await launchAsParentOf([await createPupil({ wallet: 50_000 })]);
+  await launchAsParentOf([await createChild({ wallet: 50_000 })]);
   await pressButton('Top up');
   await pressButton('Pay 300 ₽');
   const paymentUrl = (await screen.findByText(/\/pay\//)).props.children;
@@ -21,7 +21,7 @@ it('check 3: a confirmed top-up of 300 ₽ gives a push, a balance of 800 ₽ an
 });
 
 it('check 4: a top-up of 50 ₽ disables the button and names the minimum', async () => {
-  await launchAsParentOf([await createPupil()]);
+  await launchAsParentOf([await createChild()]);
   await pressButton('Top up');
 
   await typeText('Amount, ₽', '50');
@@ -31,9 +31,9 @@ it('check 4: a top-up of 50 ₽ disables the button and names the minimum', asyn
 });
 
 it('check 5: two purchases below the threshold send one low-balance push', async () => {
-  const pupil = await createPupil({ wallet: 25_000 });
-  const { cardNumber } = pupil;
-  const { client } = await launchAsParentOf([pupil]);
+  const child = await createChild({ wallet: 25_000 });
+  const { cardNumber } = child;
+  const { client } = await launchAsParentOf([child]);
 
   await postFeed('transactions', buildPurchaseRecord({ cardNumber }));
   expect(await screen.findByText('Алия: low balance, 155 ₽ left at 12:10')).toBeOnTheScreen();
@@ -48,13 +48,13 @@ it('check 5: two purchases below the threshold send one low-balance push', async
 });
 
 it('check 6: the terminal refuses a banned item, which shows under Banned and costs nothing', async () => {
-  const pupil = await createPupil({ wallet: 50_000 });
-  const phone = await launchAsParentOf([pupil]);
+  const child = await createChild({ wallet: 50_000 });
+  const phone = await launchAsParentOf([child]);
   await openFromMoreTab('Food bans');
   await pressControl('switch', 'Шоколадный батончик');
   await waitFor(
     async () => {
-      const { data: menu } = await phone.client.get(`/children/${pupil.id}/menu`);
+      const { data: menu } = await phone.client.get(`/children/${child.id}/menu`);
       expect(menu.items.some(({ ban }) => ban?.isSynced)).toBe(true);
     },
     { interval: 200 },
@@ -62,7 +62,7 @@ it('check 6: the terminal refuses a banned item, which shows under Banned and co
 
   await createClient('simulator').post('/events', {
     action: 'purchase',
-    childId: pupil.id,
+    childId: child.id,
     date: TODAY,
     time: '12:10',
     menuItemId: 'm33',

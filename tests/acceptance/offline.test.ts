@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createPupil } from '../support/backend/client';
+import { createChild } from '../support/backend/client';
 import { launchAsParentOf } from './phone';
 
 it('check 12: in airplane mode Home shows cached data with its time, and Top up is disabled', async () => {
-  const phone = await launchAsParentOf([await createPupil({ wallet: 50_000 })]);
+  const phone = await launchAsParentOf([await createChild({ wallet: 50_000 })]);
   await screen.findByText('No lunch paid today');
 
   phone.isInAirplaneMode = true;

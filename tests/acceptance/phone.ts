@@ -30,10 +30,10 @@ export function createPhone() {
   return phone;
 }
 
-/** Opens the app for a signed-in parent of `pupils` and waits until it can receive pushes. */
-export async function launchAsParentOf(pupils) {
+/** Opens the app for a signed-in parent of `children` and waits until it can receive pushes. */
+export async function launchAsParentOf(children) {
   const phone = createPhone();
-  const { session, client } = await createParent(pupils);
+  const { session, client } = await createParent(children);
   await storeSession(phone.services, session);
   phone.launchApp();
   await waitFor(() => expect(phone.answeredUrls).toContain('/me/push-token'));

@@ -6,14 +6,14 @@ import {
   pressButton,
   pressControl,
 } from '../support/app/interactions';
-import { createPupil, postFeed, runJob } from '../support/backend/client';
+import { createChild, postFeed, runJob } from '../support/backend/client';
 import { buildGradeRecords, LOAN, SLOT } from '../support/records';
 import { launchAsParentOf } from './phone';
 
 it('check 8: the By subject view survives a restart and shows the correct average', async () => {
-  const pupil = await createPupil();
-  await postFeed('grades', ...buildGradeRecords([5, 4, 'н'], { childId: pupil.id }));
-  const phone = await launchAsParentOf([pupil]);
+  const child = await createChild();
+  await postFeed('grades', ...buildGradeRecords([5, 4, 'н'], { childId: child.id }));
+  const phone = await launchAsParentOf([child]);
   await pressControl('tab', 'Diary');
   await pressControl('radio', 'By subject');
 
@@ -25,9 +25,9 @@ it('check 8: the By subject view survives a restart and shows the correct averag
 });
 
 it('check 9: a loan due in 3 days sends a push, and its row is red once overdue', async () => {
-  const pupil = await createPupil();
-  const loan = { ...LOAN, id: pupil.id, childId: pupil.id };
-  await launchAsParentOf([pupil]);
+  const child = await createChild();
+  const loan = { ...LOAN, id: child.id, childId: child.id };
+  await launchAsParentOf([child]);
   await postFeed('library-loans', loan);
 
   await runJob('send-library-reminders');
@@ -42,8 +42,8 @@ it('check 9: a loan due in 3 days sends a push, and its row is red once overdue'
 });
 
 it('check 10: with location denied, clubs are in name order with a note', async () => {
-  const phone = await launchAsParentOf([await createPupil()]);
-  phone.services.location.result = { problem: 'denied' };
+  const phone = await launchAsParentOf([await createChild()]);
+  phone.services.location.result = { errorCode: 'denied' };
 
   await openFromMoreTab('Clubs');
 
@@ -58,7 +58,7 @@ it('check 10: with location denied, clubs are in name order with a note', async 
 
 it('check 11: a full slot is refused with "No places left" and creates no booking', async () => {
   await postFeed('club-slots', { ...SLOT, clubId: 'sample-chess', booked: SLOT.capacity });
-  const { client } = await launchAsParentOf([await createPupil()]);
+  const { client } = await launchAsParentOf([await createChild()]);
   await openFromMoreTab('Clubs');
   await pressButton('Шахматный клуб «Ладья»');
   await pressButton('Sign up');

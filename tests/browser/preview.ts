@@ -38,12 +38,12 @@ async function handleRoute(route) {
   });
 }
 
-/** Opens the preview, signed in as a new parent of `pupils` when they are given. */
-export async function openPreview(page, language, pupils, afterLinking) {
+/** Opens the preview, signed in as a new parent of `children` when they are given. */
+export async function openPreview(page, language, children, afterLinking) {
   const { control: origin } = getBackendUrls();
   const storage = { language };
-  if (pupils) {
-    const { session } = await createParent(pupils, language);
+  if (children) {
+    const { session } = await createParent(children, language);
     await afterLinking?.();
     Object.assign(storage, {
       installed: '1',

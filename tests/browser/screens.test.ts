@@ -1,14 +1,14 @@
 import { test } from '@playwright/test';
-import { SAMPLE_PUPILS } from '../../dev/sample-data/pupils.ts';
+import { SAMPLE_CHILDREN } from '../../dev/sample-data/children.ts';
 import {
   createClient,
-  createPupil,
+  createChild,
   generatePhone,
   readSmsCode,
 } from '../support/backend/client.ts';
 import { captureScreen, openPreview, VARIANTS } from './preview.ts';
 
-const SIBLINGS = SAMPLE_PUPILS.slice(0, 2);
+const SIBLINGS = SAMPLE_CHILDREN.slice(0, 2);
 
 for (const language of ['ru', 'tt']) {
   test.describe(`screens in ${language} have named controls of 44 points`, () => {
@@ -29,10 +29,10 @@ for (const language of ['ru', 'tt']) {
       await findText('children:empty.title');
       await captureScreen(page, `${language}/home-empty`);
       await pressControl('button', 'children:addChild');
-      await typeText('children:form.cardNumber', SAMPLE_PUPILS[2].cardNumber);
+      await typeText('children:form.cardNumber', SAMPLE_CHILDREN[2].cardNumber);
       await pressControl('button', 'children:form.submit');
       await captureScreen(page, `${language}/add-child`);
-      await typeText('children:form.birthDate', SAMPLE_PUPILS[2].birthDate);
+      await typeText('children:form.birthDate', SAMPLE_CHILDREN[2].birthDate);
       await pressControl('button', 'children:form.submit');
       await findText('common:done');
       await captureScreen(page, `${language}/child-added`);
@@ -94,7 +94,7 @@ for (const language of ['ru', 'tt']) {
     });
 
     test('clubs and bookings', async ({ page }) => {
-      const { pressControl, findText } = await openPreview(page, language, [await createPupil()]);
+      const { pressControl, findText } = await openPreview(page, language, [await createChild()]);
       await pressControl('tab', 'navigation:tabs.More');
       await pressControl('button', 'navigation:screens.Clubs');
       await captureScreen(page, `${language}/clubs`);
@@ -111,13 +111,13 @@ for (const language of ['ru', 'tt']) {
     });
 
     test('pushes and the inbox', async ({ page }) => {
-      const pupil = await createPupil();
-      const { pressControl, findText } = await openPreview(page, language, [pupil]);
+      const child = await createChild();
+      const { pressControl, findText } = await openPreview(page, language, [child]);
       await pressControl('button', 'navigation:screens.Inbox');
       await captureScreen(page, `${language}/inbox-empty`);
       await createClient('simulator').post('/events', {
         action: 'scriptedDay',
-        childId: pupil.id,
+        childId: child.id,
         date: '2027-01-21',
         time: '12:10',
         menuItemId: '',

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import {
-  createPupil,
+  createChild,
   generatePhone,
   getBackendUrls,
   readSmsCode,
@@ -8,7 +8,7 @@ import {
 import { openPreview } from './preview.ts';
 
 test("an entry sent from the simulator's page reaches a new parent", async ({ page, context }) => {
-  const pupil = await createPupil();
+  const child = await createChild();
   const phone = generatePhone();
   const { pressControl, typeText } = await openPreview(page, 'en');
   await typeText('auth:phone.label', phone);
@@ -17,17 +17,17 @@ test("an entry sent from the simulator's page reaches a new parent", async ({ pa
   await typeText('auth:code.label', await readSmsCode(phone));
   await pressControl('button', 'auth:offer.skip');
   await pressControl('button', 'children:addChild');
-  await typeText('children:form.cardNumber', pupil.cardNumber);
-  await typeText('children:form.birthDate', pupil.birthDate);
+  await typeText('children:form.cardNumber', child.cardNumber);
+  await typeText('children:form.birthDate', child.birthDate);
   await pressControl('button', 'children:form.submit');
   await pressControl('button', 'common:done');
   await page.getByText('No entry recorded today').waitFor();
 
   const simulatorPage = await context.newPage();
   await simulatorPage.goto(getBackendUrls().simulator);
-  const pupilSection = simulatorPage.locator('section', { hasText: pupil.cardNumber });
-  await pupilSection.getByLabel('School time').fill('07:58');
-  await pupilSection.getByRole('button', { name: 'Entry' }).click();
+  const childSection = simulatorPage.locator('section', { hasText: child.cardNumber });
+  await childSection.getByLabel('School time').fill('07:58');
+  await childSection.getByRole('button', { name: 'Entry' }).click();
   await page.reload();
 
   await expect(page.getByText('At school since 07:58')).toBeVisible();

@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { createPupil, postFeed } from '../support/backend/client.ts';
+import { createChild, postFeed } from '../support/backend/client.ts';
 import { buildAttendanceRecord, buildPurchaseRecord } from '../support/records.ts';
 import { captureScreen, openPreview, PREVIEW_NOW, VARIANTS } from './preview.ts';
 
@@ -7,9 +7,9 @@ const FIRST_NAMES = ['Абдулхамид-Мухамметзакир', 'Гөл�
 
 /** The first child has a seven-digit balance and the second a negative one. */
 async function createLargeFamily() {
-  const pupils = await Promise.all(
+  const children = await Promise.all(
     FIRST_NAMES.map((firstName, index) =>
-      createPupil({
+      createChild({
         firstName,
         openingBalances:
           index === 0
@@ -18,7 +18,7 @@ async function createLargeFamily() {
       }),
     ),
   );
-  const { id: childId, cardNumber } = pupils[1];
+  const { id: childId, cardNumber } = children[1];
   await postFeed(
     'transactions',
     buildPurchaseRecord({ cardNumber, occurredAt: PREVIEW_NOW, price: 99_999_950 }),
@@ -28,9 +28,11 @@ async function createLargeFamily() {
     ...[
       ['in', '07:58'],
       ['out', '12:30'],
-    ].map((passage) => buildAttendanceRecord(...passage, { childId, date: '2027-01-21' })),
+    ].map((eventDescription) =>
+      buildAttendanceRecord(...eventDescription, { childId, date: '2027-01-21' }),
+    ),
   );
-  return pupils;
+  return children;
 }
 
 for (const language of ['en', 'tt']) {
@@ -80,7 +82,7 @@ for (const language of ['ru', 'tt', 'en']) {
       const { pressControl, typeText, findText } = await openPreview(
         page,
         language,
-        language === 'ru' ? [await createPupil()] : await createLargeFamily(),
+        language === 'ru' ? [await createChild()] : await createLargeFamily(),
       );
       const paymentPage = page.frameLocator('iframe');
       await pressControl('button', 'home:topUp');

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { createStylesHook } from '@/common/theme';
-import { formatDuration, formatPassageTime } from '../utils/attendanceText';
+import { formatDuration, formatEventTime } from '../utils/attendanceText';
 import { CellText, TableColumns } from './TableColumns';
 
 interface AttendanceRowProps {
@@ -24,7 +24,7 @@ function TimeCell({ instant }: { instant: string | null }): ReactNode {
       variant={instant ? 'bodyStrong' : 'detail'}
       color={instant ? 'text' : 'secondaryText'}
     >
-      {formatPassageTime(instant)}
+      {formatEventTime(instant)}
     </CellText>
   );
 }
@@ -53,16 +53,14 @@ export function AttendanceRow({
   }
 
   const outcome = describeOutcome();
-  const hasExtraPassages = events.length > [firstEntryAt, lastExitAt].filter(Boolean).length;
-  const passageCountText = hasExtraPassages
-    ? t('row.passageCount', { count: events.length })
-    : null;
+  const hasExtraEvents = events.length > [firstEntryAt, lastExitAt].filter(Boolean).length;
+  const eventCountText = hasExtraEvents ? t('row.eventCount', { count: events.length }) : null;
   const sentenceParts = new Set([
     formatDate(date, 'weekdayDayMonth'),
     firstEntryAt && t('row.entryAt', { time: getTimePart(firstEntryAt) }),
     lastExitAt && t('row.exitAt', { time: getTimePart(lastExitAt) }),
-    outcome ?? t('row.noPassages'),
-    passageCountText,
+    outcome ?? t('row.noEvents'),
+    eventCountText,
   ]);
 
   return (
@@ -80,9 +78,9 @@ export function AttendanceRow({
             >
               {formatDate(date, 'shortWeekdayDay')}
             </CellText>
-            {passageCountText && (
+            {eventCountText && (
               <CellText variant="label" color="primary">
-                {passageCountText}
+                {eventCountText}
               </CellText>
             )}
           </>

@@ -13,7 +13,7 @@ import { createStylesHook, RADII, type Tone } from '@/common/theme';
 import { getWallClock } from '@/common/utils/calendar';
 import { describeSchool } from '@/modules/children/utils/childText';
 import { usePresenceStatus } from '../hooks/usePresenceStatus';
-import { formatPassageTime } from '../utils/attendanceText';
+import { formatEventTime } from '../utils/attendanceText';
 import type { PresenceStatus } from '../utils/presence';
 
 const STATUS_TONES: Partial<Record<PresenceStatus, Tone>> = {
@@ -36,7 +36,7 @@ export function PresenceCard({ child, day, fetchedAt }: PresenceCardProps): Reac
   const time = getTimePart(
     day.events.at(-1)?.at ?? getWallClock(fetchedAt, child.schoolUtcOffsetMinutes),
   );
-  const passages = [
+  const eventTimes = [
     { label: t('firstEntry'), instant: day.firstEntryAt },
     { label: t('lastExit'), instant: day.lastExitAt },
   ];
@@ -53,14 +53,14 @@ export function PresenceCard({ child, day, fetchedAt }: PresenceCardProps): Reac
             </Text>
           </View>
         </View>
-        <View style={styles.passages}>
-          {passages.map(({ label, instant }) => (
-            <View key={label} style={styles.passage}>
+        <View style={styles.eventTimes}>
+          {eventTimes.map(({ label, instant }) => (
+            <View key={label} style={styles.eventTime}>
               <Text variant="label" color="secondaryText">
                 {label}
               </Text>
               <Text variant="heading" isTabular>
-                {formatPassageTime(status === 'unknown' ? null : instant)}
+                {formatEventTime(status === 'unknown' ? null : instant)}
               </Text>
             </View>
           ))}
@@ -74,8 +74,8 @@ const useStyles = createStylesHook((colors) => ({
   card: { gap: 12 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   statusTexts: { flex: 1 },
-  passages: { flexDirection: 'row', gap: 8 },
-  passage: {
+  eventTimes: { flexDirection: 'row', gap: 8 },
+  eventTime: {
     flex: 1,
     justifyContent: 'space-between',
     paddingHorizontal: 12,

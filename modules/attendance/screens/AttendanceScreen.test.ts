@@ -28,7 +28,7 @@ it('lists the days up to today, newest first', async () => {
     .getAllByRole('button', { name: /March/ })
     .map((row) => row.props.accessibilityLabel);
 
-  expect(labels).toEqual(['Tuesday, 4 March, no passages', 'Monday, 3 March, no passages']);
+  expect(labels).toEqual(['Tuesday, 4 March, no records', 'Monday, 3 March, no records']);
 });
 
 it("shows the school's time without seconds on a phone in New York", async () => {
@@ -48,7 +48,7 @@ it.each([
   ['Monday, 3 March, entry at 07:58, no exit', buildDay(['in 07:58'], { date: MONDAY })],
   ['Tuesday, 4 March, exit at 14:10, no entry', buildDay(['out 14:10'])],
   [
-    'Tuesday, 4 March, entry at 07:52, exit at 14:35, 6 h 13 min, 4 passages',
+    'Tuesday, 4 March, entry at 07:52, exit at 14:35, 6 h 13 min, 4 records',
     buildDay(['in 07:52', 'out 11:05', 'in 11:35', 'out 14:35'], { durationMinutes: 373 }),
   ],
 ])('reads a row as "%s"', async (expectedLabel, day) => {
@@ -82,7 +82,7 @@ it('does not report a missing exit from data fetched during that day', async () 
   expect(await screen.findByLabelText('Tuesday, 4 March, entry at 07:58')).toBeOnTheScreen();
 });
 
-it('opens a sheet with every passage and its gate', async () => {
+it('opens a sheet with every event and its gate', async () => {
   await openAttendance([buildDay(['in 07:52', 'out 11:05', 'in 11:35'])]);
 
   await pressButton(/^Tuesday/);

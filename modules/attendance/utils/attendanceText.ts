@@ -2,7 +2,7 @@ import { getTimePart } from '@balam/contract/wallClock';
 import type { TFunction } from 'i18next';
 import { MISSING_VALUE } from '@/common/utils/text';
 
-export function formatPassageTime(instant: string | null): string {
+export function formatEventTime(instant: string | null): string {
   return instant === null ? MISSING_VALUE : getTimePart(instant);
 }
 

@@ -2,8 +2,8 @@ import { buildDay } from '@/tests/support/app/responses';
 import { buildInstant } from '@/tests/support/records';
 import { getPresenceStatus } from './presence';
 
-function getStatus(passages, fetchedAt, now) {
-  return getPresenceStatus(buildDay(passages), {
+function getStatus(eventDescriptions, fetchedAt, now) {
+  return getPresenceStatus(buildDay(eventDescriptions), {
     fetchedAt: Date.parse(fetchedAt),
     now: Date.parse(now),
     utcOffsetMinutes: 180,
@@ -21,9 +21,14 @@ it.each([
   [['in 07:58', 'out 14:10'], '15:00:00', '16:00:00', 'lastExit'],
   [[], '07:00:00', '07:00:00', 'noEntry'],
   [[], '07:00:00', '09:00:00', 'lastNoEntry'],
-])('reports %j, fetched at %s, at %s as %s', (passages, fetchTime, currentTime, expected) => {
-  expect(getStatus(passages, buildInstant(fetchTime), buildInstant(currentTime))).toBe(expected);
-});
+])(
+  'reports %j, fetched at %s, at %s as %s',
+  (eventDescriptions, fetchTime, currentTime, expected) => {
+    expect(getStatus(eventDescriptions, buildInstant(fetchTime), buildInstant(currentTime))).toBe(
+      expected,
+    );
+  },
+);
 
 it("reports fresh data as unknown after the school's midnight", () => {
   expect(

@@ -8,7 +8,7 @@ const MAX_CLOCK_SKEW_MS = 5 * millisecondsInMinute;
 
 /**
  * `atSchool`, `left` and `noEntry` claim something about the present. The `last…` statuses only
- * repeat the record, and `unknown` means that the record is of an earlier day.
+ * restate the record, and `unknown` means that the record is of an earlier day.
  */
 export type PresenceStatus =
   'atSchool' | 'left' | 'noEntry' | 'lastEntry' | 'lastExit' | 'lastNoEntry' | 'unknown';

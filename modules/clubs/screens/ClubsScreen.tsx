@@ -23,7 +23,7 @@ const FILTER_DEBOUNCE_MS = 250;
 export function ClubsScreen({ navigation }: MainScreenProps<'Clubs'>): ReactNode {
   const { t } = useTranslation('clubs');
   const { formatDecimal } = useFormatters();
-  const { coordinates, problem } = usePosition();
+  const { coordinates, errorCode } = usePosition();
   const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('distance');
   const [filter, setFilter] = useState<ClubFilter>({});
   const [debouncedFilter] = useDebounce(filter, FILTER_DEBOUNCE_MS);
@@ -54,7 +54,7 @@ export function ClubsScreen({ navigation }: MainScreenProps<'Clubs'>): ReactNode
               onSelect={setSortOrder}
             />
           )}
-          {problem && <Banner icon="location-outline" text={t(`location.${problem}`)} />}
+          {errorCode && <Banner icon="location-outline" text={t(`location.${errorCode}`)} />}
         </>
       }
       renderItem={(club) => (

@@ -10,7 +10,7 @@ import { joinDetails } from '@/common/utils/text';
 import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
 
 /** Names what was paid for; empty for a top-up or a refund. */
-function describeSubject({ type, items, place }: Transaction): string {
+function describePurchase({ type, items, place }: Transaction): string {
   return type === 'transit' ? place : items.map((item) => item.name).join(', ');
 }
 
@@ -24,7 +24,7 @@ export const TransactionRow = memo(function TransactionRow({
   const navigation = useMainNavigation();
   const { icon, tone, typeName, amountText, amountColor } = useTransactionDisplay(transaction);
   const { occurredAt, place, fee } = transaction;
-  const title = describeSubject(transaction) || typeName;
+  const title = describePurchase(transaction) || typeName;
   const detail = fee === null ? place : t('feeAmount', { amount: formatMoney(fee) });
 
   return (

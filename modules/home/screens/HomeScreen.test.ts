@@ -20,8 +20,8 @@ it.each([
   [['in 07:58', 'out 12:05', 'in 12:40'], 'At school since 12:40'],
   [['out 08:00:30', 'in 08:00:50'], 'At school since 08:00'],
   [['in 07:58', 'out 14:10'], 'Left school at 14:10'],
-])('describes %j as "%s"', async (passages, expectedStatus) => {
-  app.api.setResponse(getSummaryRoute, buildSummary({ attendance: buildDay(passages) }));
+])('describes %j as "%s"', async (eventDescriptions, expectedStatus) => {
+  app.api.setResponse(getSummaryRoute, buildSummary({ attendance: buildDay(eventDescriptions) }));
 
   await app.launchSignedIn();
 

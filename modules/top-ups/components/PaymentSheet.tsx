@@ -6,7 +6,7 @@ import { Banner } from '@/common/components/Banner';
 import { IconButton } from '@/common/components/IconButton';
 import { Text } from '@/common/components/Text';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
-import type { PaymentProblem } from '@/common/services/deviceServices';
+import type { PaymentErrorCode } from '@/common/services/deviceServices';
 import { createStylesHook } from '@/common/theme';
 
 export function PaymentSheet({
@@ -20,11 +20,11 @@ export function PaymentSheet({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { PaymentView } = useDeviceServices();
-  const [problem, setProblem] = useState<PaymentProblem>();
+  const [errorCode, setErrorCode] = useState<PaymentErrorCode>();
 
   // Some banks use a root certificate that a browser can have and the WebView does not.
   function openInBrowser(): void {
-    Linking.openURL(paymentUrl).then(onClose, () => setProblem('loadFailed'));
+    Linking.openURL(paymentUrl).then(onClose, () => setErrorCode('loadFailed'));
   }
 
   return (
@@ -46,13 +46,13 @@ export function PaymentSheet({
             onPress={openInBrowser}
           />
         </View>
-        {problem && (
-          <View style={styles.problem}>
+        {errorCode && (
+          <View style={styles.error}>
             <Banner
               icon="alert-circle"
               tone="warning"
-              text={t(`sheet.${problem}`)}
-              onPress={problem === 'loadFailed' ? openInBrowser : undefined}
+              text={t(`sheet.${errorCode}`)}
+              onPress={errorCode === 'loadFailed' ? openInBrowser : undefined}
             />
           </View>
         )}
@@ -62,7 +62,7 @@ export function PaymentSheet({
           enabled={Platform.OS === 'android'}
           style={styles.fill}
         >
-          <PaymentView paymentUrl={paymentUrl} onReturn={onClose} onProblem={setProblem} />
+          <PaymentView paymentUrl={paymentUrl} onReturn={onClose} onError={setErrorCode} />
         </KeyboardAvoidingView>
       </View>
     </Modal>
@@ -72,6 +72,6 @@ export function PaymentSheet({
 const useStyles = createStylesHook((colors) => ({
   sheet: { flex: 1, backgroundColor: colors.card },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8, paddingVertical: 4 },
-  problem: { padding: 8 },
+  error: { padding: 8 },
   fill: { flex: 1 },
 }));

@@ -53,7 +53,7 @@ export function TopUpForm({
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const submitForm = handleSubmit(async ({ amount }) => {
-    // A double tap or a retry repeats the key, so it returns the same top-up.
+    // A double tap or a retry reuses the key, so it returns the same top-up.
     const idempotencyKey = `${formId}:${accountKind}:${amount}`;
     const { data } = await createTopUp({ childId: child.id, accountKind, amount, idempotencyKey });
     if (data && navigation.isFocused()) navigation.replace('Payment', { topUpId: data.id });

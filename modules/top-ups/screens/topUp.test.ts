@@ -89,7 +89,7 @@ it('uses one idempotency key for a double tap', async () => {
   expect(countIdempotencyKeys()).toBe(1);
 });
 
-it('repeats the idempotency key on a retry', async () => {
+it('reuses the idempotency key on a retry', async () => {
   app.api.setError(createTopUpRoute, 503, {
     code: 'OPERATOR_UNAVAILABLE',
     message: 'Operator is down',

@@ -53,10 +53,10 @@ export const SPENDING = {
 
 export const LUNCH = { items: [BUCKWHEAT], total: 9500, paidAt: buildInstant('12:10') };
 
-/** Builds a day from passages such as `['in 07:58', 'out 14:10']`. */
-export function buildDay(passages = [], { date = TODAY, durationMinutes = null } = {}) {
-  const events = passages
-    .map((passage) => passage.split(' '))
+/** Builds a day from events such as `['in 07:58', 'out 14:10']`. */
+export function buildDay(eventDescriptions = [], { date = TODAY, durationMinutes = null } = {}) {
+  const events = eventDescriptions
+    .map((eventDescription) => eventDescription.split(' '))
     .map(([direction, time]) => ({ direction, at: buildInstant(time, date), gate: 'Main gate' }));
   return {
     date,

@@ -1,8 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { create as createAxios } from 'axios';
-import { SAMPLE_PUPILS } from '../../../dev/sample-data/pupils.ts';
+import { SAMPLE_CHILDREN } from '../../../dev/sample-data/children.ts';
 
-// Tests share one backend, so each creates its own pupils and phones.
+// Tests share one backend, so each creates its own children and phones.
 
 export function getBackendUrls() {
   return JSON.parse(process.env.BACKEND_URLS);
@@ -29,16 +29,16 @@ export function generatePhone() {
   return `+7917${randomInt(1_000_000, 10_000_000)}`;
 }
 
-export async function createPupil({ wallet = 50_000, ...overrides } = {}) {
-  const pupil = {
-    ...SAMPLE_PUPILS[0],
+export async function createChild({ wallet = 50_000, ...overrides } = {}) {
+  const child = {
+    ...SAMPLE_CHILDREN[0],
     id: randomUUID(),
     cardNumber: String(randomInt(10 ** 13, 10 ** 14)),
     openingBalances: { wallet, transport: 42_000 },
     ...overrides,
   };
-  await postFeed('children', pupil);
-  return pupil;
+  await postFeed('children', child);
+  return child;
 }
 
 export async function readSmsCode(phone) {
@@ -46,8 +46,8 @@ export async function readSmsCode(phone) {
   return /\d{6}/.exec(messages.findLast((message) => message.phone === phone).text)[0];
 }
 
-/** Signs a new parent in over HTTP and links `pupils`. Returns the session and an API client. */
-export async function createParent(pupils, language = 'en') {
+/** Signs a new parent in over HTTP and links `children`. Returns the session and an API client. */
+export async function createParent(children, language = 'en') {
   const phone = generatePhone();
   // A distinct client address for each parent keeps the suite under the limit on codes.
   const anonymous = createClient('api', {
@@ -58,7 +58,7 @@ export async function createParent(pupils, language = 'en') {
   const { data } = await anonymous.post('/auth/verify', { phone, code: await readSmsCode(phone) });
 
   const client = createClient('api', { Authorization: `Bearer ${data.accessToken}` });
-  for (const { cardNumber, birthDate } of pupils)
+  for (const { cardNumber, birthDate } of children)
     await client.post('/children', { cardNumber, birthDate });
   return {
     client,

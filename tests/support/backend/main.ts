@@ -35,7 +35,7 @@ control.post('/jobs/:name', ({ params }) =>
   JOBS.find(({ name }) => name === params.name).run(context),
 );
 control.post('/feed/:stream', async ({ params, body }) => {
-  if (params.stream === 'children') simulator.pupils.push(...body);
+  if (params.stream === 'children') simulator.children.push(...body);
   await simulator.postFeed(params.stream, body);
 });
 process.send({ ...urls, control: await control.listen({ host: LOOPBACK_HOST, port: 0 }) });

@@ -14,7 +14,7 @@ const MAX_WAITING_REQUESTS_PER_SLOT = 32;
 
 const FEED_QUEUE_FULL = {
   ...RATE_LIMITED,
-  message: { ...RATE_LIMITED.message, en: 'The feed queue is full; repeat the request' },
+  message: { ...RATE_LIMITED.message, en: 'The feed queue is full; retry the request' },
 };
 
 /**

@@ -61,7 +61,7 @@ export function createApnsSender({
     port,
     manageChannelsAddress: address,
     manageChannelsPort: port,
-    // Without this, node-apn repeats a 429 or 500 at once.
+    // Without this, node-apn retries a 429 or 500 at once.
     connectionRetryLimit: 0,
     // It does not cover connecting, so it only releases streams that our own timeout has abandoned.
     requestTimeout: timeoutMs * 2,

@@ -8,11 +8,8 @@ import type { OutboxConsumer } from './worker.ts';
 
 type OperatorChannel = Tables['operatorOutbox']['channel'];
 
-/** Resolves with `repeat` when the operator answered but the call has to be made again. */
-export type OperatorCall = (
-  context: ServerContext,
-  subjectId: string,
-) => Promise<'done' | 'repeat'>;
+/** Resolves with `retry` when the operator answered but the call has to be made again. */
+export type OperatorCall = (context: ServerContext, subjectId: string) => Promise<'done' | 'retry'>;
 
 const MAX_CONCURRENT_CALL_COUNT = 20;
 const BACKOFF: BackoffPolicy = { initialDelayMs: 2000, maxDelayMs: 120_000 };
@@ -26,7 +23,7 @@ export function enqueueOperatorCall(
   return insertRows(transaction, 'operatorOutbox', [{ channel, subjectId, dueAt }]);
 }
 
-/** Creates a consumer that repeats `callOperator` with backoff and no limit on attempts. */
+/** Creates a consumer that retries `callOperator` with backoff and no limit on attempts. */
 export function createOperatorConsumer(
   channel: OperatorChannel,
   callOperator: OperatorCall,

@@ -5,8 +5,10 @@ import { buildAttendanceRecord, buildInstant, TODAY } from '../../../../tests/su
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
 
 /** Builds records from text such as `in 07:58, out 14:10`. */
-function buildRecords(passages) {
-  return passages.split(', ').map((passage) => buildAttendanceRecord(...passage.split(' ')));
+function buildRecords(eventDescriptions) {
+  return eventDescriptions
+    .split(', ')
+    .map((eventDescription) => buildAttendanceRecord(...eventDescription.split(' ')));
 }
 
 async function getDay(parent, date = TODAY) {
@@ -50,19 +52,23 @@ describe('a day', () => {
     ['in 08:00:10, out 08:00:30', 0],
     ['out 14:10', null],
     ['in 07:58, out 12:05, in 12:40', null],
-  ])('with %s has a duration of %s', async ([passages, expectedMinutes], { server, parent }) => {
-    await server.postFeed('attendance', buildRecords(passages));
+  ])(
+    'with %s has a duration of %s',
+    async ([eventDescriptions, expectedMinutes], { server, parent }) => {
+      await server.postFeed('attendance', buildRecords(eventDescriptions));
 
-    expect((await getDay(parent)).durationMinutes).toBe(expectedMinutes);
-  });
+      expect((await getDay(parent)).durationMinutes).toBe(expectedMinutes);
+    },
+  );
 
   it.for([
     ['in 08:00:10, out 08:00:30', ['in', 'out']],
     ['in 08:00:10, out 08:00:30, in 08:00:50', ['out', 'in']],
     ['out 14:10, in 07:58', ['in', 'out']],
     ['out 08:00, in 08:00', ['in', 'out']],
-  ])('orders %s as %j', async ([passages, expectedDirections], { server, parent }) => {
-    for (const record of buildRecords(passages)) await server.postFeed('attendance', record);
+  ])('orders %s as %j', async ([eventDescriptions, expectedDirections], { server, parent }) => {
+    for (const record of buildRecords(eventDescriptions))
+      await server.postFeed('attendance', record);
 
     expect((await getDay(parent)).events.map((event) => event.direction)).toEqual(
       expectedDirections,
@@ -152,7 +158,7 @@ describe('the attendance stream', () => {
     ]);
   });
 
-  it('gives the same day for late, repeated, reordered and concurrent events', async ({
+  it('gives the same day for late, duplicated, reordered and concurrent events', async ({
     server,
     parent,
   }) => {

@@ -19,7 +19,7 @@ export const sendBooking: OperatorCall = async ({ database, operatorGateway }, b
     await changeBookingStatus(database, bookingId, ['requested'], 'rejected');
 
   // A cancellation can arrive before this call, so a status that changed meanwhile is sent again.
-  return (await findBooking(database, bookingId))?.status === status ? 'done' : 'repeat';
+  return (await findBooking(database, bookingId))?.status === status ? 'done' : 'retry';
 };
 
 async function applyBookingRecord(

@@ -65,7 +65,7 @@ it('sends an empty list with a higher version when the last ban is removed', asy
   expect(secondList).toEqual({ menuItemIds: [], version: firstList.version + 1 });
 });
 
-it('ignores a repeated ban', async ({ server, parent }) => {
+it('ignores a duplicate ban', async ({ server, parent }) => {
   await Promise.all([parent.put(BAN_URL), parent.put(BAN_URL)]);
 
   expect(await server.listRows('operatorOutbox')).toHaveLength(1);

@@ -37,7 +37,7 @@ function getMovement(record: LedgerRecord): Movement {
   }
 }
 
-/** Stored hashes identify repeated records, so the fields and their order must not change. */
+/** Stored hashes identify duplicate records, so the fields and their order must not change. */
 function hashContent(
   cardNumber: string,
   { type, kind, place, occurredAt, accountKind, amount, itemsJson }: EntryContent,

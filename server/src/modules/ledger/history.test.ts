@@ -46,7 +46,7 @@ it("filters by the school's month", async ({ server, parent }) => {
   expect(listIds(await parent.getBody(`${TRANSACTIONS_URL}?month=2025-02`))).toEqual(['february']);
 });
 
-it('pages through transactions of one instant without a gap or a repeat', async ({
+it('pages through transactions of one instant without a gap or a duplicate', async ({
   server,
   parent,
 }) => {

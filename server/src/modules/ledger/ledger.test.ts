@@ -28,7 +28,7 @@ const movementArbitrary = fc
   })
   .filter(({ type, accountKind }) => type !== 'purchase' || accountKind === 'wallet');
 
-/** Repeats each movement's record once for each of its ranks, in rank order. */
+/** Duplicates each movement's record once for each of its ranks, in rank order. */
 function buildDeliveries(movements) {
   return movements
     .flatMap(({ type, child, accountKind, amount, deliveryRanks }) => {

@@ -45,7 +45,7 @@ it('leaves no link when a revocation coincides with linking', async ({ server, p
   expect(await listChildIds(parent)).toEqual([CHILD.id]);
 });
 
-it('counts a repeated revocation as a duplicate', async ({ server }) => {
+it('counts a resent revocation as a duplicate', async ({ server }) => {
   const record = { childId: CHILD.id, phone: PHONE };
 
   expect(await server.postFeed('link-revocations', [record, record])).toMatchObject({

@@ -9,8 +9,8 @@ export const reconcileTopUp: OperatorCall = async (context, topUpId) => {
   if (topUp?.status !== 'pending') return 'done';
 
   const payment = await context.operatorGateway.getPayment(topUpId);
-  if (payment.status === 'pending') return 'repeat';
+  if (payment.status === 'pending') return 'retry';
 
   const { rejections } = await ingestBatch(context, paymentsStream, [payment]);
-  return rejections.length === 0 ? 'done' : 'repeat';
+  return rejections.length === 0 ? 'done' : 'retry';
 };

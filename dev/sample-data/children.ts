@@ -13,7 +13,7 @@ const COMMON_FIELDS = {
   openingBalances: { wallet: 30_000, transport: 25_000 },
 };
 
-export const SAMPLE_PUPILS: [ChildRecord, ...ChildRecord[]] = [
+export const SAMPLE_CHILDREN: [ChildRecord, ...ChildRecord[]] = [
   {
     ...COMMON_FIELDS,
     id: 'sample-aliya',
