@@ -9,7 +9,6 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/screens/**'];
 const SHARED_FEATURES = ['auth', 'children'];
 const COMPOSING_FEATURES = ['home', 'settings'];
 const FEATURE_DEPENDENCIES = { expenses: ['top-ups'] };
-const SPACING_GRID = [0, 2, 4, 8, 12, 16, 20, 24, 32, 40, 48];
 
 function restrictImports(files, forbiddenPatterns, message) {
   const patterns = [
@@ -46,8 +45,8 @@ const themeRestrictions = [
     message: 'Use a colour role from the theme.',
   },
   {
-    selector: `Property[key.name=/^(padding|margin|gap|rowGap|columnGap)/] > Literal[raw=/^\\d/]:not([raw=/^(${SPACING_GRID.join('|')})$/])`,
-    message: `Spacing must be one of ${SPACING_GRID.join(', ')}.`,
+    selector: 'Property[key.name=/^(padding|margin|gap|rowGap|columnGap)/] Literal[raw=/^[1-9]/]',
+    message: 'Use a SPACING token from the theme.',
   },
 ];
 

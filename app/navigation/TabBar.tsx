@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/common/components/Icon';
 import { Text } from '@/common/components/Text';
 import { TAB_ROLE, Touchable } from '@/common/components/Touchable';
 import type { TabParams } from '@/common/services/navigationTypes';
-import { CARD_SHADOW, createStylesHook, RADII } from '@/common/theme';
+import { CARD_SHADOW, createStylesHook, RADII, SPACING } from '@/common/theme';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -58,7 +58,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
     boxShadow: CARD_SHADOW,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
+  tab: { flex: 1, alignItems: 'center', gap: SPACING.xxs, paddingVertical: SPACING.sm },
   pill: {
     width: 56,
     height: 32,

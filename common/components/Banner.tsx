@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, TONES, useColors, type Tone } from '@/common/theme';
+import { RADII, SPACING, TONES, useColors, type Tone } from '@/common/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -18,7 +18,7 @@ export function Banner({ icon, text, tone = 'neutral', onPress }: BannerProps): 
   const style = [styles.banner, { backgroundColor: colors[TONES[tone].fill] }];
   const content = (
     <>
-      <Icon name={icon} color={color} size={18} />
+      <Icon name={icon} color={color} size="md" />
       <Text
         variant={tone === 'neutral' ? 'detail' : 'detailStrong'}
         color={color}
@@ -26,7 +26,7 @@ export function Banner({ icon, text, tone = 'neutral', onPress }: BannerProps): 
       >
         {text}
       </Text>
-      {onPress && <Icon name="chevron-forward" color={color} size={16} />}
+      {onPress && <Icon name="chevron-forward" color={color} size="sm" />}
     </>
   );
 
@@ -42,9 +42,9 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },
   text: { flex: 1 },

@@ -8,7 +8,7 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, RADII, SCREEN_MARGIN } from '@/common/theme';
+import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
 import { Text } from './Text';
 
 interface BottomSheetProps {
@@ -70,14 +70,14 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: RADII.card,
     backgroundColor: colors.card,
   },
-  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  header: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   handle: {
     width: 36,
     height: 4,
     alignSelf: 'center',
-    marginBottom: 12,
+    marginBottom: SPACING.md,
     borderRadius: RADII.pill,
     backgroundColor: colors.divider,
   },
-  content: { paddingHorizontal: 4, paddingBottom: 16 },
+  content: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.lg },
 }));

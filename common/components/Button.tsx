@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { RADII, useColors, type ColorRole } from '@/common/theme';
+import { RADII, SPACING, useColors, type ColorRole } from '@/common/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -52,9 +52,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
-    paddingHorizontal: 20,
-    paddingVertical: 8,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },
   label: { flexShrink: 1 },

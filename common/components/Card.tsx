@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { CARD_SHADOW, createStylesHook, RADII } from '@/common/theme';
+import { CARD_SHADOW, createStylesHook, RADII, SPACING } from '@/common/theme';
 
 interface CardProps extends ViewProps {
   /** For a card of `ListRow`s, which bring their own padding. */
@@ -14,6 +14,6 @@ export function Card({ isList, style, ...viewProps }: CardProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   card: { backgroundColor: colors.card, borderRadius: RADII.card, boxShadow: CARD_SHADOW },
-  padded: { padding: 16, gap: 8 },
-  list: { paddingVertical: 4 },
+  padded: { padding: SPACING.lg, gap: SPACING.sm },
+  list: { paddingVertical: SPACING.xs },
 }));

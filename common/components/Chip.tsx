@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import { createStylesHook, RADII } from '@/common/theme';
+import { createStylesHook, RADII, SPACING } from '@/common/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,7 +40,7 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: 176,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SCREEN_MARGIN } from '@/common/theme';
+import { SCREEN_MARGIN, SPACING } from '@/common/theme';
 import { Chip } from './Chip';
 
 export interface ChoiceProps<Value> {
@@ -73,7 +73,7 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   wrap: { flexWrap: 'wrap' },
   center: { flexWrap: 'wrap', justifyContent: 'center' },
   scroll: { paddingHorizontal: SCREEN_MARGIN },

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/common/theme';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
@@ -57,6 +58,6 @@ export function ConfirmationSheet({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 8, paddingHorizontal: 16 },
-  description: { marginBottom: 12 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  description: { marginBottom: SPACING.md },
 });

@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '@/common/hooks/useBottomPadding';
-import { SCREEN_MARGIN } from '@/common/theme';
+import { SCREEN_MARGIN, SPACING } from '@/common/theme';
 
 interface FormScreenProps {
   children: ReactNode;
@@ -34,6 +34,11 @@ export function FormScreen({ children, footer }: FormScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.sm,
+  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
 });

@@ -14,7 +14,7 @@ export function IconBadge({ icon, tone = 'primary', isLarge }: IconBadgeProps): 
   const { content, fill } = TONES[tone];
   return (
     <View style={[styles.badge, isLarge && styles.large, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon} color={content} size={isLarge ? 36 : 20} />
+      <Icon name={icon} color={content} size={isLarge ? 'hero' : 'md'} />
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.button, style]}
     >
-      <Icon name={icon} color={isDisabled ? 'inputBorder' : color} size={24} />
+      <Icon name={icon} color={isDisabled ? 'inputBorder' : color} />
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '@/common/theme';
+import { SPACING, type Tone } from '@/common/theme';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
@@ -41,7 +41,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" color="secondaryText" size={18} />)}
+      {trailing ?? (onPress && <Icon name="chevron-forward" color="secondaryText" size="md" />)}
     </>
   );
 
@@ -58,9 +58,9 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
   },
   texts: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStylesHook, RADII } from '@/common/theme';
+import { createStylesHook, RADII, SPACING } from '@/common/theme';
 
 export function LoadingCards({ cardCount = 3 }: { cardCount?: number }): ReactNode {
   const { t } = useTranslation();
@@ -20,8 +20,13 @@ export function LoadingCards({ cardCount = 3 }: { cardCount?: number }): ReactNo
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { gap: 12 },
-  card: { gap: 16, padding: 24, borderRadius: RADII.card, backgroundColor: colors.card },
+  container: { gap: SPACING.md },
+  card: {
+    gap: SPACING.lg,
+    padding: SPACING.xxl,
+    borderRadius: RADII.card,
+    backgroundColor: colors.card,
+  },
   line: { height: 20, borderRadius: RADII.pill, backgroundColor: colors.mutedFill },
   shortLine: { width: '50%' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/common/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -41,6 +42,6 @@ export function PeriodNavigator({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8 },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.sm },
   title: { flex: 1 },
 });

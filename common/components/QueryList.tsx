@@ -3,7 +3,7 @@ import { ActivityIndicator, SectionList, View } from 'react-native';
 import { useBottomPadding } from '@/common/hooks/useBottomPadding';
 import { useRefreshControl } from '@/common/hooks/useRefreshControl';
 import type { QueryResult } from '@/common/services/api';
-import { createStylesHook, RADII, SCREEN_MARGIN } from '@/common/theme';
+import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
 import type { Section } from '@/common/utils/sections';
 import { QueryView } from './QueryView';
 import { SectionTitle } from './SectionTitle';
@@ -87,14 +87,18 @@ export function QueryList<Item>({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
-  header: { gap: 12 },
-  sectionTitle: { paddingTop: 16, paddingBottom: 8 },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md },
+  sectionTitle: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   sectionGap: { height: 12 },
   row: { backgroundColor: colors.card },
-  firstRow: { paddingTop: 4, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  firstRow: {
+    paddingTop: SPACING.xs,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
   lastRow: {
-    paddingBottom: 4,
+    paddingBottom: SPACING.xs,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },

@@ -20,7 +20,6 @@ export function RadioRow({ title, subtitle, isSelected, onSelect }: RadioRowProp
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
             color={isSelected ? 'primary' : 'inputBorder'}
-            size={24}
           />
         }
       />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBottomPadding } from '@/common/hooks/useBottomPadding';
 import { useRefreshControl } from '@/common/hooks/useRefreshControl';
-import { SCREEN_MARGIN } from '@/common/theme';
+import { SCREEN_MARGIN, SPACING } from '@/common/theme';
 
 /** The scrolling body of a data screen, with pull to refresh. */
 export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
@@ -20,5 +20,10 @@ export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.xs,
+  },
 });

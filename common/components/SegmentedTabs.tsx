@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, RADII } from '@/common/theme';
+import { createStylesHook, RADII, SPACING } from '@/common/theme';
 import type { ChoiceProps } from './ChipGroup';
 import { Text } from './Text';
 import { TAB_ROLE, Touchable } from './Touchable';
@@ -42,7 +42,7 @@ export function SegmentedTabs<Value extends string>({
 const useStyles = createStylesHook((colors) => ({
   track: {
     flexDirection: 'row',
-    padding: 2,
+    padding: SPACING.xxs,
     borderRadius: RADII.control + 2,
     backgroundColor: colors.mutedFill,
   },
@@ -51,7 +51,7 @@ const useStyles = createStylesHook((colors) => ({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.control,
   },
   selected: {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '@/common/theme';
+import { SPACING, type Tone } from '@/common/theme';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
@@ -43,9 +43,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 12,
-    paddingHorizontal: 20,
-    paddingVertical: 24,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xxl,
   },
-  actions: { alignSelf: 'stretch', gap: 8, paddingTop: 8 },
+  actions: { alignSelf: 'stretch', gap: SPACING.sm, paddingTop: SPACING.sm },
 });

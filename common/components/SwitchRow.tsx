@@ -5,6 +5,7 @@ import {
   DISABLED_OPACITY,
   PRESSED_OPACITY,
   RADII,
+  SPACING,
   useColors,
 } from '@/common/theme';
 import { Icon } from './Icon';
@@ -36,7 +37,7 @@ export function SwitchRow({
         {isBusy ? (
           <ActivityIndicator color={colors.primary} />
         ) : (
-          isOn && <Icon name="checkmark" color="primary" size={16} />
+          isOn && <Icon name="checkmark" color="primary" size="sm" />
         )}
       </View>
     </View>
@@ -59,7 +60,12 @@ export function SwitchRow({
 const useStyles = createStylesHook((colors) => ({
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
-  track: { width: 52, padding: 4, borderRadius: RADII.pill, backgroundColor: colors.inputBorder },
+  track: {
+    width: 52,
+    padding: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.inputBorder,
+  },
   activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: {
     width: 24,

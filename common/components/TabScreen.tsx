@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_MARGIN } from '@/common/theme';
+import { SCREEN_MARGIN, SPACING } from '@/common/theme';
 import { Text } from './Text';
 
 interface TabScreenProps {
@@ -34,9 +34,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 8,
+    gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 8,
+    paddingVertical: SPACING.sm,
   },
   title: { maxWidth: '68%' },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { createStylesHook, RADII, TEXT_VARIANTS, useColors } from '@/common/theme';
+import { createStylesHook, RADII, SPACING, TEXT_VARIANTS, useColors } from '@/common/theme';
 import { FieldNote } from './FieldNote';
 import { Text } from './Text';
 
@@ -58,11 +58,11 @@ export function TextField({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  field: { gap: 4 },
+  field: { gap: SPACING.xs },
   input: {
     ...TEXT_VARIANTS.body.font,
     minHeight: 52,
-    paddingHorizontal: 16,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.inputBorder,

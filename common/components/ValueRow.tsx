@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/common/theme';
 import { Text } from './Text';
 
 interface ValueRowProps {
@@ -23,7 +24,7 @@ export function ValueRow({ label, value, isTotal }: ValueRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
+  row: { flexDirection: 'row', gap: SPACING.md },
   label: { flex: 1 },
   value: { maxWidth: '65%', textAlign: 'right' },
 });

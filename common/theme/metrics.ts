@@ -1,4 +1,6 @@
-export const SCREEN_MARGIN = 20;
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const ICON_SIZES = { xs: 12, sm: 16, md: 20, lg: 24, xl: 32, hero: 40 };
+export const SCREEN_MARGIN = SPACING.xl;
 export const MIN_TARGET_SIZE = 44;
 export const RADII = { control: 12, tile: 16, card: 24, pill: 999 };
 export const CARD_SHADOW = '0 4px 14px #121A330D';

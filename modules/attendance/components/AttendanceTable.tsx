@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
+import { SPACING } from '@/common/theme';
 import { getDateAtOffset } from '@/common/utils/calendar';
 import { usePresenceStatus } from '../hooks/usePresenceStatus';
 import { AttendanceRow } from './AttendanceRow';
@@ -69,5 +70,5 @@ export function AttendanceTable({
 
 const styles = StyleSheet.create({
   table: { padding: 0, gap: 0, overflow: 'hidden' },
-  header: { paddingVertical: 8 },
+  header: { paddingVertical: SPACING.sm },
 });

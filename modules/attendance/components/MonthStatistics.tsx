@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
 import { Text } from '@/common/components/Text';
+import { SPACING } from '@/common/theme';
 import { MISSING_VALUE } from '@/common/utils/text';
 
 export function MonthStatistics({ attendance }: { attendance: AttendanceMonth }): ReactNode {
@@ -30,6 +31,6 @@ export function MonthStatistics({ attendance }: { attendance: AttendanceMonth })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
-  card: { flex: 1, justifyContent: 'space-between', gap: 2, paddingVertical: 12 },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  card: { flex: 1, justifyContent: 'space-between', gap: SPACING.xxs, paddingVertical: SPACING.md },
 });

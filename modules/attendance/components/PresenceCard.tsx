@@ -9,7 +9,7 @@ import { IconBadge } from '@/common/components/IconBadge';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
-import { createStylesHook, RADII, type Tone } from '@/common/theme';
+import { createStylesHook, RADII, SPACING, type Tone } from '@/common/theme';
 import { getWallClock } from '@/common/utils/calendar';
 import { describeSchool } from '@/modules/children/utils/childText';
 import { usePresenceStatus } from '../hooks/usePresenceStatus';
@@ -71,15 +71,15 @@ export function PresenceCard({ child, day, fetchedAt }: PresenceCardProps): Reac
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: 12 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  card: { gap: SPACING.md },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   statusTexts: { flex: 1 },
-  eventTimes: { flexDirection: 'row', gap: 8 },
+  eventTimes: { flexDirection: 'row', gap: SPACING.sm },
   eventTime: {
     flex: 1,
     justifyContent: 'space-between',
-    paddingHorizontal: 12,
-    paddingVertical: 8,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     backgroundColor: colors.background,
   },

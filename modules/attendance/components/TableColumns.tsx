@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, type TextProps } from '@/common/components/Text';
+import { SPACING } from '@/common/theme';
 
 /** Four columns fit a narrow phone only up to this font scale; the day sheet scales fully. */
 const MAX_CELL_FONT_SCALE = 1.15;
@@ -24,7 +25,12 @@ export function TableColumns({ day, entry, exit, duration }: TableColumnsProps):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 16, paddingVertical: 4 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
   day: { flex: 26, minWidth: 70 },
   time: { flex: 22, minWidth: 58 },
   duration: { flex: 30, alignItems: 'flex-end' },

@@ -7,7 +7,7 @@ import { BrandGradient } from '@/common/components/BrandGradient';
 import { Card } from '@/common/components/Card';
 import { Icon } from '@/common/components/Icon';
 import { Text } from '@/common/components/Text';
-import { createStylesHook, RADII, SCREEN_MARGIN } from '@/common/theme';
+import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
 
 interface SignInLayoutProps {
   title: string;
@@ -47,7 +47,7 @@ export function SignInLayout({
       >
         <BrandGradient style={[styles.band, { paddingTop: top }]}>
           <View style={styles.logo}>
-            <Icon name="card" color="textOnBrand" size={30} />
+            <Icon name="card" color="textOnBrand" size="xl" />
           </View>
           <Text variant="amount" color="textOnBrand">
             {t('appName')}
@@ -84,9 +84,9 @@ const useStyles = createStylesHook((colors) => ({
   band: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    gap: 4,
-    paddingHorizontal: 32,
-    paddingBottom: CARD_OVERLAP + 32,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xxxl,
+    paddingBottom: CARD_OVERLAP + SPACING.xxxl,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
@@ -95,12 +95,22 @@ const useStyles = createStylesHook((colors) => ({
     height: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    marginTop: 24,
-    marginBottom: 12,
+    marginTop: SPACING.xxl,
+    marginBottom: SPACING.md,
     borderRadius: RADII.tile,
     backgroundColor: colors.fillOnBrand,
   },
-  card: { gap: 16, padding: 24, marginHorizontal: SCREEN_MARGIN, marginTop: -CARD_OVERLAP },
-  heading: { gap: 4 },
-  footer: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: 8, paddingVertical: 24 },
+  card: {
+    gap: SPACING.lg,
+    padding: SPACING.xxl,
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: -CARD_OVERLAP,
+  },
+  heading: { gap: SPACING.xs },
+  footer: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxl,
+  },
 }));

@@ -14,6 +14,7 @@ import { Text } from '@/common/components/Text';
 import { ControlledTextField } from '@/common/forms/ControlledTextField';
 import type { AuthScreenProps } from '@/common/services/navigationTypes';
 import { getRequestError } from '@/common/services/requestError';
+import { SPACING } from '@/common/theme';
 import { SignInLayout } from '../components/SignInLayout';
 import { useRequestCodeMutation } from '../services/authApi';
 import { selectSession } from '../services/sessionSlice';
@@ -93,8 +94,8 @@ export function PhoneSignInScreen({ navigation }: AuthScreenProps<'PhoneSignIn'>
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 4 },
-  inputs: { flexDirection: 'row', gap: 8 },
+  field: { gap: SPACING.xs },
+  inputs: { flexDirection: 'row', gap: SPACING.sm },
   countryCode: { width: 56 },
   countryCodeInput: { paddingHorizontal: 0, textAlign: 'center' },
   number: { flex: 1 },

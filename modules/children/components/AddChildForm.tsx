@@ -15,6 +15,7 @@ import { Text } from '@/common/components/Text';
 import { ControlledTextField } from '@/common/forms/ControlledTextField';
 import { createParsedTextSchema } from '@/common/forms/createParsedTextSchema';
 import { UnsavedInputGuard } from '@/common/forms/UnsavedInputGuard';
+import { SPACING } from '@/common/theme';
 import { useLinkChildMutation } from '../services/childrenApi';
 import { formatTypedBirthDate, parseBirthDate } from '../utils/birthDate';
 
@@ -81,5 +82,5 @@ export function AddChildForm({ onLinked }: { onLinked: (result: LinkResult) => v
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 16 },
+  card: { gap: SPACING.lg },
 });

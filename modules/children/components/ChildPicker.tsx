@@ -5,7 +5,7 @@ import { Icon } from '@/common/components/Icon';
 import { RadioRow } from '@/common/components/RadioRow';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
-import { createStylesHook, RADII } from '@/common/theme';
+import { createStylesHook, RADII, SPACING } from '@/common/theme';
 import { useChildSelection } from '../hooks/useChildSelection';
 import { describeSchool, getFullName } from '../utils/childText';
 
@@ -27,7 +27,7 @@ export function ChildPicker(): ReactNode {
         <Text variant="detailStrong" numberOfLines={1} style={styles.name}>
           {selectedChild.firstName}
         </Text>
-        <Icon name="chevron-down" size={16} />
+        <Icon name="chevron-down" size="sm" />
       </Touchable>
       {isOpen && (
         <BottomSheet title={t('chooseChild')} onClose={() => setIsOpen(false)}>
@@ -55,9 +55,9 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: 148,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
-    paddingLeft: 16,
-    paddingRight: 12,
+    gap: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.divider,

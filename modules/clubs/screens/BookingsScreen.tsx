@@ -13,7 +13,7 @@ import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
-import type { ColorRole } from '@/common/theme';
+import { SPACING, type ColorRole } from '@/common/theme';
 import { createSingleSection } from '@/common/utils/sections';
 import { joinDetails } from '@/common/utils/text';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
@@ -84,5 +84,5 @@ export function BookingsScreen({ navigation }: MainScreenProps<'Bookings'>): Rea
 }
 
 const styles = StyleSheet.create({
-  action: { marginTop: 8 },
+  action: { marginTop: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { PeriodNavigator } from '@/common/components/PeriodNavigator';
 import { SegmentedTabs } from '@/common/components/SegmentedTabs';
 import { TabScreen } from '@/common/components/TabScreen';
 import { useFormatters } from '@/common/hooks/useFormatters';
-import { SCREEN_MARGIN } from '@/common/theme';
+import { SCREEN_MARGIN, SPACING } from '@/common/theme';
 import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { ChildScope } from '@/modules/children/components/ChildScope';
 import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
@@ -89,5 +89,5 @@ export function DiaryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
-import { useColors } from '@/common/theme';
+import { SPACING, useColors } from '@/common/theme';
 
 const CHART_HEIGHT = 80;
 const BASELINE_HEIGHT = 3;
@@ -95,6 +95,6 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  axis: { height: 16, marginTop: 4 },
+  axis: { height: 16, marginTop: SPACING.xs },
   axisLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH },
 });

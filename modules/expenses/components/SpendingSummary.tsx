@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/common/components/Icon';
 import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
+import { SPACING } from '@/common/theme';
 import { SpendingChart } from './SpendingChart';
 
 export function SpendingSummary({ spending }: { spending: Spending }): ReactNode {
@@ -26,7 +27,7 @@ export function SpendingSummary({ spending }: { spending: Spending }): ReactNode
       <View style={styles.legend}>
         {legend.map(({ kind, total, icon, color }) => (
           <View key={kind} style={styles.legendItem}>
-            <Icon name={icon} color={color} size={12} />
+            <Icon name={icon} color={color} size="xs" />
             <Text
               variant="detail"
               color="secondaryText"
@@ -40,6 +41,11 @@ export function SpendingSummary({ spending }: { spending: Spending }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginBottom: 12 },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    marginBottom: SPACING.md,
+  },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

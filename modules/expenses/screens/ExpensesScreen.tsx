@@ -14,6 +14,7 @@ import { TabScreen } from '@/common/components/TabScreen';
 import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useMonthSelection } from '@/common/hooks/useMonthSelection';
+import { SPACING } from '@/common/theme';
 import { groupIntoSections } from '@/common/utils/sections';
 import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { ChildScope } from '@/modules/children/components/ChildScope';
@@ -93,5 +94,5 @@ export function ExpensesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  monthCard: { gap: 0, paddingTop: 4 },
+  monthCard: { gap: 0, paddingTop: SPACING.xs },
 });

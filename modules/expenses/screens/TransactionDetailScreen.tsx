@@ -9,6 +9,7 @@ import { Text } from '@/common/components/Text';
 import { ValueRow } from '@/common/components/ValueRow';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { SPACING } from '@/common/theme';
 import { PurchaseItems } from '../components/PurchaseItems';
 import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
 
@@ -47,5 +48,5 @@ export function TransactionDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: 4, paddingVertical: 16 },
+  summary: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.lg },
 });

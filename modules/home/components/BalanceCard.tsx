@@ -7,7 +7,7 @@ import { Button } from '@/common/components/Button';
 import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
-import { RADII } from '@/common/theme';
+import { RADII, SPACING } from '@/common/theme';
 
 interface BalanceCardProps {
   child: Child;
@@ -69,12 +69,12 @@ export function BalanceCard({ child, remainingDayCount, onTopUp }: BalanceCardPr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12, padding: 20, borderRadius: RADII.card },
+  card: { gap: SPACING.md, padding: SPACING.xl, borderRadius: RADII.card },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 8,
+    gap: SPACING.sm,
   },
 });

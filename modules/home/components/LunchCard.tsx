@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
 import { Text } from '@/common/components/Text';
+import { SPACING } from '@/common/theme';
 import { PurchaseItems } from '@/modules/expenses/components/PurchaseItems';
 
 export function LunchCard({ summary, today }: { summary: Summary; today: string }): ReactNode {
@@ -36,7 +37,7 @@ export function LunchCard({ summary, today }: { summary: Summary; today: string 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  card: { gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
 });

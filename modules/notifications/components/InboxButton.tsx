@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/common/components/IconButton';
 import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
-import { createStylesHook, RADII } from '@/common/theme';
+import { createStylesHook, RADII, SPACING } from '@/common/theme';
 import { useGetUnreadCountQuery } from '../services/notificationsApi';
 
 export function InboxButton(): ReactNode {
@@ -27,7 +27,7 @@ export function InboxButton(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { marginRight: -8 },
+  container: { marginRight: -SPACING.sm },
   unreadMark: {
     position: 'absolute',
     top: 9,

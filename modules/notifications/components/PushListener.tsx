@@ -7,7 +7,7 @@ import { useAppDispatch } from '@/common/hooks/useAppDispatch';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import { api } from '@/common/services/api';
 import type { PushMessage } from '@/common/services/deviceServices';
-import { createStylesHook, OVERLAY_SHADOW } from '@/common/theme';
+import { createStylesHook, OVERLAY_SHADOW, SPACING } from '@/common/theme';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { NOTIFICATION_KINDS } from '../utils/notificationKinds';
@@ -73,7 +73,7 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     left: 12,
     right: 12,
-    marginTop: 8,
+    marginTop: SPACING.sm,
     backgroundColor: colors.primaryFill,
     boxShadow: OVERLAY_SHADOW,
   },

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
-import { createStylesHook, RADII, SCREEN_MARGIN } from '@/common/theme';
+import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
 import { useListStoriesQuery } from '../services/storiesApi';
 
 function StoryCover({ story }: { story: Story }): ReactNode {
@@ -53,7 +53,7 @@ export function StoryStrip(): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   strip: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
-  content: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   cover: {
     width: 112,
     height: 140,
@@ -62,13 +62,13 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.brandStart,
   },
-  caption: { padding: 8, backgroundColor: colors.scrim },
+  caption: { padding: SPACING.sm, backgroundColor: colors.scrim },
   unseenMark: {
     position: 'absolute',
     top: 8,
     left: 8,
-    paddingHorizontal: 8,
-    paddingVertical: 2,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs,
     borderRadius: RADII.pill,
     backgroundColor: colors.textOnBrand,
   },

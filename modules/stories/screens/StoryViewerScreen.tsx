@@ -9,7 +9,7 @@ import { IconButton } from '@/common/components/IconButton';
 import { Text } from '@/common/components/Text';
 import { useAnnouncement } from '@/common/hooks/useAnnouncement';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
-import { createStylesHook, RADII, SCREEN_MARGIN } from '@/common/theme';
+import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
 import { useMarkStorySeenMutation } from '../services/storiesApi';
 
 export function StoryViewerScreen({
@@ -100,18 +100,23 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.mediaBackground },
   fill: { flex: 1 },
   header: { backgroundColor: colors.scrim },
-  progress: { flexDirection: 'row', gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  progress: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.md,
+  },
   segment: { flex: 1, height: 3, borderRadius: RADII.pill, backgroundColor: colors.fillOnBrand },
   reachedSegment: { backgroundColor: colors.textOnBrand },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SCREEN_MARGIN,
-    paddingRight: 8,
-    paddingVertical: 4,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   tapAreas: { flex: 1, flexDirection: 'row' },
   nextArea: { flex: 2 },
   caption: { flexGrow: 0, maxHeight: '45%', backgroundColor: colors.scrim },
-  captionText: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 24 },
+  captionText: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xxl },
 }));

@@ -8,7 +8,7 @@ import { IconBadge } from '@/common/components/IconBadge';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatters } from '@/common/hooks/useFormatters';
-import { CARD_SHADOW, createStylesHook, RADII } from '@/common/theme';
+import { CARD_SHADOW, createStylesHook, RADII, SPACING } from '@/common/theme';
 
 interface AccountPickerProps {
   balances: Child['balances'];
@@ -33,7 +33,7 @@ export function AccountPicker({ balances, selectedKind, onSelect }: AccountPicke
         >
           <View style={styles.icons}>
             <IconBadge icon={kind === 'wallet' ? 'wallet' : 'bus'} />
-            {kind === selectedKind && <Icon name="checkmark-circle" color="primary" size={24} />}
+            {kind === selectedKind && <Icon name="checkmark-circle" color="primary" />}
           </View>
           <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
             {t(`accounts.${kind}`)}
@@ -48,10 +48,10 @@ export function AccountPicker({ balances, selectedKind, onSelect }: AccountPicke
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', gap: 12 },
+  row: { flexDirection: 'row', gap: SPACING.md },
   option: {
     flex: 1,
-    padding: 16,
+    padding: SPACING.lg,
     borderWidth: 2,
     borderColor: colors.card,
     borderRadius: RADII.card,
@@ -63,6 +63,6 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: 8,
+    marginBottom: SPACING.sm,
   },
 }));

@@ -7,7 +7,7 @@ import { IconButton } from '@/common/components/IconButton';
 import { Text } from '@/common/components/Text';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import type { PaymentErrorCode } from '@/common/services/deviceServices';
-import { createStylesHook } from '@/common/theme';
+import { createStylesHook, SPACING } from '@/common/theme';
 
 export function PaymentSheet({
   paymentUrl,
@@ -71,7 +71,12 @@ export function PaymentSheet({
 
 const useStyles = createStylesHook((colors) => ({
   sheet: { flex: 1, backgroundColor: colors.card },
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8, paddingVertical: 4 },
-  error: { padding: 8 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  error: { padding: SPACING.sm },
   fill: { flex: 1 },
 }));

@@ -19,7 +19,7 @@ import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
-import { TEXT_VARIANTS } from '@/common/theme';
+import { SPACING, TEXT_VARIANTS } from '@/common/theme';
 import { joinDetails, MISSING_VALUE } from '@/common/utils/text';
 import { formatTypedAmount } from '@/common/utils/typedAmount';
 import { useCreateTopUpMutation } from '../services/topUpsApi';
@@ -109,7 +109,7 @@ export function TopUpForm({
 }
 
 const styles = StyleSheet.create({
-  amountCard: { gap: 12 },
+  amountCard: { gap: SPACING.md },
   amountInput: {
     ...TEXT_VARIANTS.amount.font,
     paddingHorizontal: 0,
