@@ -61,6 +61,7 @@ module.exports = defineConfig(
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

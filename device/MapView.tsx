@@ -8,8 +8,9 @@ const VISIBLE_DEGREES = 0.01;
 
 export function MapView({ coordinates, label, style }: MapViewProps): ReactNode {
   // Mounting the native view on Android without a key crashes the app.
-  if (Platform.OS === 'android' && Constants.expoConfig?.extra?.hasAndroidMapsKey !== true)
+  if (Platform.OS === 'android' && Constants.expoConfig?.extra?.hasAndroidMapsKey !== true) {
     return null;
+  }
 
   const center = { latitude: coordinates.lat, longitude: coordinates.lon };
   return (

@@ -14,8 +14,9 @@ export function PaymentView({ paymentUrl, onReturn, onError }: PaymentViewProps)
   function shouldStartLoad({ url }: { url: string }): boolean {
     if (isReturnUrl(url)) onReturn();
     const navigation = decidePaymentNavigation(url, paymentUrl);
-    if (navigation.action === 'openApp')
+    if (navigation.action === 'openApp') {
       Linking.openURL(navigation.appUrl).catch(() => onError('bankAppMissing'));
+    }
     return navigation.action === 'load';
   }
 

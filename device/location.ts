@@ -19,8 +19,9 @@ function requestCurrentPosition(): Promise<Location.LocationObject | null> {
 
 export const location: LocationService = {
   async getPosition() {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted)
+    if (!(await Location.requestForegroundPermissionsAsync()).granted) {
       return { errorCode: 'denied' };
+    }
     if (!(await Location.hasServicesEnabledAsync())) return { errorCode: 'off' };
 
     const position =

@@ -14,10 +14,12 @@ export function useAmountSchema(minKopecks: number, maxKopecks: number): z.ZodTy
       context.addIssue(t(`amount.${amount.errorCode}`));
       return z.NEVER;
     }
-    if (amount.kopecks < minKopecks)
+    if (amount.kopecks < minKopecks) {
       context.addIssue(t('amount.tooSmall', { amount: formatMoney(minKopecks) }));
-    if (amount.kopecks > maxKopecks)
+    }
+    if (amount.kopecks > maxKopecks) {
       context.addIssue(t('amount.tooLarge', { amount: formatMoney(maxKopecks) }));
+    }
     return amount.kopecks;
   });
 }

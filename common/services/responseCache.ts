@@ -52,9 +52,9 @@ export class ResponseCache {
     for (const [storageKey, text] of await this.storage.multiGet(await this.listStorageKeys())) {
       const row = parseStoredJson(text, rowSchema);
       const cacheKey = storageKey.slice(STORAGE_KEYS.responsePrefix.length);
-      if (text && row?.sessionId === sessionId)
+      if (text && row?.sessionId === sessionId) {
         this.entries.set(cacheKey, { cacheKey, response: row.response, length: text.length });
-      else discardedKeys.push(storageKey);
+      } else discardedKeys.push(storageKey);
     }
     await this.removeRows(discardedKeys);
   }
@@ -91,8 +91,9 @@ export class ResponseCache {
     let totalLength = 0;
     for (const entry of smallestFirst) {
       totalLength += entry.length;
-      if (entry.length > MAX_ENTRY_LENGTH || totalLength > MAX_TOTAL_LENGTH)
+      if (entry.length > MAX_ENTRY_LENGTH || totalLength > MAX_TOTAL_LENGTH) {
         evictedEntries.push(entry);
+      }
     }
     for (const { cacheKey } of evictedEntries) this.entries.delete(cacheKey);
     return evictedEntries.map((entry) => entry.cacheKey);

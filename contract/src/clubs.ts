@@ -73,13 +73,14 @@ export const getClubRoute = {
 export const clubRecordSchema = clubSchema
   .extend({ timeZone: timeZoneSchema.nullish() })
   .superRefine(({ ageMin, ageMax }, context) => {
-    if (ageMax < ageMin)
+    if (ageMax < ageMin) {
       context.addIssue({
         code: 'custom',
         path: ['ageMax'],
         input: ageMax,
         message: 'must be at least ageMin',
       });
+    }
   });
 
 export const slotRecordSchema = slotSchema.extend({

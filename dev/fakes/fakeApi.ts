@@ -74,8 +74,9 @@ export class FakeApi {
   private async handleRequest(config: InternalAxiosRequestConfig): Promise<unknown> {
     const [route, handler] =
       [...this.handlers].find(([candidate]) => matchesRoute(candidate, config)) ?? [];
-    if (!route || !handler)
+    if (!route || !handler) {
       throw new Error(`FakeApi has no handler for ${config.method} ${config.url}`);
+    }
 
     const body = route.schema.body?.parse(JSON.parse(String(config.data)));
     const request = {

@@ -13,14 +13,16 @@ export function createFeedClient(apiUrl: string, feedToken: string): PostFeed {
         headers: { Authorization: `Bearer ${feedToken}`, 'Content-Type': 'application/json' },
         body: JSON.stringify(batch),
       });
-      if (!response.ok)
+      if (!response.ok) {
         throw new Error(
           `POST /feed/${stream} returned ${response.status}: ${await response.text()}`,
         );
+      }
 
       const [rejection] = ((await response.json()) as FeedResult).rejections;
-      if (rejection)
+      if (rejection) {
         throw new Error(`POST /feed/${stream} rejected a record: ${rejection.message}`);
+      }
     }
   };
 }

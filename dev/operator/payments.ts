@@ -30,11 +30,12 @@ export function registerPaymentApi(app: HttpApp, simulator: Simulator): void {
     '/payments/:id',
     { schema: { params: idParamsSchema, body: paymentRequestSchema } },
     ({ params: { id }, body }): CreatedPayment => {
-      if (!payments.has(id))
+      if (!payments.has(id)) {
         payments.set(id, {
           ...body,
           expiresAt: addMinutes(clock.getNow(), PAYMENT_LIFETIME_MINUTES),
         });
+      }
       return { providerRef: `simulator-${id}`, paymentUrl: `${publicUrl}/pay/${id}` };
     },
   );
@@ -47,8 +48,9 @@ export function registerPaymentApi(app: HttpApp, simulator: Simulator): void {
 export function registerPaymentPage(app: HttpApp, simulator: Simulator): void {
   app.get('/pay/:id', { schema: { params: idParamsSchema } }, ({ params }, reply) => {
     const payment = simulator.payments.get(params.id);
-    if (!payment)
+    if (!payment) {
       return sendPage(reply.code(404), 'Test payment', buildHtml`<p>This payment has expired.</p>`);
+    }
 
     return sendPage(
       reply,

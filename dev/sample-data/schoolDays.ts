@@ -52,8 +52,9 @@ function generateSchoolDay({ id: childId, cardNumber }: ChildRecord, date: strin
   }
   addPurchase(pickInstant('12:00', 20), ['Горячее', 'Напитки']);
   if (random.pickBoolean(0.93)) addAttendanceEvent('out', pickInstant('13:40', 60));
-  if (random.pickBoolean(0.7))
+  if (random.pickBoolean(0.7)) {
     activity.transactions.push({ ...BUS_RIDE, cardNumber, occurredAt: pickInstant('14:45', 15) });
+  }
   return activity;
 }
 

@@ -6,8 +6,9 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const executablePath =
   process.env.CHROMIUM_PATH ??
   CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-if (!executablePath)
+if (!executablePath) {
   throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+}
 
 export default defineConfig({
   globalSetup: './globalSetup.ts',

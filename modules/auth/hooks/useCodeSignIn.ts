@@ -33,9 +33,9 @@ export function useCodeSignIn(phone: string, initialResendAt: number): CodeSignI
 
   function handleFailure(failure: unknown): void {
     const requestError = getRequestError(failure);
-    if (requestError?.code === 'PHONE_LOCKED')
+    if (requestError?.code === 'PHONE_LOCKED') {
       setLockedUntil(getDeadline(requestError.retryAfterSeconds));
-    else setError(failure);
+    } else setError(failure);
   }
 
   async function submitCode(code: string): Promise<CodeOutcome> {

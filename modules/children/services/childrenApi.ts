@@ -30,8 +30,9 @@ export const childrenApi = api.injectEndpoints({
         const previousChildren = lifecycle.getCacheEntry().data?.items ?? [];
         const result = await lifecycle.queryFulfilled.catch(() => null);
         const currentIds = result?.data.items.map((child) => child.id);
-        if (currentIds && previousChildren.some(({ id }) => !currentIds.includes(id)))
+        if (currentIds && previousChildren.some(({ id }) => !currentIds.includes(id))) {
           await lifecycle.dispatch(clearCachedData());
+        }
       },
     }),
     linkChild: builder.mutation<LinkResult, CardCredentials>({

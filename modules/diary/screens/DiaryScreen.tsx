@@ -36,10 +36,12 @@ function ChildDiary({ child, tab }: { child: Child; tab: DiaryTab }): ReactNode 
       onStep={(step) => setWeekOffset(weekOffset + step)}
     />
   );
-  if (tab === 'schedule')
+  if (tab === 'schedule') {
     return <Schedule childId={child.id} range={week} header={weekNavigator} />;
-  if (tab === 'homework')
+  }
+  if (tab === 'homework') {
     return <HomeworkList childId={child.id} range={week} header={weekNavigator} />;
+  }
   if (gradesView === null) return null;
 
   const viewPicker = (
@@ -50,10 +52,11 @@ function ChildDiary({ child, tab }: { child: Child; tab: DiaryTab }): ReactNode 
       onSelect={setGradesView}
     />
   );
-  if (gradesView === 'bySubject')
+  if (gradesView === 'bySubject') {
     return (
       <GradesBySubject childId={child.id} range={getSchoolYearRange(today)} header={viewPicker} />
     );
+  }
   return (
     <GradesByDay
       childId={child.id}

@@ -21,12 +21,13 @@ import { ThresholdForm } from '../components/ThresholdForm';
 function OtherAdults({ otherParents }: Pick<Child, 'otherParents'>): ReactNode {
   const { t } = useTranslation('settings');
   const { formatDate } = useFormatters();
-  if (otherParents.length === 0)
+  if (otherParents.length === 0) {
     return (
       <Text variant="detail" color="secondaryText">
         {t('otherAdults.none')}
       </Text>
     );
+  }
 
   return (
     <>

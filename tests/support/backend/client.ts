@@ -58,8 +58,9 @@ export async function createParent(children, language = 'en') {
   const { data } = await anonymous.post('/auth/verify', { phone, code: await readSmsCode(phone) });
 
   const client = createClient('api', { Authorization: `Bearer ${data.accessToken}` });
-  for (const { cardNumber, birthDate } of children)
+  for (const { cardNumber, birthDate } of children) {
     await client.post('/children', { cardNumber, birthDate });
+  }
   return {
     client,
     session: {

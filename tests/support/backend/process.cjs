@@ -9,8 +9,9 @@ async function startBackend(startInstant) {
   });
   const exit = once(backend, 'exit');
   const [urls] = await Promise.race([once(backend, 'message'), exit]);
-  if (backend.exitCode !== null)
+  if (backend.exitCode !== null) {
     throw new Error(`The test backend exited with code ${backend.exitCode}`);
+  }
 
   process.env.BACKEND_URLS = JSON.stringify(urls);
   return async function stopBackend() {

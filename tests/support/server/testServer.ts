@@ -144,8 +144,9 @@ export function createTestServer(database) {
     sendPush,
     /** Runs one pass of every outbox worker. */
     deliverDueRows: async () => {
-      for (const consumer of listOutboxConsumers(context))
+      for (const consumer of listOutboxConsumers(context)) {
         await new OutboxWorker(consumer, context).start().stop();
+      }
     },
     createClient: (token) => createClient(app, token),
     /** Another server instance on the same database. */

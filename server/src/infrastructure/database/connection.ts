@@ -32,8 +32,9 @@ export function connectDatabase(databaseUrl: string): Database {
     dialect: new MysqlDialect({
       pool: createPool({ ...buildConnectionOptions(databaseUrl), connectionLimit: POOL_SIZE }),
       onCreateConnection: async (connection) => {
-        for (const statement of SESSION_STATEMENTS)
+        for (const statement of SESSION_STATEMENTS) {
           await connection.executeQuery(CompiledQuery.raw(statement));
+        }
       },
     }),
   });

@@ -28,8 +28,9 @@ export function createAdmissionHook(): onRequestHookHandler {
   return (request, reply, continueRequest) => {
     const isSmall = Number(request.headers['content-length']) <= MAX_SMALL_BODY_BYTES;
     const limitRequests = isSmall ? limitSmallRequests : limitLargeRequests;
-    if (limitRequests.pendingCount >= limitRequests.concurrency * MAX_WAITING_REQUESTS_PER_SLOT)
+    if (limitRequests.pendingCount >= limitRequests.concurrency * MAX_WAITING_REQUESTS_PER_SLOT) {
       throw new ApiError(FEED_QUEUE_FULL, { retryAfterSeconds: 1 });
+    }
 
     void limitRequests(async () => {
       continueRequest();

@@ -72,8 +72,9 @@ export function createUpsertStream<FeedRecord, Table extends keyof Tables>(
         return rejectUnknownReference(reference.column, String(row[reference.column]));
       }
       const key = serializeKey(row);
-      if (isAlreadyApplied(row, changedRowsByKey.get(key) ?? storedRowsByKey.get(key)))
+      if (isAlreadyApplied(row, changedRowsByKey.get(key) ?? storedRowsByKey.get(key))) {
         return 'duplicate';
+      }
       changedRowsByKey.set(key, row);
       return 'accepted';
     });

@@ -120,6 +120,7 @@ function parsePaymentState(text: string, expectedTopUpId: string): PaymentState 
 
 /** An acknowledgement is 204; a 200 with a body is typically a proxy's error page. */
 function assertEmptyBody(text: string): void {
-  if (text !== '')
+  if (text !== '') {
     throw new Error(`Response body must be empty, received ${text.length} characters`);
+  }
 }

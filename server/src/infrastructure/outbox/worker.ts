@@ -42,8 +42,9 @@ export class OutboxWorker implements BackgroundTask {
   ) {}
 
   start(): this {
-    if (this.consumer.wakesOnFeedCommit)
+    if (this.consumer.wakesOnFeedCommit) {
       this.context.events.on('feedBatchCommitted', this.wakeLoop);
+    }
     this.loop = this.runLoop();
     return this;
   }

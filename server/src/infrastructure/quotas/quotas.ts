@@ -57,8 +57,9 @@ export function reserveQuotas(
   now: Date,
 ): Promise<void> {
   return updateUsageTimes(transaction, quotas, now, (usageTimes, { limit, windowMs }) => {
-    if (usageTimes.length >= limit)
+    if (usageTimes.length >= limit) {
       throw createRetryError(RATE_LIMITED, new Date(Math.min(...usageTimes) + windowMs), now);
+    }
     return [...usageTimes, now.getTime()];
   });
 }

@@ -67,8 +67,9 @@ describe('a day', () => {
     ['out 14:10, in 07:58', ['in', 'out']],
     ['out 08:00, in 08:00', ['in', 'out']],
   ])('orders %s as %j', async ([eventDescriptions, expectedDirections], { server, parent }) => {
-    for (const record of buildRecords(eventDescriptions))
+    for (const record of buildRecords(eventDescriptions)) {
       await server.postFeed('attendance', record);
+    }
 
     expect((await getDay(parent)).events.map((event) => event.direction)).toEqual(
       expectedDirections,

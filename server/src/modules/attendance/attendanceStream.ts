@@ -46,8 +46,9 @@ async function ingestAttendanceEvents(
 
   const outcomes = records.map((record): RecordOutcome => {
     if (isTooFarInFuture(record.at, now)) return rejectFutureInstant('at', record.at);
-    if (!knownChildIds.has(record.childId))
+    if (!knownChildIds.has(record.childId)) {
       return rejectUnknownReference('childId', record.childId);
+    }
 
     const row = buildRow(record);
     const key = getMergeKey(row);

@@ -15,8 +15,9 @@ export const sendBooking: OperatorCall = async ({ database, operatorGateway }, b
 
   const { slotId, childId, status } = booking;
   const operatorResult = await operatorGateway.sendBooking(bookingId, { slotId, childId, status });
-  if (operatorResult === 'refused')
+  if (operatorResult === 'refused') {
     await changeBookingStatus(database, bookingId, ['requested'], 'rejected');
+  }
 
   // A cancellation can arrive before this call, so a status that changed meanwhile is sent again.
   return (await findBooking(database, bookingId))?.status === status ? 'done' : 'retry';

@@ -23,8 +23,9 @@ export function listEntryPage(
 ): Promise<LedgerEntry[]> {
   let query = database.selectFrom('transactions').selectAll().where('childId', '=', childId);
   if (kind) query = query.where('kind', '=', kind);
-  if (range)
+  if (range) {
     query = query.where('occurredAt', '>=', range.start).where('occurredAt', '<', range.end);
+  }
   if (before) {
     query = query
       .where('occurredAt', '<=', before.occurredAt)

@@ -23,10 +23,12 @@ function resolveRecord(
   childId: string | undefined,
   now: Date,
 ): ResolvedRecord {
-  if (isTooFarInFuture(record.occurredAt, now))
+  if (isTooFarInFuture(record.occurredAt, now)) {
     return { rejection: rejectFutureInstant('occurredAt', record.occurredAt) };
-  if (childId === undefined)
+  }
+  if (childId === undefined) {
     return { rejection: rejectUnknownReference('cardNumber', record.cardNumber) };
+  }
   if (record.type === 'refusedPurchase') return { refusal: { ...record, childId } };
   return { entry: buildLedgerEntry(record, childId) };
 }
@@ -68,9 +70,9 @@ async function ingestTransactions(
   const outcomes: RecordOutcome[] = [];
   for (const resolved of resolvedRecords) {
     if ('entry' in resolved) outcomes.push(addEntry(resolved.entry));
-    else if ('refusal' in resolved)
+    else if ('refusal' in resolved) {
       outcomes.push(await recordRefusal(transaction, resolved.refusal));
-    else outcomes.push(resolved.rejection);
+    } else outcomes.push(resolved.rejection);
   }
   await appendLedgerEntries(transaction, newEntries, now);
   return outcomes;

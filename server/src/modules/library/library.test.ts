@@ -50,8 +50,9 @@ it('reminds 3 days before the due date and on it, and never after', async ({
   await server.postFeed('library-loans', LOAN);
 
   const counts = [];
-  for (const day of [3, 4, 5, 6, 7, 8])
+  for (const day of [3, 4, 5, 6, 7, 8]) {
     counts.push(await countRemindersAfterRun(server, '12:00', `2025-03-0${day}`));
+  }
 
   expect(counts).toEqual([0, 1, 1, 1, 2, 2]);
 });

@@ -71,8 +71,9 @@ export const libraryReminderJob: Job = {
   async run(context) {
     for (const timeZone of await listSchoolTimeZones(context.database)) {
       const time = getTimePart(formatInstant(context.clock.getNow(), timeZone));
-      if (time >= DAYTIME_START && time < DAYTIME_END)
+      if (time >= DAYTIME_START && time < DAYTIME_END) {
         await sendLibraryReminders(context, timeZone);
+      }
     }
   },
 };

@@ -28,8 +28,9 @@ async function createLink(
 ): Promise<void> {
   // The account can be flagged for deletion while the operator verifies the card.
   const lockedParent = await lockParentByPhone(transaction, parent.phone);
-  if (lockedParent?.id !== parent.id || lockedParent.deletionRequestedAt)
+  if (lockedParent?.id !== parent.id || lockedParent.deletionRequestedAt) {
     throw new ApiError(UNAUTHORIZED);
+  }
 
   const knownChildIds = await lockChildren(transaction, [childId]);
   if (!knownChildIds.has(childId)) {
@@ -37,12 +38,14 @@ async function createLink(
     throw new ApiError(OPERATOR_UNAVAILABLE, { cause });
   }
 
-  if (await isLinkRevoked(transaction, childId, hashText(parent.phone)))
+  if (await isLinkRevoked(transaction, childId, hashText(parent.phone))) {
     throw new ApiError(CARD_NOT_FOUND);
+  }
 
   const linkedParents = await listLinkedParents(transaction, [childId]);
-  if (linkedParents.some(({ parentId }) => parentId === parent.id))
+  if (linkedParents.some(({ parentId }) => parentId === parent.id)) {
     throw new ApiError(CHILD_ALREADY_LINKED);
+  }
 
   const details = {
     type: 'parentLinked',
@@ -95,9 +98,10 @@ export async function linkChild(
     isCredentialFailure = error instanceof ApiError && error.definition === CARD_NOT_FOUND;
     throw error;
   } finally {
-    if (!isCredentialFailure)
+    if (!isCredentialFailure) {
       await runTransaction(database, (transaction) =>
         releaseQuotas(transaction, failureQuotas, now),
       );
+    }
   }
 }

@@ -43,8 +43,9 @@ function formatEventTime(
 
   const instant = formatInstant(new Date(details.at), timeZone);
   const time = getTimePart(instant);
-  if (getDatePart(instant) === getLocalDate(createdAt, timeZone))
+  if (getDatePart(instant) === getLocalDate(createdAt, timeZone)) {
     return fillTemplate('time', language, { time });
+  }
   return fillTemplate('dateAndTime', language, {
     time,
     date: DATE_FORMATS[language].format(new Date(getDatePart(instant))),

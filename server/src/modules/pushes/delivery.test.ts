@@ -59,8 +59,9 @@ it('retries with a doubling delay until the outage ends', async ({ server }) => 
     .mockResolvedValueOnce({ status: 'retry', reason: '503' });
 
   const attemptCounts = [];
-  for (const seconds of [0, 9, 4, 19, 6, 3600])
+  for (const seconds of [0, 9, 4, 19, 6, 3600]) {
     attemptCounts.push(await countAttemptsAfter(server, { seconds }));
+  }
 
   expect(attemptCounts).toEqual([1, 1, 2, 2, 3, 3]);
 });

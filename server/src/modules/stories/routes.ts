@@ -17,8 +17,9 @@ export function registerStoryRoutes(app: HttpApp, { database, clock }: ServerCon
   app.route({
     ...markStorySeenRoute,
     handler: async ({ session, params }, reply) => {
-      if (!(await isStoryPublished(database, params.id, clock.getNow())))
+      if (!(await isStoryPublished(database, params.id, clock.getNow()))) {
         throw new ApiError(NOT_FOUND);
+      }
       await insertMissingRows(database, 'storyViews', [
         { parentId: session.parentId, storyId: params.id },
       ]);

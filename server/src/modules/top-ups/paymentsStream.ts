@@ -45,8 +45,9 @@ async function ingestPayments(
   const credits: LedgerEntry[] = [];
 
   const outcomes = records.map((record): RecordOutcome => {
-    if (isTooFarInFuture(record.occurredAt, now))
+    if (isTooFarInFuture(record.occurredAt, now)) {
       return rejectFutureInstant('occurredAt', record.occurredAt);
+    }
     const topUp = topUpsById.get(record.topUpId);
     if (!topUp) return rejectUnknownReference('topUpId', record.topUpId);
     if (topUp.status === 'succeeded' || topUp.status === record.status) return 'duplicate';

@@ -113,8 +113,9 @@ describe('the payments stream', () => {
   ])(
     'ends %j as %s with a balance of %i',
     async ([statuses, expectedStatus, expectedBalance], { server, parent, topUp }) => {
-      for (const status of statuses)
+      for (const status of statuses) {
         await server.postFeed('payments', buildPayment(topUp, { status }));
+      }
 
       expect((await parent.getBody(`/topups/${topUp.id}`)).status).toBe(expectedStatus);
       expect(await getWalletBalance(parent)).toBe(expectedBalance);

@@ -99,8 +99,9 @@ export async function createTopUp(
 ): Promise<TopUp> {
   const { childId, accountKind, amount } = request;
   const { cardNumber } = await requireLinkedChild(database, parentId, childId);
-  if (amount < MIN_TOP_UP_KOPECKS || amount > MAX_TOP_UP_KOPECKS)
+  if (amount < MIN_TOP_UP_KOPECKS || amount > MAX_TOP_UP_KOPECKS) {
     throw new ApiError(AMOUNT_OUT_OF_RANGE);
+  }
 
   const { id, status } = await runTransaction(database, (transaction) =>
     findOrInsertTopUp(transaction, {
