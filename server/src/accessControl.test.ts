@@ -3,21 +3,27 @@ import { buildPurchaseRecord, CHILD, MENU_ITEM, TODAY } from '../../tests/suppor
 import { it } from '../../tests/support/server/fixtures.ts';
 import { OTHER_PHONE } from '../../tests/support/server/testServer.ts';
 
+const DATE_RANGE = { from: TODAY, to: TODAY };
 const PARAMS = { id: CHILD.id, transactionId: 't1', menuItemId: MENU_ITEM.id };
 
-/** Requests each route in turn and returns the names of those whose status is not `status`. */
-async function listRoutesNotAnswering(status, client, routes) {
-  const routeNames = [];
+/** Requests each route in turn and returns each status by route name. */
+async function requestRoutes(client, routes) {
+  const statusesByRoute = {};
   for (const { method, url, schema } of routes) {
     const path = url.replace(/:(\w+)/g, (_, name) => PARAMS[name]);
-    const response = await client.sendRequest(
+    const { status } = await client.sendRequest(
       method,
-      `${path}?from=${TODAY}&to=${TODAY}`,
-      schema.body && {},
+      `${path}?${new URLSearchParams(DATE_RANGE)}`,
+      schema.body && DATE_RANGE,
     );
-    if (response.status !== status) routeNames.push(`${method} ${url}`);
+    statusesByRoute[`${method} ${url}`] = status;
   }
-  return routeNames;
+  return statusesByRoute;
+}
+
+async function listRoutesNotAnswering(status, client, routes) {
+  const statusesByRoute = await requestRoutes(client, routes);
+  return Object.keys(statusesByRoute).filter((name) => statusesByRoute[name] !== status);
 }
 
 async function listChildRoutes(server) {
@@ -51,11 +57,21 @@ it('answers an unlinked parent with 404 on every route about a child', async ({ 
   );
 });
 
-it('answers a linked parent on the same routes', async ({ server, parent }) => {
+it("answers a linked parent on the same routes with the contract's status", async ({
+  server,
+  parent,
+}) => {
   const childRoutes = await listChildRoutes(server);
-  const routes = childRoutes.filter(({ method }) => method !== 'DELETE');
-
-  expect(await listRoutesNotAnswering(200, parent, routes)).toEqual([
-    'PUT /children/:id/bans/:menuItemId',
+  const routes = childRoutes.filter(
+    ({ method, url }) => `${method} ${url}` !== 'DELETE /children/:id',
+  );
+  const expectedStatuses = routes.map(({ method, url, schema }) => [
+    `${method} ${url}`,
+    Number(Object.keys(schema.response)[0]),
   ]);
+
+  expect(await requestRoutes(parent, routes)).toEqual({
+    ...Object.fromEntries(expectedStatuses),
+    'PUT /children/:id/bans/:menuItemId': 204,
+  });
 });

@@ -23,6 +23,29 @@ export const OTHER_CHILD = {
   firstName: 'Тимур',
 };
 
+export const SIBLING = {
+  ...CHILD,
+  id: 'sibling',
+  cardNumber: '9643000055550001',
+  firstName: 'Камиль',
+  className: '2А',
+};
+
+export const UNRELATED_SCHOOL = {
+  id: 'unrelated-school',
+  name: 'Лицей № 2',
+  timeZone: 'Europe/Samara',
+};
+
+export const UNRELATED_CHILD = {
+  ...CHILD,
+  id: 'unrelated-child',
+  cardNumber: '9643000055550002',
+  firstName: 'Мария',
+  lastName: 'Орлова',
+  schoolId: UNRELATED_SCHOOL.id,
+};
+
 export const BUCKWHEAT = { menuItemId: 'm17', name: 'Buckwheat with chicken', qty: 1, price: 9500 };
 
 /** Returns the instant of a Moscow wall-clock `time`, given as `HH:mm` or `HH:mm:ss`. */

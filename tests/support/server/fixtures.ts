@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { inject, test } from 'vitest';
+import { expect, inject, test } from 'vitest';
 import { openDatabase } from '../../../dev/databases.ts';
-import { CHILD, OTHER_CHILD, SCHOOL } from '../records.ts';
+import { CHILD, OTHER_CHILD, SCHOOL, SIBLING } from '../records.ts';
+import { createControlGroup, readControlRows } from './controlGroup.ts';
 import { createTestServer, OTHER_PHONE, PHONE } from './testServer.ts';
 
 export const CHILD_URL = `/children/${CHILD.id}`;
@@ -17,8 +18,9 @@ async function deleteAllRows(database) {
 }
 
 /**
- * `server` starts with SCHOOL, CHILD and OTHER_CHILD. `parent` and `otherParent` are signed in,
- * use English and have linked CHILD.
+ * `server` starts with SCHOOL, CHILD, OTHER_CHILD and the control group, and fails a test that
+ * changes the control group. `parent` and `otherParent` are signed in, use English and have linked
+ * CHILD; `parent` has also linked SIBLING.
  */
 export const it = test
   // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructured first parameter.
@@ -32,12 +34,22 @@ export const it = test
   .extend('server', async ({ database }, { onCleanup }) => {
     await deleteAllRows(database);
     const server = createTestServer(database);
-    onCleanup(() => server.app.close());
+
     await server.postFeed('schools', SCHOOL);
     await server.postFeed('children', [CHILD, OTHER_CHILD]);
+    await createControlGroup(server);
+    server.controlRows = await readControlRows(database);
+    onCleanup(async () => {
+      await server.app.close();
+      expect(await readControlRows(database)).toEqual(server.controlRows);
+    });
     return server;
   })
-  .extend('parent', ({ server }) => server.signInParent(PHONE, [CHILD]))
+  .extend('parent', async ({ server }) => {
+    const parent = await server.signInParent(PHONE, [CHILD, SIBLING]);
+    server.controlRows = await readControlRows(server.database);
+    return parent;
+  })
   .extend('otherParent', ({ server }) => server.signInParent(OTHER_PHONE, [CHILD]));
 
 /** Calls `callback` with each index below `callCount`, concurrently. */

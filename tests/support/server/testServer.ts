@@ -4,7 +4,8 @@ import { createLogger } from '@balam/server/infrastructure/logger';
 import { OutboxWorker } from '@balam/server/infrastructure/outbox/worker';
 import { milliseconds } from 'date-fns';
 import { expect, vi } from 'vitest';
-import { CHILD, NOW, OTHER_CHILD } from '../records.ts';
+import { CHILD, NOW, OTHER_CHILD, SIBLING } from '../records.ts';
+import { isControlRow } from './controlGroup.ts';
 
 export const FEED_TOKEN = 'feed-token-'.padEnd(32, 'f');
 export const PHONE = '+79123456789';
@@ -26,7 +27,9 @@ function createFakeClock() {
 function createFakeOperatorGateway() {
   return {
     verifyCard: vi.fn(async ({ cardNumber, birthDate }) => {
-      const child = [CHILD, OTHER_CHILD].find((candidate) => candidate.cardNumber === cardNumber);
+      const child = [CHILD, OTHER_CHILD, SIBLING].find(
+        (candidate) => candidate.cardNumber === cardNumber,
+      );
       return child?.birthDate === birthDate ? child.id : null;
     }),
     createPayment: vi.fn(async (topUpId) => ({
@@ -152,6 +155,10 @@ export function createTestServer(database) {
     /** Another server instance on the same database. */
     createInstance: () => createTestServer(database),
     runJob: (name) => JOBS.find((job) => job.name === name).run(context),
-    listRows: (table) => database.selectFrom(table).selectAll().execute(),
+    /** Returns the rows of `table`, without those about the control group. */
+    listRows: async (table) => {
+      const rows = await database.selectFrom(table).selectAll().execute();
+      return rows.filter((row) => !isControlRow(row));
+    },
   };
 }

@@ -1,6 +1,14 @@
 import { expect } from 'vitest';
 import { buildAttendanceRecord, CHILD, MENU_ITEM, NOW } from '../../../../tests/support/records.ts';
-import { CHILD_URL, it, runConcurrently } from '../../../../tests/support/server/fixtures.ts';
+import {
+  CHILD_URL,
+  it as baseIt,
+  runConcurrently,
+} from '../../../../tests/support/server/fixtures.ts';
+import { PHONE } from '../../../../tests/support/server/testServer.ts';
+
+// A deletion unlinks every child, so this parent has none of the control group.
+const it = baseIt.extend('parent', ({ server }) => server.signInParent(PHONE, [CHILD]));
 
 async function deleteAccount(server, parent) {
   await parent.delete('/me');

@@ -1,7 +1,12 @@
 import { chunk, sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { describe, expect } from 'vitest';
-import { buildAttendanceRecord, buildInstant, TODAY } from '../../../../tests/support/records.ts';
+import {
+  buildAttendanceRecord,
+  buildInstant,
+  CHILD,
+  TODAY,
+} from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
 
 /** Builds records from text such as `in 07:58, out 14:10`. */
@@ -178,7 +183,10 @@ describe('the attendance stream', () => {
       );
 
     async function ingestBatches(batches) {
-      await server.database.deleteFrom('attendanceEvents').execute();
+      await server.database
+        .deleteFrom('attendanceEvents')
+        .where('childId', '=', CHILD.id)
+        .execute();
       const results = await Promise.all(
         batches.map((batch) => server.postFeed('attendance', batch)),
       );

@@ -101,7 +101,7 @@ it('refuses even correct credentials after 10 failures on a card', async ({ serv
   expect((await parent.post('/children', CHILD)).body.code).toBe('RATE_LIMITED');
 });
 
-it('forgets failures after 24 hours', async ({ server, parent }) => {
+it('expires failures after 24 hours', async ({ server, parent }) => {
   await runConcurrently(5, () => parent.post('/children', WRONG_CREDENTIALS));
   server.clock.advanceBy({ hours: 24 });
   const newSession = await server.signInParent();

@@ -1,5 +1,10 @@
 import { expect } from 'vitest';
-import { buildAttendanceRecord, CHILD, OTHER_CHILD } from '../../../../tests/support/records.ts';
+import {
+  buildAttendanceRecord,
+  CHILD,
+  OTHER_CHILD,
+  SIBLING,
+} from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
 import { PHONE } from '../../../../tests/support/server/testServer.ts';
 
@@ -10,7 +15,7 @@ async function listChildIds(parent) {
 it('unlinks a child for the caller only', async ({ parent, otherParent }) => {
   await parent.delete(CHILD_URL);
 
-  expect(await listChildIds(parent)).toEqual([]);
+  expect(await listChildIds(parent)).toEqual([SIBLING.id]);
   expect(await listChildIds(otherParent)).toEqual([CHILD.id]);
 });
 
@@ -32,7 +37,7 @@ it('unlinks the adult whose phone the operator revokes, however it is written', 
 }) => {
   await server.postFeed('link-revocations', { childId: CHILD.id, phone: '8 (912) 345-67-89' });
 
-  expect(await listChildIds(parent)).toEqual([]);
+  expect(await listChildIds(parent)).toEqual([SIBLING.id]);
   expect(await listChildIds(otherParent)).toEqual([CHILD.id]);
 });
 
@@ -42,7 +47,7 @@ it('leaves no link when a revocation coincides with linking', async ({ server, p
     server.postFeed('link-revocations', { childId: OTHER_CHILD.id, phone: PHONE }),
   ]);
 
-  expect(await listChildIds(parent)).toEqual([CHILD.id]);
+  expect(await listChildIds(parent)).toEqual([CHILD.id, SIBLING.id]);
 });
 
 it('counts a resent revocation as a duplicate', async ({ server }) => {

@@ -74,7 +74,7 @@ it('honours Retry-After', async ({ server }) => {
   expect(await countAttemptsAfter(server, { seconds: 1 })).toBe(2);
 });
 
-it('gives a push up after 24 hours and keeps its inbox item', async ({ server }) => {
+it('drops a push after 24 hours and keeps its inbox item', async ({ server }) => {
   expect(await countAttemptsAfter(server, { hours: 24 })).toBe(0);
   expect(await server.listRows('pushOutbox')).toEqual([]);
   expect(await server.listRows('notifications')).toHaveLength(1);
@@ -88,7 +88,7 @@ it('deletes pushes that no worker took for a day', async ({ server }) => {
   expect(await server.listRows('pushOutbox')).toEqual([]);
 });
 
-it('deletes a dead token', async ({ server }) => {
+it('deletes an invalid token', async ({ server }) => {
   server.sendPush.mockResolvedValue({ status: 'tokenInvalid' });
 
   await server.deliverDueRows();

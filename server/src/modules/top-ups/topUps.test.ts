@@ -137,7 +137,7 @@ describe('the payments stream', () => {
 });
 
 describe('reconciliation', () => {
-  it('keeps asking until the operator confirms a payment whose callback was lost', async ({
+  it('polls until the operator confirms a payment whose callback was lost', async ({
     server,
     parent,
     topUp,
