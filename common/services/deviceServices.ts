@@ -87,7 +87,7 @@ export interface MapViewProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Everything that needs native code. An entry point hands an implementation to `<App>`. */
+/** The native services that have stand-ins. An entry point hands an implementation to `<App>`. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;

@@ -89,7 +89,7 @@ it('uses one idempotency key for a double tap', async () => {
   expect(countIdempotencyKeys()).toBe(1);
 });
 
-it('reuses the idempotency key on a retry', async () => {
+async function submitWhileOperatorIsDown() {
   app.api.setError(createTopUpRoute, 503, {
     code: 'OPERATOR_UNAVAILABLE',
     message: 'Operator is down',
@@ -98,6 +98,34 @@ it('reuses the idempotency key on a retry', async () => {
   await pressButton('Pay 300 ₽');
   await screen.findByText('Operator is down');
   app.api.setResponse(createTopUpRoute, TOP_UP);
+}
+
+it.each([/^Transport/, '1,000 ₽'])(
+  'uses a new idempotency key after choosing %s',
+  async (option) => {
+    await submitWhileOperatorIsDown();
+
+    await pressControl('radio', option);
+    await pressButton(/^Pay/);
+
+    await screen.findByText(TOP_UP.paymentUrl);
+    expect(countIdempotencyKeys()).toBe(2);
+  },
+);
+
+it('uses a new idempotency key for the same amount in a new form', async () => {
+  await submitWhileOperatorIsDown();
+  await app.restart();
+
+  await pressButton('Top up');
+  await pressButton('Pay 300 ₽');
+
+  await screen.findByText(TOP_UP.paymentUrl);
+  expect(countIdempotencyKeys()).toBe(2);
+});
+
+it('reuses the idempotency key on a retry', async () => {
+  await submitWhileOperatorIsDown();
 
   await pressButton('Pay 300 ₽');
 

@@ -8,6 +8,7 @@ import {
   TODAY,
 } from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
+import { PHONE } from '../../../../tests/support/server/testServer.ts';
 
 /** Builds records from text such as `in 07:58, out 14:10`. */
 function buildRecords(eventDescriptions) {
@@ -39,6 +40,12 @@ describe('a day', () => {
       lastExitAt: buildInstant('12:05'),
       lastDirection: 'in',
     });
+  });
+
+  it('has the last of several exits', async ({ server, parent }) => {
+    await server.postFeed('attendance', buildRecords('in 07:58, out 11:05, in 11:35, out 14:10'));
+
+    expect((await getDay(parent)).lastExitAt).toBe(buildInstant('14:10'));
   });
 
   it('has no first entry when only an exit is recorded', async ({ server, parent }) => {
@@ -81,6 +88,17 @@ describe('a day', () => {
     );
   });
 
+  it("does not count an event after midnight as today's", async ({ server }) => {
+    server.clock.setNow(buildInstant('23:55'));
+    const parent = await server.signInParent(PHONE, [CHILD]);
+    await server.postFeed(
+      'attendance',
+      buildAttendanceRecord('in', '00:00', { date: '2025-03-05' }),
+    );
+
+    expect((await parent.getBody(`${CHILD_URL}/summary`)).attendance.events).toEqual([]);
+  });
+
   it("does not carry yesterday's open entry into today", async ({ server, parent }) => {
     await server.postFeed(
       'attendance',
@@ -94,6 +112,12 @@ describe('a day', () => {
 });
 
 describe('a month', () => {
+  it('counts a day with only an exit as attended', async ({ server, parent }) => {
+    await server.postFeed('attendance', buildRecords('out 14:10'));
+
+    expect((await parent.getBody(`${CHILD_URL}/attendance`)).attendedDayCount).toBe(1);
+  });
+
   it('lists every date, without statistics when empty', async ({ parent }) => {
     const month = await parent.getBody(`${CHILD_URL}/attendance?month=2025-02`);
 

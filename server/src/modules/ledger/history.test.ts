@@ -93,3 +93,43 @@ it("returns 404 for another child's transaction", async ({ server, parent }) => 
 
   expect((await parent.get(`${TRANSACTIONS_URL}/t1`)).status).toBe(404);
 });
+
+it('omits transactions before the requested month', async ({ server, parent }) => {
+  await server.postFeed(
+    'transactions',
+    buildPurchaseRecord({ occurredAt: '2025-02-28T20:59:59Z' }),
+  );
+
+  expect(listIds(await parent.getBody(`${TRANSACTIONS_URL}?month=2025-03`))).toEqual([]);
+});
+
+it('pages by time when ids sort the other way', async ({ server, parent }) => {
+  const records = Array.from({ length: 51 }, (_, index) =>
+    buildPurchaseRecord({
+      id: `t${99 - index}`,
+      occurredAt: buildInstant(`12:${String(index).padStart(2, '0')}`),
+    }),
+  );
+  await server.postFeed('transactions', records);
+
+  const { nextCursor } = await parent.getBody(TRANSACTIONS_URL);
+
+  expect(listIds(await parent.getBody(`${TRANSACTIONS_URL}?cursor=${nextCursor}`))).toEqual([
+    't99',
+  ]);
+});
+
+it('returns the requested one of several transactions', async ({ server, parent }) => {
+  await server.postFeed('transactions', [
+    buildTransitRecord({ id: 'ride' }),
+    buildTopUpRecord({ id: 'top-up' }),
+  ]);
+
+  expect((await parent.getBody(`${TRANSACTIONS_URL}/top-up`)).id).toBe('top-up');
+});
+
+it('gives a top-up a fee of 0', async ({ server, parent }) => {
+  await server.postFeed('transactions', buildTopUpRecord());
+
+  expect((await parent.getBody(TRANSACTIONS_URL)).items).toMatchObject([{ fee: 0 }]);
+});

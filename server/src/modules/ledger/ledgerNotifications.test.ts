@@ -84,6 +84,18 @@ describe('the low-balance alert, from a balance of 500 ₽ and a threshold of 20
     expect(await parent.listNotificationTexts('lowBalance')).toHaveLength(2);
   });
 
+  it.for([{ notify: { library: false } }, { lowBalanceThreshold: 15_500 }])(
+    'stays sent after the settings change %j',
+    async (patch, { server, parent }) => {
+      await postWalletChanges(server, [-345]);
+
+      await parent.patch(CHILD_URL, patch);
+      await postWalletChanges(server, [-95]);
+
+      expect(await parent.listNotificationTexts('lowBalance')).toHaveLength(1);
+    },
+  );
+
   it('ignores the transport balance', async ({ server, parent }) => {
     await server.postFeed('transactions', buildTransitRecord({ amount: 42_000 }));
 

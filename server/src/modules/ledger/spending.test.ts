@@ -5,6 +5,7 @@ import {
   buildRefundRecord,
   buildTopUpRecord,
   buildTransitRecord,
+  OTHER_CHILD,
   TODAY,
 } from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
@@ -48,3 +49,43 @@ it.for([
     );
   },
 );
+
+const FIFTH_DAY = { occurredAt: buildInstant('12:00', '2025-02-20') };
+
+function buildDailyPurchases() {
+  return FOUR_DATES.map((date) =>
+    buildPurchaseRecord({ price: 3000, occurredAt: buildInstant('12:00', date) }),
+  );
+}
+
+it.for([
+  ['a ride paid from transport', null, [buildTransitRecord(FIFTH_DAY)]],
+  ['a refunded purchase', null, [buildPurchaseRecord(FIFTH_DAY), buildRefundRecord(FIFTH_DAY)]],
+  [
+    'a purchase and a larger top-up',
+    21,
+    [buildPurchaseRecord({ ...FIFTH_DAY, price: 3000 }), buildTopUpRecord(FIFTH_DAY)],
+  ],
+])(
+  'estimates the remaining days with a fifth day of %s as %s',
+  async ([, expectedDayCount, records], { server, parent }) => {
+    await server.postFeed('transactions', [...buildDailyPurchases(), ...records]);
+
+    expect((await parent.getBody(`${CHILD_URL}/summary`)).estimatedRemainingDayCount).toBe(
+      expectedDayCount,
+    );
+  },
+);
+
+it("estimates from the requested child's own wallet", async ({ server, parent }) => {
+  await parent.post('/children', OTHER_CHILD);
+  const records = [...buildDailyPurchases(), buildPurchaseRecord({ ...FIFTH_DAY, price: 3000 })];
+  await server.postFeed(
+    'transactions',
+    records.map((record) => ({ ...record, cardNumber: OTHER_CHILD.cardNumber })),
+  );
+
+  const summary = await parent.getBody(`/children/${OTHER_CHILD.id}/summary`);
+
+  expect(summary.estimatedRemainingDayCount).toBe(11);
+});

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import {
   BUCKWHEAT,
+  buildInstant,
   buildPurchaseRecord,
   buildRefundRecord,
   buildTopUpRecord,
@@ -98,4 +99,13 @@ it('rejects a purchase whose total exceeds the limit', async ({ server }) => {
   );
 
   expect(rejections[0].message).toBe('items must total at most 100000000, received 120000000');
+});
+
+it.for([
+  ['INVALID_RECORD', { occurredAt: buildInstant('15:01', '2025-03-05') }],
+  ['UNKNOWN_REFERENCE', { cardNumber: '11112222' }],
+])('answers %s to a purchase with %j', async ([code, overrides], { server }) => {
+  const { rejections } = await server.postFeed('transactions', buildPurchaseRecord(overrides));
+
+  expect(rejections).toMatchObject([{ code }]);
 });

@@ -117,3 +117,20 @@ it('does not count an operator outage as a failure', async ({ server, parent }) 
 
   expect((await parent.post('/children', OTHER_CHILD)).status).toBe(201);
 });
+
+it.for([
+  ['flagged for deletion', []],
+  ['deleted', ['delete-flagged-accounts']],
+])(
+  'refuses an account that is %s while the operator verifies the card',
+  async ([, jobNames], { server }) => {
+    const parent = await server.signInParent();
+    server.operatorGateway.verifyCard.mockImplementation(async () => {
+      await parent.delete('/me');
+      await Promise.all(jobNames.map(server.runJob));
+      return CHILD.id;
+    });
+
+    expect((await parent.post('/children', CHILD)).status).toBe(401);
+  },
+);

@@ -6,7 +6,7 @@ import {
   SIBLING,
 } from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
-import { PHONE } from '../../../../tests/support/server/testServer.ts';
+import { OTHER_PHONE, PHONE } from '../../../../tests/support/server/testServer.ts';
 
 async function listChildIds(parent) {
   return (await parent.getBody('/children')).items.map((child) => child.id);
@@ -57,4 +57,45 @@ it('counts a resent revocation as a duplicate', async ({ server }) => {
     acceptedCount: 1,
     duplicateCount: 1,
   });
+});
+
+it.for([
+  { childId: OTHER_CHILD.id, phone: PHONE },
+  { childId: CHILD.id, phone: OTHER_PHONE },
+])('accepts a revocation beside the stored %j', async (storedRevocation, { server }) => {
+  await server.postFeed('link-revocations', storedRevocation);
+
+  const result = await server.postFeed('link-revocations', { childId: CHILD.id, phone: PHONE });
+
+  expect(result.acceptedCount).toBe(1);
+});
+
+it('rejects a revocation for an unknown child', async ({ server }) => {
+  const result = await server.postFeed('link-revocations', { childId: 'child-9', phone: PHONE });
+
+  expect(result.rejections).toMatchObject([{ code: 'UNKNOWN_REFERENCE' }]);
+});
+
+it("keeps the other parent's inbox items about the child", async ({
+  server,
+  parent,
+  otherParent,
+}) => {
+  await server.postFeed('attendance', buildAttendanceRecord('in', '07:58'));
+
+  await parent.delete(CHILD_URL);
+
+  expect(await otherParent.listNotificationTexts('entry')).toHaveLength(1);
+});
+
+it('keeps the inbox items about another child', async ({ server, parent }) => {
+  await parent.post('/children', OTHER_CHILD);
+  await server.postFeed(
+    'attendance',
+    buildAttendanceRecord('in', '07:58', { childId: OTHER_CHILD.id }),
+  );
+
+  await parent.delete(CHILD_URL);
+
+  expect(await parent.listNotificationTexts('entry')).toHaveLength(1);
 });

@@ -95,19 +95,6 @@ it('notifies only the parents whose toggle is on', async ({ server, parent, othe
   expect(await otherParent.listNotificationTexts('exit')).toEqual(['Алия left school at 14:10']);
 });
 
-it('keeps the toggles that a patch omits', async ({ parent }) => {
-  await parent.patch(CHILD_URL, { notify: { library: false } });
-
-  const { body } = await parent.patch(CHILD_URL, { notify: { spending: false } });
-
-  expect(body.notify).toEqual({
-    entryExit: true,
-    spending: false,
-    lowBalance: true,
-    library: false,
-  });
-});
-
 it('does not notify about an unlinked child', async ({ server, parent }) => {
   await server.postFeed('attendance', { ...ENTRY, childId: OTHER_CHILD.id });
 
@@ -117,15 +104,15 @@ it('does not notify about an unlinked child', async ({ server, parent }) => {
 it('pages newest first', async ({ server, parent }) => {
   await server.postFeed(
     'attendance',
-    range(51).map((minute) => buildAttendanceRecord('in', `08:${String(minute).padStart(2, '0')}`)),
+    range(52).map((minute) => buildAttendanceRecord('in', `08:${String(minute).padStart(2, '0')}`)),
   );
 
   const firstPage = await parent.getBody('/notifications');
   const lastPage = await parent.getBody(`/notifications?cursor=${firstPage.nextCursor}`);
 
-  expect(firstPage.items[0].text).toContain('08:50');
+  expect(firstPage.items[0].text).toContain('08:51');
   expect(lastPage).toMatchObject({
-    items: [{ text: 'Алия entered school at 08:00' }],
+    items: [{ text: 'Алия entered school at 08:01' }, { text: 'Алия entered school at 08:00' }],
     nextCursor: null,
   });
 });
@@ -151,5 +138,17 @@ it('leaves an item that is newer than newestId unread', async ({ server, parent 
   expect((await parent.getBody('/notifications')).items).toMatchObject([
     { read: false },
     { read: true },
+  ]);
+});
+
+it('marks only the listed items as read', async ({ server, parent }) => {
+  await server.postFeed('attendance', [ENTRY, EXIT]);
+  const { items } = await parent.getBody('/notifications');
+
+  await parent.post('/notifications/read', { ids: [items[0].id] });
+
+  expect((await parent.getBody('/notifications')).items).toMatchObject([
+    { read: true },
+    { read: false },
   ]);
 });

@@ -1,5 +1,9 @@
 import { expect, onTestFinished } from 'vitest';
-import { buildAttendanceRecord, CHILD } from '../../../../tests/support/records.ts';
+import {
+  buildAttendanceRecord,
+  buildPurchaseRecord,
+  CHILD,
+} from '../../../../tests/support/records.ts';
 import { it as baseIt, runConcurrently } from '../../../../tests/support/server/fixtures.ts';
 import { OTHER_PHONE } from '../../../../tests/support/server/testServer.ts';
 import { startBackgroundTasks } from '../../backgroundTasks.ts';
@@ -136,4 +140,23 @@ it('sends later pushes while one delivery hangs', async ({ server }) => {
   await server.postFeed('attendance', buildAttendanceRecord('out', '14:10'));
 
   await expect.poll(() => server.sendPush).toHaveBeenCalledTimes(2);
+});
+
+it('sends each queued push with its own text', async ({ server }) => {
+  await server.postFeed('transactions', buildPurchaseRecord());
+
+  await server.deliverDueRows();
+
+  expect(server.sendPush.mock.calls.map(([push]) => push.data.type).sort()).toEqual([
+    'entry',
+    'spend',
+  ]);
+});
+
+it('does not claim a push for a platform without a sender', async ({ server }) => {
+  delete server.pushSenders.android;
+
+  await server.deliverDueRows();
+
+  expect(await server.listRows('pushOutbox')).toMatchObject([{ attemptCount: 0 }]);
 });

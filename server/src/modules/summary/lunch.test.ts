@@ -45,3 +45,12 @@ it("ignores rides and yesterday's lunch", async ({ server, parent }) => {
 
   expect(await getLunch(parent)).toBeNull();
 });
+
+it("ignores a purchase with tomorrow's date", async ({ server, parent }) => {
+  await server.postFeed(
+    'transactions',
+    buildPurchaseRecord({ occurredAt: buildInstant('12:10', '2025-03-05') }),
+  );
+
+  expect((await parent.getBody(`${CHILD_URL}/summary`)).lunch).toBeNull();
+});
