@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ignoreLetterCase } from './feed.ts';
 import { identifierSchema, instantSchema } from './primitives.ts';
 import { createListSchema, idParamsSchema, type Route } from './route.ts';
 
@@ -49,6 +50,6 @@ export const cancelBookingRoute = {
 
 export const bookingRecordSchema = z.object({
   id: identifierSchema,
-  status: z.enum(['confirmed', 'rejected']),
+  status: ignoreLetterCase(z.enum(['confirmed', 'rejected'])),
 });
 export type BookingRecord = z.infer<typeof bookingRecordSchema>;

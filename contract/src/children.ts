@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { attendanceDaySchema, syncedThroughSchema } from './attendance.ts';
+import { allowDeletion } from './feed.ts';
 import { MAX_AMOUNT_KOPECKS } from './limits.ts';
 import { normalizePhone } from './phone.ts';
 import {
@@ -15,6 +17,7 @@ import { createListSchema, idParamsSchema, NO_CONTENT, type Route } from './rout
 
 const notificationTogglesSchema = z.object({
   entryExit: z.boolean(),
+  missedEntry: z.boolean(),
   spending: z.boolean(),
   lowBalance: z.boolean(),
   library: z.boolean(),
@@ -35,6 +38,9 @@ const childSchema = z.object({
   balances: z.object({ wallet: z.int(), transport: z.int() }),
   lowBalanceThreshold: z.int(),
   notify: notificationTogglesSchema,
+  today: attendanceDaySchema,
+  syncedThrough: syncedThroughSchema,
+  leftAt: dateSchema.nullable(),
   otherParents: z.array(z.object({ maskedPhone: z.string(), linkedAt: instantSchema })),
 });
 export type Child = z.infer<typeof childSchema>;
@@ -109,13 +115,16 @@ export const childRecordSchema = z.object({
   schoolId: identifierSchema,
   className: shortTextSchema,
   openingBalances: z.object({ wallet: openingBalanceSchema, transport: openingBalanceSchema }),
+  leftAt: dateSchema.nullish(),
 });
 export type ChildRecord = z.infer<typeof childRecordSchema>;
 
-export const linkRevocationRecordSchema = z.object({
+const linkRevocationSchema = z.object({
   childId: identifierSchema,
   phone: shortTextSchema
     .refine((text) => normalizePhone(text) !== null, 'must be a mobile phone number')
     .overwrite((text) => normalizePhone(text) ?? text),
 });
+
+export const linkRevocationRecordSchema = allowDeletion(linkRevocationSchema, linkRevocationSchema);
 export type LinkRevocationRecord = z.infer<typeof linkRevocationRecordSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allowDeletion } from './feed.ts';
 import { MAX_AGE, MAX_SLOT_CAPACITY } from './limits.ts';
 import {
   identifierSchema,
@@ -70,7 +71,7 @@ export const getClubRoute = {
   },
 } satisfies Route;
 
-export const clubRecordSchema = clubSchema
+const clubFieldsSchema = clubSchema
   .extend({ timeZone: timeZoneSchema.nullish() })
   .superRefine(({ ageMin, ageMax }, context) => {
     if (ageMax < ageMin) {
@@ -83,8 +84,12 @@ export const clubRecordSchema = clubSchema
     }
   });
 
-export const slotRecordSchema = slotSchema.extend({
+export const clubRecordSchema = allowDeletion(clubFieldsSchema, clubSchema.pick({ id: true }));
+
+const slotFieldsSchema = slotSchema.extend({
   clubId: identifierSchema,
   booked: placeCountSchema,
 });
-export type SlotRecord = z.infer<typeof slotRecordSchema>;
+export type SlotRecord = z.infer<typeof slotFieldsSchema>;
+
+export const slotRecordSchema = allowDeletion(slotFieldsSchema, slotSchema.pick({ id: true }));

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { createDateRangeSchema } from './dateRange.ts';
+import { allowDeletion, optionalTextSchema } from './feed.ts';
 import { MAX_LESSON_INDEX, MAX_MARK_LENGTH, MAX_RANGE_DAY_COUNT } from './limits.ts';
 import {
   dateSchema,
@@ -10,7 +12,6 @@ import {
   timeSchema,
 } from './primitives.ts';
 import { createListSchema, idParamsSchema, type Route } from './route.ts';
-import { shiftDate } from './wallClock.ts';
 
 const MARK_REQUIREMENT = `must be 1 to 5 or a non-numeric mark of up to ${MAX_MARK_LENGTH} characters`;
 
@@ -58,21 +59,10 @@ const gradeListSchema = createListSchema(gradeSchema).extend({
 });
 export type GradeList = z.infer<typeof gradeListSchema>;
 
-const dateRangeSchema = z
-  .object({ from: dateSchema, to: dateSchema })
-  .superRefine(({ from, to }, context) => {
-    if (context.issues.length === 0 && (to < from || to >= shiftDate(from, MAX_RANGE_DAY_COUNT))) {
-      context.addIssue({
-        code: 'custom',
-        path: ['to'],
-        input: to,
-        message: `must end a range of 1 to ${MAX_RANGE_DAY_COUNT} days`,
-      });
-    }
-  });
-export type DateRange = z.infer<typeof dateRangeSchema>;
-
-const rangeRequest = { params: idParamsSchema, querystring: dateRangeSchema };
+const rangeRequest = {
+  params: idParamsSchema,
+  querystring: createDateRangeSchema(MAX_RANGE_DAY_COUNT),
+};
 
 export const listGradesRoute = {
   method: 'GET',
@@ -104,21 +94,17 @@ export const listHomeworkRoute = {
   },
 } satisfies Route;
 
-// A record with `deleted: true` needs only its key.
-const upsertFlag = { deleted: z.literal(false).nullish() };
-const deletionFlag = { deleted: z.literal(true) };
+export const gradeRecordSchema = allowDeletion(
+  gradeSchema.extend({ workType: optionalTextSchema }),
+  gradeSchema.pick({ id: true }),
+);
 
-export const gradeRecordSchema = z.discriminatedUnion('deleted', [
-  gradeSchema.extend(upsertFlag),
-  gradeSchema.pick({ id: true }).extend(deletionFlag),
-]);
+export const lessonRecordSchema = allowDeletion(
+  lessonSchema.extend({ room: optionalTextSchema }),
+  lessonSchema.pick({ childId: true, date: true, index: true }),
+);
 
-export const lessonRecordSchema = z.discriminatedUnion('deleted', [
-  lessonSchema.extend(upsertFlag),
-  lessonSchema.pick({ childId: true, date: true, index: true }).extend(deletionFlag),
-]);
-
-export const homeworkRecordSchema = z.discriminatedUnion('deleted', [
-  homeworkSchema.extend(upsertFlag),
-  homeworkSchema.omit({ text: true }).extend(deletionFlag),
-]);
+export const homeworkRecordSchema = allowDeletion(
+  homeworkSchema,
+  homeworkSchema.omit({ text: true }),
+);

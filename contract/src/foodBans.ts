@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allowDeletion } from './feed.ts';
 import {
   identifierSchema,
   instantSchema,
@@ -8,7 +9,7 @@ import {
 } from './primitives.ts';
 import { createListSchema, idParamsSchema, NO_CONTENT, type Route } from './route.ts';
 
-export const menuItemRecordSchema = z.object({
+const menuItemFieldsSchema = z.object({
   id: identifierSchema,
   schoolId: identifierSchema,
   name: nameSchema,
@@ -16,7 +17,7 @@ export const menuItemRecordSchema = z.object({
   price: unsignedKopecksSchema,
   active: z.boolean(),
 });
-export type MenuItemRecord = z.infer<typeof menuItemRecordSchema>;
+export type MenuItemRecord = z.infer<typeof menuItemFieldsSchema>;
 
 const banSchema = z.object({
   isSynced: z.boolean(),
@@ -26,7 +27,7 @@ const banSchema = z.object({
 });
 export type Ban = z.infer<typeof banSchema>;
 
-const menuItemSchema = menuItemRecordSchema
+const menuItemSchema = menuItemFieldsSchema
   .omit({ schoolId: true })
   .extend({ ban: banSchema.nullable() });
 export type MenuItem = z.infer<typeof menuItemSchema>;
@@ -54,3 +55,8 @@ export const allowMenuItemRoute = {
   url: '/children/:id/bans/:menuItemId',
   schema: { summary: 'Remove a ban', params: banParamsSchema, response: NO_CONTENT },
 } satisfies Route;
+
+export const menuItemRecordSchema = allowDeletion(
+  menuItemFieldsSchema,
+  menuItemFieldsSchema.pick({ schoolId: true, id: true }),
+);

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { allowDeletion } from './feed.ts';
 import { dateSchema, identifierSchema, nameSchema, shortTextSchema } from './primitives.ts';
 import { createListSchema, idParamsSchema, type Route } from './route.ts';
 
-export const loanRecordSchema = z.object({
+const loanFieldsSchema = z.object({
   id: identifierSchema,
   childId: identifierSchema,
   title: nameSchema,
@@ -11,9 +12,9 @@ export const loanRecordSchema = z.object({
   dueAt: dateSchema,
   returnedAt: dateSchema.nullable().default(null),
 });
-export type LoanRecord = z.infer<typeof loanRecordSchema>;
+export type LoanRecord = z.infer<typeof loanFieldsSchema>;
 
-const loanSchema = loanRecordSchema
+const loanSchema = loanFieldsSchema
   .omit({ childId: true, returnedAt: true })
   .extend({ isOverdue: z.boolean() });
 export type LibraryLoan = z.infer<typeof loanSchema>;
@@ -27,3 +28,8 @@ export const listLoansRoute = {
     response: { 200: createListSchema(loanSchema) },
   },
 } satisfies Route;
+
+export const loanRecordSchema = allowDeletion(
+  loanFieldsSchema,
+  loanFieldsSchema.pick({ id: true }),
+);

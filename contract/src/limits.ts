@@ -7,6 +7,7 @@ export const MAX_YEAR = 2199;
 
 export const MIN_CARD_DIGIT_COUNT = 8;
 export const MAX_CARD_DIGIT_COUNT = 19;
+export const VISIBLE_DIGIT_COUNT = 4;
 
 export const MAX_AMOUNT_KOPECKS = 100_000_000;
 export const MAX_PURCHASE_ITEM_COUNT = 100;
@@ -15,6 +16,8 @@ export const MIN_TOP_UP_KOPECKS = 10_000;
 export const MAX_TOP_UP_KOPECKS = 1_500_000;
 export const TOP_UP_FEE_KOPECKS = 0;
 export const DEFAULT_LOW_BALANCE_THRESHOLD_KOPECKS = 20_000;
+
+export const MAX_PLANNED_ABSENCE_DAY_COUNT = 60;
 
 export const MAX_MARK_LENGTH = 8;
 export const MAX_LESSON_INDEX = 99;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { MAX_PUSH_TOKEN_LENGTH, MAX_READ_NOTIFICATION_COUNT } from './limits.ts';
-import { identifierSchema, instantSchema } from './primitives.ts';
+import { accountKindSchema, identifierSchema, instantSchema } from './primitives.ts';
 import { createPageSchema, cursorQuerySchema, NO_CONTENT, type Route } from './route.ts';
+import { transactionTypeSchema } from './transactions.ts';
 
 /** The Android notification channel that the app creates and the server addresses. */
 export const ANDROID_CHANNEL_ID = 'default';
@@ -9,17 +10,46 @@ export const ANDROID_CHANNEL_ID = 'default';
 /** What a push carries besides its text. `id` is the id of its inbox item. */
 export const pushDataSchema = z.object({
   id: z.string(),
-  type: z.enum(['entry', 'exit', 'spend', 'lowBalance', 'libraryDue', 'topup', 'parentLinked']),
+  type: z.enum([
+    'entry',
+    'exit',
+    'missedEntry',
+    'spend',
+    'lowBalance',
+    'libraryDue',
+    'topup',
+    'parentLinked',
+  ]),
   childId: z.string(),
+  occurredAt: instantSchema,
+  transactionId: z.string().nullable(),
+  transactionType: transactionTypeSchema.nullable(),
+  accountKind: accountKindSchema.nullable(),
 });
 export type PushData = z.infer<typeof pushDataSchema>;
 export type NotificationType = PushData['type'];
 
+/** A phone can hold a push from a server of any version, with an unknown type or fewer fields. */
+export const receivedPushDataSchema = pushDataSchema
+  .pick({ occurredAt: true, transactionId: true, accountKind: true })
+  .partial()
+  .extend({
+    id: z.string(),
+    type: z.string(),
+    childId: z.string(),
+    transactionType: z.string().nullish(),
+  });
+export type ReceivedPushData = z.infer<typeof receivedPushDataSchema>;
+
 const notificationSchema = pushDataSchema.extend({
+  title: z.string(),
+  detail: z.string(),
+  /** The title, the event's time and the detail as one text. */
   text: z.string(),
   createdAt: instantSchema,
   read: z.boolean(),
 });
+export type InboxItem = z.infer<typeof notificationSchema>;
 
 const inboxPageSchema = createPageSchema(notificationSchema).extend({ unreadCount: z.int() });
 export type InboxPage = z.infer<typeof inboxPageSchema>;

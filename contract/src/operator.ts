@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ignoreDiscriminatorCase, ignoreLetterCase } from './feed.ts';
 import {
   accountKindSchema,
   cardNumberSchema,
@@ -24,18 +25,26 @@ export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
 export const createdPaymentSchema = z.object({ providerRef: nameSchema, paymentUrl: urlSchema });
 export type CreatedPayment = z.infer<typeof createdPaymentSchema>;
 
-export const paymentRecordSchema = z.object({
+const paymentResultSchema = z.object({
   topUpId: identifierSchema,
   status: z.enum(['succeeded', 'failed']),
   amount: unsignedKopecksSchema,
   occurredAt: instantSchema,
 });
+
+export const paymentRecordSchema = paymentResultSchema.extend({
+  status: ignoreLetterCase(paymentResultSchema.shape.status),
+});
 export type PaymentRecord = z.infer<typeof paymentRecordSchema>;
 
-export const paymentStateSchema = z.discriminatedUnion('status', [
-  paymentRecordSchema,
-  z.object({ topUpId: identifierSchema, status: z.literal('pending') }),
-]);
+export const paymentStateSchema = ignoreDiscriminatorCase(
+  'status',
+  [...paymentResultSchema.shape.status.options, 'pending'],
+  z.discriminatedUnion('status', [
+    paymentResultSchema,
+    z.object({ topUpId: identifierSchema, status: z.literal('pending') }),
+  ]),
+);
 export type PaymentState = z.infer<typeof paymentStateSchema>;
 
 export const banListSchema = z.object({ menuItemIds: z.array(identifierSchema), version: z.int() });

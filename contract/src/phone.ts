@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { VISIBLE_DIGIT_COUNT } from './limits.ts';
 
 /** Returns the E.164 form of a mobile number, or null. A number without `+` is read as Russian. */
 export function normalizePhone(text: string): string | null {
@@ -9,4 +10,8 @@ export function normalizePhone(text: string): string | null {
 /** Groups the digits of an E.164 number for display. */
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
+export function maskPhone(phone: string): string {
+  return `••• ${phone.slice(-VISIBLE_DIGIT_COUNT)}`;
 }

@@ -27,7 +27,11 @@ export const textSchema = z
   .trim()
   .regex(/^[^\ud800-\udfff]*$/u, 'must be well-formed Unicode');
 
-export const identifierSchema = textSchema.min(1).max(MAX_IDENTIFIER_LENGTH);
+/** A safe integer means its decimal string. */
+export const identifierSchema = z.preprocess(
+  (value: string | number) => (Number.isSafeInteger(value) ? String(value) : value),
+  textSchema.min(1).max(MAX_IDENTIFIER_LENGTH),
+);
 export const shortTextSchema = textSchema.normalize().max(MAX_SHORT_TEXT_LENGTH);
 export const nameSchema = shortTextSchema.min(1);
 export const longTextSchema = textSchema.normalize().max(MAX_LONG_TEXT_LENGTH);

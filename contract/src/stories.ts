@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allowDeletion } from './feed.ts';
 import { MAX_STORY_PAGE_COUNT, PAGE_SIZE } from './limits.ts';
 import {
   identifierSchema,
@@ -9,7 +10,7 @@ import {
 } from './primitives.ts';
 import { createListSchema, idParamsSchema, NO_CONTENT, type Route } from './route.ts';
 
-export const storyRecordSchema = z.object({
+const storyFieldsSchema = z.object({
   id: identifierSchema,
   title: nameSchema,
   coverUrl: urlSchema,
@@ -19,9 +20,9 @@ export const storyRecordSchema = z.object({
     .max(MAX_STORY_PAGE_COUNT),
   publishedAt: instantSchema,
 });
-export type StoryRecord = z.infer<typeof storyRecordSchema>;
+export type StoryRecord = z.infer<typeof storyFieldsSchema>;
 
-const storySchema = storyRecordSchema.extend({ isSeen: z.boolean() });
+const storySchema = storyFieldsSchema.extend({ isSeen: z.boolean() });
 export type Story = z.infer<typeof storySchema>;
 
 export const listStoriesRoute = {
@@ -38,3 +39,8 @@ export const markStorySeenRoute = {
   url: '/stories/:id/seen',
   schema: { summary: 'Mark a story as seen', params: idParamsSchema, response: NO_CONTENT },
 } satisfies Route;
+
+export const storyRecordSchema = allowDeletion(
+  storyFieldsSchema,
+  storyFieldsSchema.pick({ id: true }),
+);

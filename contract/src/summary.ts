@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { attendanceDaySchema } from './attendance.ts';
+import { attendanceDaySchema, syncedThroughSchema } from './attendance.ts';
 import { dateSchema, instantSchema } from './primitives.ts';
 import { idParamsSchema, type Route } from './route.ts';
 import { topUpSchema } from './topUps.ts';
@@ -14,6 +14,7 @@ export type Lunch = z.infer<typeof lunchSchema>;
 
 const summarySchema = z.object({
   date: dateSchema,
+  syncedThrough: syncedThroughSchema,
   attendance: attendanceDaySchema,
   lunch: lunchSchema.nullable(),
   pendingTopUps: z.array(topUpSchema),

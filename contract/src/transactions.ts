@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ignoreDiscriminatorCase, ignoreLetterCase, optionalTextSchema } from './feed.ts';
 import { MAX_AMOUNT_KOPECKS, MAX_ITEM_QUANTITY, MAX_PURCHASE_ITEM_COUNT } from './limits.ts';
 import {
   accountKindSchema,
@@ -7,7 +8,6 @@ import {
   instantSchema,
   monthSchema,
   nameSchema,
-  shortTextSchema,
   unsignedKopecksSchema,
 } from './primitives.ts';
 import { createPageSchema, cursorQuerySchema, idParamsSchema, type Route } from './route.ts';
@@ -24,9 +24,11 @@ export function calculateItemsTotal(items: PurchaseItem[]): number {
   return items.reduce((total, item) => total + item.qty * item.price, 0);
 }
 
+export const transactionTypeSchema = z.enum(['purchase', 'transit', 'topup', 'refund']);
+
 const transactionSchema = z.object({
   id: z.string(),
-  type: z.enum(['purchase', 'transit', 'topup', 'refund']),
+  type: transactionTypeSchema,
   accountKind: accountKindSchema,
   amount: z.int(),
   place: z.string(),
@@ -85,33 +87,39 @@ const purchaseItemsSchema = z
 const cardRecordSchema = z.object({
   id: identifierSchema.nullish(),
   cardNumber: cardNumberSchema,
-  place: shortTextSchema,
+  place: optionalTextSchema,
   occurredAt: instantSchema,
 });
 
-export const transactionRecordSchema = z.discriminatedUnion('type', [
+const recordUnionSchema = z.discriminatedUnion('type', [
   cardRecordSchema.extend({ type: z.literal('purchase'), items: purchaseItemsSchema }),
   cardRecordSchema.extend({
     type: z.literal('transit'),
     amount: unsignedKopecksSchema,
-    accountKind: accountKindSchema.nullish(),
+    accountKind: ignoreLetterCase(accountKindSchema).nullish(),
   }),
   cardRecordSchema.extend({
     type: z.literal('topup'),
     amount: unsignedKopecksSchema,
-    accountKind: accountKindSchema,
+    accountKind: ignoreLetterCase(accountKindSchema),
   }),
   cardRecordSchema.extend({
     type: z.literal('refund'),
     amount: unsignedKopecksSchema,
-    accountKind: accountKindSchema,
-    refundedType: z.enum(['purchase', 'transit']),
+    accountKind: ignoreLetterCase(accountKindSchema),
+    refundedType: ignoreLetterCase(z.enum(['purchase', 'transit'])),
   }),
   cardRecordSchema.extend({
     type: z.literal('refusedPurchase'),
     items: purchaseItemsSchema,
-    reason: z.enum(['banned', 'insufficientFunds']),
+    reason: ignoreLetterCase(z.enum(['banned', 'insufficientFunds'])),
   }),
 ]);
+
+export const transactionRecordSchema = ignoreDiscriminatorCase(
+  'type',
+  recordUnionSchema.options.map(({ shape }) => shape.type.value),
+  recordUnionSchema,
+);
 export type TransactionRecord = z.infer<typeof transactionRecordSchema>;
 export type RefusedPurchaseRecord = Extract<TransactionRecord, { type: 'refusedPurchase' }>;

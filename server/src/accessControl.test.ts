@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { buildPurchaseRecord, CHILD, MENU_ITEM, TODAY } from '../../tests/support/records.ts';
 import { it } from '../../tests/support/server/fixtures.ts';
-import { OTHER_PHONE } from '../../tests/support/server/testServer.ts';
+import { OTHER_PHONE, PHONE } from '../../tests/support/server/testServer.ts';
 
 const DATE_RANGE = { from: TODAY, to: TODAY };
 const PARAMS = { id: CHILD.id, transactionId: 't1', menuItemId: MENU_ITEM.id };
@@ -50,6 +50,7 @@ it("refuses the feed token on every parent's route", async ({ server }) => {
 });
 
 it('answers an unlinked parent with 404 on every route about a child', async ({ server }) => {
+  await server.signInParent(PHONE, [CHILD]);
   const unlinkedParent = await server.signInParent(OTHER_PHONE);
 
   expect(await listRoutesNotAnswering(404, unlinkedParent, await listChildRoutes(server))).toEqual(

@@ -14,6 +14,7 @@ const VALID_RECORDS = {
   schools: records.SCHOOL,
   children: CHILD,
   'link-revocations': { childId: CHILD.id, phone: OTHER_PHONE },
+  heartbeats: records.buildHeartbeatRecord('14:00'),
   attendance: records.buildAttendanceRecord('in', '07:58'),
   transactions: records.buildPurchaseRecord(),
   payments: { topUpId: 'top-up-1', status: 'succeeded', amount: 1, occurredAt: NOW },

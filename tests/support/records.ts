@@ -59,6 +59,15 @@ export function buildAttendanceRecord(direction, time, overrides = {}) {
   return { id: `${direction}-${at}`, childId: CHILD.id, direction, at, gate: 'Main', ...fields };
 }
 
+/** Builds records from text such as `in 07:58, out 14:10`. */
+export function buildAttendanceRecords(text, overrides) {
+  return text.split(', ').map((event) => buildAttendanceRecord(...event.split(' '), overrides));
+}
+
+export function buildHeartbeatRecord(time, date) {
+  return { schoolId: SCHOOL.id, syncedThrough: buildInstant(time, date) };
+}
+
 /** Without overrides this is the operator's sample purchase, which has no `id`. */
 export function buildPurchaseRecord(overrides = {}) {
   const { price = BUCKWHEAT.price, ...fields } = overrides;
@@ -111,7 +120,7 @@ export const PUSH = {
   title: 'Balam',
   text: 'Text',
   ttlSeconds: 86_400,
-  data: { id: 'n1', type: 'entry', childId: CHILD.id },
+  data: { id: 'n1', type: 'entry', childId: CHILD.id, occurredAt: NOW },
 };
 
 export const MENU_ITEM = {
@@ -140,6 +149,15 @@ export const LESSON = {
   end: '09:00',
   room: '21',
 };
+
+/** Builds a day whose lessons run from 08:15 to 13:20. */
+export function buildLessonRecords(overrides = {}) {
+  return [
+    { ...LESSON, ...overrides },
+    { ...LESSON, index: 5, start: '12:40', end: '13:20', ...overrides },
+  ];
+}
+
 export const HOMEWORK = { childId: CHILD.id, date: TODAY, subject: 'Математика', text: '№ 412' };
 
 export function buildGradeRecords(values, overrides = {}) {

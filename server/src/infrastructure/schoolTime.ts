@@ -1,6 +1,7 @@
-import { getDatePart, getMonthPart } from '@balam/contract/wallClock';
+import { listDates, type DateRange } from '@balam/contract/dateRange';
+import { getDatePart, getMonthPart, shiftDate } from '@balam/contract/wallClock';
 import { tz, tzOffset } from '@date-fns/tz';
-import { addDays, addMinutes, addMonths, getDaysInMonth, parseISO } from 'date-fns';
+import { addMinutes, addMonths, getDaysInMonth, parseISO } from 'date-fns';
 import { LRUCache } from 'lru-cache';
 
 /** `start` is inclusive and `end` exclusive. */
@@ -12,7 +13,7 @@ export interface InstantRange {
 // Looking an offset up through Intl is slow, and offsets change only on quarter hours.
 const OFFSET_PERIOD_MS = 15 * 60_000;
 const offsetsByPeriod = new LRUCache<string, number>({ max: 20_000 });
-const rangesByDay = new LRUCache<string, InstantRange>({ max: 1000 });
+const instantsByWallClock = new LRUCache<string, Date>({ max: 20_000 });
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
@@ -42,15 +43,22 @@ export function getLocalMonth(instant: Date, timeZone: string): string {
   return getMonthPart(formatInstant(instant, timeZone));
 }
 
-export function getDayRange(date: string, timeZone: string): InstantRange {
-  const key = `${timeZone} ${date}`;
-  let range = rangesByDay.get(key);
-  if (!range) {
-    const start = parseISO(date, { in: tz(timeZone) });
-    range = { start: new Date(start), end: new Date(addDays(start, 1)) };
-    rangesByDay.set(key, range);
+/** Returns the instant at which the clocks of `timeZone` show the `HH:mm` `time` on `date`. */
+export function getLocalInstant(date: string, time: string, timeZone: string): Date {
+  const key = `${timeZone} ${date} ${time}`;
+  let instant = instantsByWallClock.get(key);
+  if (!instant) {
+    instant = new Date(parseISO(`${date}T${time}`, { in: tz(timeZone) }));
+    instantsByWallClock.set(key, instant);
   }
-  return range;
+  return instant;
+}
+
+export function getDayRange(date: string, timeZone: string): InstantRange {
+  return {
+    start: getLocalInstant(date, '00:00', timeZone),
+    end: getLocalInstant(shiftDate(date, 1), '00:00', timeZone),
+  };
 }
 
 export function getMonthRange(month: string, timeZone: string): InstantRange {
@@ -58,7 +66,10 @@ export function getMonthRange(month: string, timeZone: string): InstantRange {
   return { start: new Date(start), end: new Date(addMonths(start, 1)) };
 }
 
+export function getMonthDates(month: string): DateRange {
+  return { from: `${month}-01`, to: `${month}-${getDaysInMonth(parseISO(month))}` };
+}
+
 export function listMonthDates(month: string): string[] {
-  const dayCount = getDaysInMonth(parseISO(month));
-  return Array.from({ length: dayCount }, (_, index) => `${month}-${padNumber(index + 1)}`);
+  return listDates(getMonthDates(month));
 }

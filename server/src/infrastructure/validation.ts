@@ -8,7 +8,7 @@ export interface Violation {
   value: unknown;
 }
 
-type ValidationResult<Value> =
+export type ValidationResult<Value> =
   { isValid: true; value: Value } | { isValid: false; violations: Violation[] };
 
 const MAX_DESCRIBED_VIOLATION_COUNT = 3;

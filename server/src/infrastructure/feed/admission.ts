@@ -2,15 +2,19 @@ import { finished } from 'node:stream/promises';
 import type { onRequestHookHandler } from 'fastify';
 import pLimit from 'p-limit';
 import { ApiError, RATE_LIMITED } from '../http/errors.ts';
+import type { FeedStream } from './stream.ts';
 
 const MAX_SMALL_BODY_BYTES = 16 * 1024;
 // Together these leave parents a share of the connection pool and of the CPU.
 const MAX_CONCURRENT_SMALL_REQUEST_COUNT = 16;
 const MAX_CONCURRENT_LARGE_REQUEST_COUNT = 4;
+const MAX_CONCURRENT_SLOW_REQUEST_COUNT = 1;
 export const MAX_CONCURRENT_BATCH_COUNT =
-  MAX_CONCURRENT_SMALL_REQUEST_COUNT + MAX_CONCURRENT_LARGE_REQUEST_COUNT;
+  MAX_CONCURRENT_SLOW_REQUEST_COUNT +
+  MAX_CONCURRENT_SMALL_REQUEST_COUNT +
+  MAX_CONCURRENT_LARGE_REQUEST_COUNT;
 // A queued request must start well within the server's request timeout.
-const MAX_WAITING_REQUESTS_PER_SLOT = 32;
+const MAX_WAITING_REQUEST_COUNTS = { small: 512, large: 128, slow: 256 };
 
 const FEED_QUEUE_FULL = {
   ...RATE_LIMITED,
@@ -18,17 +22,22 @@ const FEED_QUEUE_FULL = {
 };
 
 /**
- * Creates a hook that queues feed requests before their bodies are read, which bounds memory.
+ * Creates each stream's hook, which queues feed requests before their bodies are read, which bounds memory.
  * Small requests have their own queue, so a bulk import does not delay live events.
  */
-export function createAdmissionHook(): onRequestHookHandler {
-  const limitSmallRequests = pLimit(MAX_CONCURRENT_SMALL_REQUEST_COUNT);
-  const limitLargeRequests = pLimit(MAX_CONCURRENT_LARGE_REQUEST_COUNT);
+export function createAdmissionHooks(): (stream: FeedStream) => onRequestHookHandler {
+  const queues = {
+    small: pLimit(MAX_CONCURRENT_SMALL_REQUEST_COUNT),
+    large: pLimit(MAX_CONCURRENT_LARGE_REQUEST_COUNT),
+    slow: pLimit(MAX_CONCURRENT_SLOW_REQUEST_COUNT),
+  };
 
-  return (request, reply, continueRequest) => {
-    const isSmall = Number(request.headers['content-length']) <= MAX_SMALL_BODY_BYTES;
-    const limitRequests = isSmall ? limitSmallRequests : limitLargeRequests;
-    if (limitRequests.pendingCount >= limitRequests.concurrency * MAX_WAITING_REQUESTS_PER_SLOT) {
+  return (stream) => (request, reply, continueRequest) => {
+    const size =
+      Number(request.headers['content-length']) <= MAX_SMALL_BODY_BYTES ? 'small' : 'large';
+    const queueName = stream.isSlow ? 'slow' : size;
+    const limitRequests = queues[queueName];
+    if (limitRequests.pendingCount >= MAX_WAITING_REQUEST_COUNTS[queueName]) {
       throw new ApiError(FEED_QUEUE_FULL, { retryAfterSeconds: 1 });
     }
 

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { ServerContext } from '../context.ts';
 import type { HttpApp } from '../http/app.ts';
 import { ValidationError } from '../http/errors.ts';
-import { createAdmissionHook, MAX_CONCURRENT_BATCH_COUNT } from './admission.ts';
+import { createAdmissionHooks, MAX_CONCURRENT_BATCH_COUNT } from './admission.ts';
 import { ingestBatch } from './ingestion.ts';
 import type { FeedStream } from './stream.ts';
 
@@ -28,7 +28,7 @@ export function registerFeedRoutes(
   context: ServerContext,
   streams: FeedStream[],
 ): void {
-  const admitRequest = createAdmissionHook();
+  const getAdmissionHook = createAdmissionHooks();
   // A batch continues after its client disconnects and frees the admission slot.
   const limitBatches = pLimit(MAX_CONCURRENT_BATCH_COUNT);
 
@@ -39,7 +39,7 @@ export function registerFeedRoutes(
       config: { access: 'operator' },
       bodyLimit: MAX_FEED_BODY_BYTES,
       schema: { summary: `Ingest ${stream.name} records`, response: { 200: feedResultSchema } },
-      onRequest: admitRequest,
+      onRequest: getAdmissionHook(stream),
       handler: ({ body }) => limitBatches(ingestBatch, context, stream, listInputs(body)),
     });
   }

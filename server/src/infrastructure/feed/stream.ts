@@ -22,6 +22,13 @@ export interface FeedBatch {
 export interface FeedStream<FeedRecord = unknown> {
   name: string;
   recordSchema: z.ZodType<FeedRecord>;
+  /** Without this, a record with `deleted: true` is rejected. */
+  acceptsDeletions?: boolean;
+  /**
+   * Set where each record takes long. Its requests queue apart from live events, and commit a few
+   * records at a time so that they hold locks only briefly.
+   */
+  isSlow?: boolean;
   /** Applies one or more valid records in array order and returns one outcome for each. */
   ingestRecords(records: FeedRecord[], batch: FeedBatch): Promise<RecordOutcome[]>;
 }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { partition } from 'es-toolkit';
-import type { Insertable } from 'kysely';
+import { omit, partition } from 'es-toolkit';
+import type { Insertable, Updateable } from 'kysely';
 import type { z } from 'zod';
 import { upsertRows } from '../database/bulkWrite.ts';
 import type { Tables } from '../database/tables/index.ts';
@@ -19,11 +19,14 @@ interface UpsertStreamOptions<FeedRecord, Table extends keyof Tables> {
   keyColumns: (keyof Tables[Table] & string)[];
   /** A column that must hold the `id` of a row in another table. */
   reference?: { column: keyof Tables[Table] & string; table: keyof Tables };
-  buildRow: (record: FeedRecord) => Insertable<Tables[Table]> | Deletion<Table>;
+  buildRow: (record: Exclude<FeedRecord, { deleted: true }>) => Insertable<Tables[Table]>;
+  /** What a record with `deleted: true` does to its row. Without this, it is rejected. */
+  deletion?: 'removeRow' | { setColumns: Updateable<Tables[Table]> };
+  /** Runs after the rows are written, when the batch has deleted any. */
+  onDeleted?: (records: FeedRecord[], batch: FeedBatch) => Promise<void>;
 }
 
-/** The key columns of a row to delete. */
-type Deletion<Table extends keyof Tables> = Partial<Insertable<Tables[Table]>> & { deleted: true };
+const ABSENT_ROW: Row = { deleted: true };
 
 function isDeletion(row: Row): boolean {
   return row.deleted === true;
@@ -34,7 +37,7 @@ function normalizeValue(value: unknown): unknown {
   return typeof value === 'boolean' ? Number(value) : value;
 }
 
-function isAlreadyApplied(row: Row, currentRow: Row = { deleted: true }): boolean {
+function isAlreadyApplied(row: Row, currentRow: Row): boolean {
   if (isDeletion(row) || isDeletion(currentRow)) return isDeletion(row) && isDeletion(currentRow);
   return Object.keys(row).every((column) =>
     isDeepStrictEqual(normalizeValue(row[column]), normalizeValue(currentRow[column])),
@@ -42,20 +45,29 @@ function isAlreadyApplied(row: Row, currentRow: Row = { deleted: true }): boolea
 }
 
 /** Creates a stream whose records replace or delete whole rows of one table. */
-export function createUpsertStream<FeedRecord, Table extends keyof Tables>(
+export function createUpsertStream<FeedRecord extends Row, Table extends keyof Tables>(
   options: UpsertStreamOptions<FeedRecord, Table>,
 ): FeedStream<FeedRecord> {
-  const { name, recordSchema, table, keyColumns, reference, buildRow } = options;
+  const { name, recordSchema, table, keyColumns, reference, buildRow, deletion, onDeleted } =
+    options;
 
   function serializeKey(row: Row): string {
     return JSON.stringify(keyColumns.map((column) => row[column]));
   }
 
-  async function ingestRecords(
-    records: FeedRecord[],
-    { transaction }: FeedBatch,
-  ): Promise<RecordOutcome[]> {
-    const rows = records.map(buildRow) as Row[];
+  function convertRecord(record: FeedRecord): Row {
+    if (isDeletion(record)) return record;
+    return omit(buildRow(record as Exclude<FeedRecord, { deleted: true }>) as Row, ['deleted']);
+  }
+
+  function getNextRow(row: Row, currentRow: Row): Row {
+    const keepsRow = isDeletion(row) && !isDeletion(currentRow) && typeof deletion === 'object';
+    return keepsRow ? { ...currentRow, ...deletion.setColumns } : row;
+  }
+
+  async function ingestRecords(records: FeedRecord[], batch: FeedBatch): Promise<RecordOutcome[]> {
+    const { transaction } = batch;
+    const rows = records.map(convertRecord);
     const knownIds =
       reference &&
       (await findKnownIds(
@@ -72,10 +84,10 @@ export function createUpsertStream<FeedRecord, Table extends keyof Tables>(
         return rejectUnknownReference(reference.column, String(row[reference.column]));
       }
       const key = serializeKey(row);
-      if (isAlreadyApplied(row, changedRowsByKey.get(key) ?? storedRowsByKey.get(key))) {
-        return 'duplicate';
-      }
-      changedRowsByKey.set(key, row);
+      const currentRow = changedRowsByKey.get(key) ?? storedRowsByKey.get(key) ?? ABSENT_ROW;
+      const nextRow = getNextRow(row, currentRow);
+      if (isAlreadyApplied(nextRow, currentRow)) return 'duplicate';
+      changedRowsByKey.set(key, nextRow);
       return 'accepted';
     });
 
@@ -87,8 +99,13 @@ export function createUpsertStream<FeedRecord, Table extends keyof Tables>(
     const columns = Object.keys(upserts[0] ?? {}) as typeof keyColumns;
     await deleteRowsByKey(transaction, table, keyColumns, deletions);
     await upsertRows(transaction, table, upserts as Insertable<Tables[Table]>[], columns);
+
+    const deletedRecords = records.filter(
+      (record, index) => isDeletion(record) && outcomes[index] === 'accepted',
+    );
+    if (deletedRecords.length > 0) await onDeleted?.(deletedRecords, batch);
     return outcomes;
   }
 
-  return { name, recordSchema, ingestRecords };
+  return { name, recordSchema, acceptsDeletions: deletion !== undefined, ingestRecords };
 }

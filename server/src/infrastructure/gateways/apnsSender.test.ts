@@ -63,7 +63,7 @@ it('addresses the device with a signed provider token', async () => {
 
 it.each([
   [400, 'BadDeviceToken', 'refused'],
-  [403, 'InvalidProviderToken', 'refused'],
+  [403, 'InvalidProviderToken', 'unauthorized'],
   [403, 'ExpiredProviderToken', 'retry'],
   [429, 'TooManyRequests', 'retry'],
   [500, 'InternalServerError', 'retry'],

@@ -41,10 +41,9 @@ function classifyFailure({ status = 0, response, error }: ResponseFailure): Push
   }
   // node-apn omits `response` for network errors, and for ExpiredProviderToken after re-signing.
   const isTemporary = !response || status < 400 || status === 429 || status >= 500;
-  return {
-    status: isTemporary ? 'retry' : 'refused',
-    reason: `${status} ${response?.reason ?? error?.message}`,
-  };
+  const reason = `${status} ${response?.reason ?? error?.message}`;
+  if (isTemporary) return { status: 'retry', reason };
+  return { status: status === 403 ? 'unauthorized' : 'refused', reason };
 }
 
 export function createApnsSender({

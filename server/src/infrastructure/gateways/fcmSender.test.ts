@@ -40,7 +40,10 @@ it('posts a notification message whose data.body is a JSON string', async () => 
   expect(JSON.parse(requests[0].body).message).toEqual({
     token: 'token-1',
     notification: { title: 'Balam', body: 'Text' },
-    data: { body: '{"id":"n1","type":"entry","childId":"child-1"}', tag: 'n1' },
+    data: {
+      body: '{"id":"n1","type":"entry","childId":"child-1","occurredAt":"2025-03-04T15:00:00+03:00"}',
+      tag: 'n1',
+    },
     android: { priority: 'HIGH', ttl: '86400s', notification: { channelId: 'default', tag: 'n1' } },
   });
 });
@@ -49,7 +52,7 @@ it.each([
   [404, 'tokenInvalid', buildErrorBody('UNREGISTERED')],
   [400, 'tokenInvalid', buildErrorBody('INVALID_ARGUMENT')],
   [400, 'refused', buildErrorBody('INVALID_ARGUMENT', BAD_REQUEST_DETAIL)],
-  [403, 'refused', buildErrorBody('SENDER_ID_MISMATCH')],
+  [403, 'unauthorized', buildErrorBody('SENDER_ID_MISMATCH')],
   [503, 'retry', buildErrorBody('UNAVAILABLE')],
   [404, 'retry', '<html>'],
   [200, 'retry', '<html>'],

@@ -52,7 +52,8 @@ function classifyFailure(statusCode: number, body: string, retryAfterHeader: unk
       retryAfterSeconds: Number(retryAfterHeader) || DEFAULT_RETRY_AFTER_SECONDS,
     };
   }
-  return { status: [400, 401, 403].includes(statusCode) ? 'refused' : 'retry', reason };
+  if (statusCode === 401 || statusCode === 403) return { status: 'unauthorized', reason };
+  return { status: statusCode === 400 ? 'refused' : 'retry', reason };
 }
 
 export function createFcmSender({

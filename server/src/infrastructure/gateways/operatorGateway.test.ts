@@ -30,7 +30,7 @@ it('resolves with null for an unknown card', async () => {
   expect(await gateway.verifyCard(CREDENTIALS)).toBeNull();
 });
 
-it.each([{ status: 500 }, { status: 429 }, { body: '<html>' }, { body: { childId: 7 } }])(
+it.each([{ status: 500 }, { status: 429 }, { body: '<html>' }, { body: { childId: null } }])(
   'reports %j as OPERATOR_UNAVAILABLE',
   async (response) => {
     const { gateway } = await connectGateway(response);

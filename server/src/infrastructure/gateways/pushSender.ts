@@ -13,6 +13,8 @@ export type PushResult =
   | { status: 'sent' }
   | { status: 'retry'; reason: string; retryAfterSeconds?: number }
   | { status: 'refused'; reason: string }
+  /** The platform refused the server's credentials, which can be corrected before the push expires. */
+  | { status: 'unauthorized'; reason: string }
   | { status: 'tokenInvalid'; invalidSince?: Date };
 
 export interface PushSender {

@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { validateInput } from '../validation.ts';
 import { handleError } from './errorHandler.ts';
 import { ApiError, NOT_FOUND, ValidationError } from './errors.ts';
+import { registerJsonParser } from './jsonBody.ts';
 
 export type HttpApp = FastifyInstance<
   RawServerDefault,
@@ -33,9 +34,6 @@ export function createHttpApp(logger: FastifyBaseLogger, trustProxy: string): Ht
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
     exposeHeadRoutes: false,
-    // Unknown fields are ignored, so one record with such a key must not fail its whole batch.
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
     return503OnClosing: false,
     trustProxy,
     bodyLimit: MAX_PARENT_BODY_BYTES,
@@ -45,7 +43,7 @@ export function createHttpApp(logger: FastifyBaseLogger, trustProxy: string): Ht
   }).withTypeProvider<ZodTypeProvider>();
 
   app.register(helmet);
-  app.removeContentTypeParser('text/plain');
+  registerJsonParser(app);
   // The serializer writes only the fields that the contract names.
   app.setSerializerCompiler<z.ZodType>(({ schema }) =>
     buildSerializer(

@@ -1,8 +1,7 @@
 import type { ServerContext } from '../context.ts';
-import { insertRows } from '../database/bulkWrite.ts';
 import { buildInCondition } from '../database/conditions.ts';
+import type { Database } from '../database/connection.ts';
 import type { Tables } from '../database/tables/index.ts';
-import type { DatabaseTransaction } from '../database/transaction.ts';
 import { calculateRetryTime, type BackoffPolicy } from './backoff.ts';
 import type { OutboxConsumer } from './worker.ts';
 
@@ -14,13 +13,14 @@ export type OperatorCall = (context: ServerContext, subjectId: string) => Promis
 const MAX_CONCURRENT_CALL_COUNT = 20;
 const BACKOFF: BackoffPolicy = { initialDelayMs: 2000, maxDelayMs: 120_000 };
 
-export function enqueueOperatorCall(
-  transaction: DatabaseTransaction,
+/** Replaces the subject's queued call. The row gets a new id, so a call in flight cannot finish it. */
+export async function enqueueOperatorCall(
+  database: Database,
   channel: OperatorChannel,
   subjectId: string,
   dueAt: Date,
 ): Promise<void> {
-  return insertRows(transaction, 'operatorOutbox', [{ channel, subjectId, dueAt }]);
+  await database.replaceInto('operatorOutbox').values({ channel, subjectId, dueAt }).execute();
 }
 
 /** Creates a consumer that retries `callOperator` with backoff and no limit on attempts. */

@@ -31,7 +31,11 @@ export function claimOutboxRows(
 
     await transaction
       .updateTable(table)
-      .set({ dueAt: addMilliseconds(now, LEASE_DURATION_MS), attemptCount: sql`attemptCount + 1` })
+      .set({
+        dueAt: addMilliseconds(now, LEASE_DURATION_MS),
+        attemptCount: sql`attemptCount + 1`,
+        isLeased: true,
+      })
       .where(buildInCondition('id', rowIds))
       .execute();
     return rowIds;
@@ -56,7 +60,7 @@ export async function rescheduleOutboxRows(
   const branches = [...dueTimesById].map(([id, dueAt]) => sql`WHEN ${id} THEN ${dueAt}`);
   await database
     .updateTable(table)
-    .set({ dueAt: sql`CASE id ${sql.join(branches, sql` `)} END` })
+    .set({ dueAt: sql`CASE id ${sql.join(branches, sql` `)} END`, isLeased: false })
     .where(buildInCondition('id', [...dueTimesById.keys()]))
     .execute();
 }

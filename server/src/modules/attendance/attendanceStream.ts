@@ -1,75 +1,113 @@
 import { attendanceRecordSchema, type AttendanceRecord } from '@balam/contract/attendance';
+import { addMinutes, subYears } from 'date-fns';
+import { compact, difference, differenceWith, groupBy, uniq } from 'es-toolkit';
 import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import {
-  isTooFarInFuture,
-  rejectFutureInstant,
   rejectUnknownReference,
   type FeedBatch,
   type FeedStream,
   type RecordOutcome,
+  type Rejection,
 } from '../../infrastructure/feed/stream.ts';
+import { deleteRowsByKey } from '../../infrastructure/feed/upsertQueries.ts';
+import { getDayRange, getLocalDate } from '../../infrastructure/schoolTime.ts';
 import { lockChildren } from '../children/locking.ts';
-import { notifyLinkedParents, type ChildEvent } from '../notifications/creation.ts';
-import { listMatchingRows, type AttendanceRow } from './queries.ts';
-import { getEpochMinute } from './rules.ts';
+import { findChildTimeZones } from '../children/queries.ts';
+import { listLessonHours } from '../diary/queries.ts';
+import { applyRecord, hasSameKey, type DayEdit } from './dayEdit.ts';
+import { getDayKey } from './days.ts';
+import { notifyAboutChanges } from './eventNotifications.ts';
+import { listEventRows } from './eventQueries.ts';
 
-function buildRow({ childId, direction, at, gate }: AttendanceRecord): AttendanceRow {
-  const occurredAt = new Date(at);
-  return { childId, direction, gate, occurredAt, epochMinute: getEpochMinute(occurredAt) };
+const MAX_MINUTES_AHEAD = 15;
+const MAX_AGE_YEARS = 10;
+
+type DayAddress = Pick<DayEdit, 'childId' | 'date' | 'timeZone'>;
+
+/** A deletion is exempt, so that a stored event with a wrong time can be removed. */
+function checkClock({ at, deleted }: AttendanceRecord, now: Date): Rejection | null {
+  const instant = new Date(at);
+  const isPlausible =
+    instant <= addMinutes(now, MAX_MINUTES_AHEAD) && instant >= subYears(now, MAX_AGE_YEARS);
+  if (isPlausible || deleted) return null;
+
+  const requirement = `must be at most ${MAX_MINUTES_AHEAD} minutes after and ${MAX_AGE_YEARS} years before the server's clock, ${now.toISOString()} (check the turnstile's clock)`;
+  return { code: 'INVALID_RECORD', violations: [{ field: 'at', requirement, value: at }] };
 }
 
-function buildChildEvent({ childId, direction, at }: AttendanceRecord): ChildEvent {
-  return { childId, details: { type: direction === 'in' ? 'entry' : 'exit', at } };
+/** Reads one date at a time, so that an import does not read the days between its records. */
+async function loadDays(
+  transaction: DatabaseTransaction,
+  addresses: DayAddress[],
+): Promise<Map<string, DayEdit>> {
+  const daysByKey = new Map<string, DayEdit>();
+  for (const group of Object.values(
+    groupBy(addresses, ({ date, timeZone }) => `${date} ${timeZone}`),
+  )) {
+    const { date, timeZone } = group[0] as DayAddress;
+    const childIds = uniq(group.map(({ childId }) => childId));
+    const eventRows = await listEventRows(transaction, childIds, getDayRange(date, timeZone));
+    const lessonHours = await listLessonHours(transaction, childIds, { from: date, to: date });
+    const rowsByDay = groupBy(eventRows, ({ childId }) => getDayKey({ childId, date }));
+    const lessonHoursByDay = groupBy(lessonHours, getDayKey);
+
+    for (const address of group) {
+      const key = getDayKey(address);
+      const storedRows = rowsByDay[key] ?? [];
+      daysByKey.set(key, {
+        ...address,
+        lessonHours: lessonHoursByDay[key]?.[0],
+        storedRows,
+        rows: storedRows,
+        changes: [],
+      });
+    }
+  }
+  return daysByKey;
 }
 
-function getMergeKey({ childId, epochMinute, direction }: AttendanceRow): string {
-  return `${epochMinute} ${direction} ${childId}`;
-}
-
-/** Equal instants are ordered by gate, so that a merge does not depend on arrival order. */
-function isLater(row: AttendanceRow, otherRow: AttendanceRow): boolean {
-  const differenceMs = row.occurredAt.getTime() - otherRow.occurredAt.getTime();
-  return differenceMs === 0 ? row.gate > otherRow.gate : differenceMs > 0;
+async function saveDays(transaction: DatabaseTransaction, days: DayEdit[]): Promise<void> {
+  const deletedRows = days.flatMap((day) => differenceWith(day.storedRows, day.rows, hasSameKey));
+  const changedRows = days.flatMap((day) => difference(day.rows, day.storedRows));
+  await deleteRowsByKey(
+    transaction,
+    'attendanceEvents',
+    ['childId', 'epochMinute', 'direction'],
+    deletedRows,
+  );
+  await upsertRows(transaction, 'attendanceEvents', changedRows, ['occurredAt', 'gate']);
 }
 
 async function ingestAttendanceEvents(
   records: AttendanceRecord[],
   { transaction, now }: FeedBatch,
 ): Promise<RecordOutcome[]> {
-  const knownChildIds = await lockChildren(
-    transaction,
-    records.map((record) => record.childId),
-  );
-  const storedRows = await listMatchingRows(transaction, records.map(buildRow));
-  const storedRowsByKey = new Map(storedRows.map((row) => [getMergeKey(row), row]));
-  const changedRowsByKey = new Map<string, AttendanceRow>();
+  const childIds = records.map((record) => record.childId);
+  const lockedChildIds = await lockChildren(transaction, childIds);
+  const timeZonesByChild = await findChildTimeZones(transaction, [...lockedChildIds]);
+  const addresses = records.map(({ childId, at }) => {
+    const timeZone = timeZonesByChild.get(childId);
+    return timeZone ? { childId, timeZone, date: getLocalDate(new Date(at), timeZone) } : null;
+  });
+  const daysByKey = await loadDays(transaction, compact(addresses));
 
-  const outcomes = records.map((record): RecordOutcome => {
-    if (isTooFarInFuture(record.at, now)) return rejectFutureInstant('at', record.at);
-    if (!knownChildIds.has(record.childId)) {
-      return rejectUnknownReference('childId', record.childId);
-    }
-
-    const row = buildRow(record);
-    const key = getMergeKey(row);
-    const currentRow = changedRowsByKey.get(key) ?? storedRowsByKey.get(key);
-    if (!currentRow || isLater(row, currentRow)) changedRowsByKey.set(key, row);
-    return currentRow ? 'duplicate' : 'accepted';
+  const outcomes = records.map((record, index) => {
+    const address = addresses[index];
+    const day = address && daysByKey.get(getDayKey(address));
+    if (!day) return rejectUnknownReference('childId', record.childId);
+    return checkClock(record, now) ?? applyRecord(day, record);
   });
 
-  await upsertRows(
-    transaction,
-    'attendanceEvents',
-    [...changedRowsByKey.values()],
-    ['occurredAt', 'gate'],
-  );
-  const acceptedRecords = records.filter((_, index) => outcomes[index] === 'accepted');
-  await notifyLinkedParents(transaction, acceptedRecords.map(buildChildEvent), now);
+  const days = [...daysByKey.values()];
+  await saveDays(transaction, days);
+  await notifyAboutChanges(transaction, days, now);
   return outcomes;
 }
 
 export const attendanceStream: FeedStream<AttendanceRecord> = {
   name: 'attendance',
   recordSchema: attendanceRecordSchema,
+  acceptsDeletions: true,
   ingestRecords: ingestAttendanceEvents,
 };

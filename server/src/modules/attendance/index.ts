@@ -1,8 +1,9 @@
 import type { Feature } from '../../infrastructure/feature.ts';
 import { attendanceStream } from './attendanceStream.ts';
+import { heartbeatsStream } from './heartbeatsStream.ts';
 import { registerAttendanceRoutes } from './routes.ts';
 
 export const attendanceFeature: Feature = {
   registerRoutes: registerAttendanceRoutes,
-  feedStreams: [attendanceStream],
+  feedStreams: [attendanceStream, heartbeatsStream],
 };

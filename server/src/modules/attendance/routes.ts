@@ -1,21 +1,32 @@
-import { getAttendanceRoute } from '@balam/contract/attendance';
+import {
+  cancelAbsenceRoute,
+  getAttendanceRoute,
+  planAbsenceRoute,
+} from '@balam/contract/attendance';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { HttpApp } from '../../infrastructure/http/app.ts';
-import { getLocalMonth, getMonthRange } from '../../infrastructure/schoolTime.ts';
-import { listAttendanceEvents } from './queries.ts';
-import { buildAttendanceMonth } from './rules.ts';
+import { cancelAbsence, planAbsence } from './marks.ts';
+import { getAttendanceMonth } from './month.ts';
 
-export function registerAttendanceRoutes(app: HttpApp, { database, clock }: ServerContext): void {
+export function registerAttendanceRoutes(app: HttpApp, context: ServerContext): void {
   app.route({
     ...getAttendanceRoute,
-    handler: async ({ child, query }) => {
-      const month = query.month ?? getLocalMonth(clock.getNow(), child.timeZone);
-      const events = await listAttendanceEvents(
-        database,
-        child,
-        getMonthRange(month, child.timeZone),
-      );
-      return buildAttendanceMonth(month, events);
+    handler: ({ child, query }) => getAttendanceMonth(context, child, query.month),
+  });
+
+  app.route({
+    ...planAbsenceRoute,
+    handler: async ({ child, body }, reply) => {
+      await planAbsence(context.database, child.id, body);
+      reply.code(204);
+    },
+  });
+
+  app.route({
+    ...cancelAbsenceRoute,
+    handler: async ({ child, query }, reply) => {
+      await cancelAbsence(context.database, child.id, query);
+      reply.code(204);
     },
   });
 }

@@ -12,6 +12,7 @@ export interface LinkedChild {
   birthDate: string;
   schoolId: string;
   timeZone: string;
+  syncedThrough: Date | null;
 }
 
 declare module 'fastify' {
@@ -31,7 +32,7 @@ export async function requireLinkedChild(
     .selectFrom('parentChildren')
     .innerJoin('children', 'children.id', 'parentChildren.childId')
     .innerJoin('schools', 'schools.id', 'children.schoolId')
-    .select(['children.id', 'cardNumber', 'birthDate', 'schoolId', 'timeZone'])
+    .select(['children.id', 'cardNumber', 'birthDate', 'schoolId', 'timeZone', 'syncedThrough'])
     .where('childId', '=', childId)
     .where('parentId', '=', parentId)
     .executeTakeFirst();

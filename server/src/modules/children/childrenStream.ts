@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { childRecordSchema, type ChildRecord } from '@balam/contract/children';
 import { accountKindSchema } from '@balam/contract/primitives';
+import type { Insertable } from 'kysely';
 import { insertRows, upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import {
@@ -13,7 +14,7 @@ import {
 import { findKnownIds } from '../../infrastructure/feed/upsertQueries.ts';
 import { findCardOwners } from './cardQueries.ts';
 import { lockChildren } from './locking.ts';
-import { findChildren } from './queries.ts';
+import { findChildren, saveFormerTimeZones } from './queries.ts';
 
 const MUTABLE_COLUMNS = [
   'cardNumber',
@@ -22,7 +23,15 @@ const MUTABLE_COLUMNS = [
   'birthDate',
   'schoolId',
   'className',
+  'leftAt',
 ] satisfies (keyof Tables['children'])[];
+
+function buildChildRow(
+  { openingBalances, leftAt = null, ...fields }: ChildRecord,
+  storedChild?: Tables['children'],
+): Tables['children'] {
+  return { ...fields, leftAt, openingBalancesAt: storedChild?.openingBalancesAt ?? null };
+}
 
 function buildAccountRows({ id, openingBalances }: ChildRecord, now: Date): Tables['accounts'][] {
   return accountKindSchema.options.map((kind) => ({
@@ -55,14 +64,15 @@ async function ingestChildren(
 
   const newChildren: Tables['children'][] = [];
   const changedChildren: Tables['children'][] = [];
-  const newCards: Tables['cards'][] = [];
+  const movedChildIds: string[] = [];
+  const newCards: Insertable<Tables['cards']>[] = [];
   const newAccounts: Tables['accounts'][] = [];
 
   const outcomes = records.map((record): RecordOutcome => {
-    const { openingBalances: _, ...child } = record;
+    const storedChild = children.get(record.id);
+    const child = buildChildRow(record, storedChild);
     if (!schoolIds.has(child.schoolId)) return rejectUnknownReference('schoolId', child.schoolId);
 
-    const storedChild = children.get(child.id);
     const cardOwnerId = cardOwners.get(child.cardNumber);
     if (cardOwnerId === undefined) {
       cardOwners.set(child.cardNumber, child.id);
@@ -82,6 +92,7 @@ async function ingestChildren(
     children.set(child.id, child);
     if (storedChild) {
       changedChildren.push(child);
+      if (child.schoolId !== storedChild.schoolId) movedChildIds.push(child.id);
     } else {
       newChildren.push(child);
       newAccounts.push(...buildAccountRows(record, now));
@@ -95,6 +106,7 @@ async function ingestChildren(
     'children',
     newChildren.sort((left, right) => (left.id < right.id ? -1 : 1)),
   );
+  await saveFormerTimeZones(transaction, movedChildIds);
   await upsertRows(transaction, 'children', changedChildren, MUTABLE_COLUMNS);
   await insertRows(transaction, 'cards', newCards);
   await insertRows(transaction, 'accounts', newAccounts);

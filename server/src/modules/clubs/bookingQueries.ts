@@ -74,3 +74,26 @@ export async function changeBookingStatus(
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
+
+/** Rejects the active bookings of the clubs or slots with `ids`, except those that have started. */
+export async function rejectUpcomingBookings(
+  database: Database,
+  column: 'clubId' | 'slotId',
+  ids: string[],
+  now: Date,
+): Promise<void> {
+  const bookings = await database
+    .selectFrom('bookings')
+    .innerJoin('clubSlots', 'clubSlots.id', 'bookings.slotId')
+    .select('bookings.id')
+    .where(buildInCondition(column, ids))
+    .where('startsAt', '>', now)
+    .execute();
+  const bookingIds = bookings.map(({ id }) => id);
+  await database
+    .updateTable('bookings')
+    .set({ status: 'rejected' })
+    .where(buildInCondition('id', bookingIds))
+    .where(buildInCondition('status', ACTIVE_STATUSES))
+    .execute();
+}

@@ -6,21 +6,33 @@ import {
   type FeedStream,
   type RecordOutcome,
 } from '../../infrastructure/feed/stream.ts';
-import type { OperatorCall } from '../../infrastructure/outbox/operatorOutbox.ts';
+import {
+  enqueueOperatorCall,
+  type OperatorCall,
+} from '../../infrastructure/outbox/operatorOutbox.ts';
 import { ACTIVE_STATUSES, changeBookingStatus, findBooking } from './bookingQueries.ts';
 
-export const sendBooking: OperatorCall = async ({ database, operatorGateway }, bookingId) => {
+export const sendBooking: OperatorCall = async (
+  { database, clock, operatorGateway },
+  bookingId,
+) => {
   const booking = await findBooking(database, bookingId);
   if (booking?.status !== 'requested' && booking?.status !== 'cancelled') return 'done';
 
   const { slotId, childId, status } = booking;
-  const operatorResult = await operatorGateway.sendBooking(bookingId, { slotId, childId, status });
-  if (operatorResult === 'refused') {
-    await changeBookingStatus(database, bookingId, ['requested'], 'rejected');
+  try {
+    const result = await operatorGateway.sendBooking(bookingId, { slotId, childId, status });
+    if (result === 'refused') {
+      await changeBookingStatus(database, bookingId, ['requested'], 'rejected');
+    }
+    return 'done';
+  } finally {
+    // A cancellation can overtake this request, so the operator gets it again afterwards.
+    const currentBooking = await findBooking(database, bookingId);
+    if (status === 'requested' && currentBooking?.status === 'cancelled') {
+      await enqueueOperatorCall(database, 'booking', bookingId, clock.getNow());
+    }
   }
-
-  // A cancellation can arrive before this call, so a status that changed meanwhile is sent again.
-  return (await findBooking(database, bookingId))?.status === status ? 'done' : 'retry';
 };
 
 async function applyBookingRecord(

@@ -1,4 +1,6 @@
 import type { Club, ClubFilter } from '@balam/contract/clubs';
+import type { Selectable } from 'kysely';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
@@ -12,7 +14,8 @@ export function listClubs(
 ): Promise<Club[]> {
   let query = database
     .selectFrom('clubs')
-    .select(['id', 'name', 'category', 'ageMin', 'ageMax', 'address', 'lat', 'lon', 'description']);
+    .select(['id', 'name', 'category', 'ageMin', 'ageMax', 'address', 'lat', 'lon', 'description'])
+    .where('isDeleted', '=', 0);
   for (const word of search?.match(/\S+/g) ?? []) {
     const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
     query = query.where((builder) =>
@@ -24,20 +27,29 @@ export function listClubs(
   return query.orderBy('name').orderBy('id').execute();
 }
 
-export function findClub(database: Database, clubId: string): Promise<Tables['clubs'] | undefined> {
-  return database.selectFrom('clubs').selectAll().where('id', '=', clubId).executeTakeFirst();
+export function findClub(
+  database: Database,
+  clubId: string,
+): Promise<Selectable<Tables['clubs']> | undefined> {
+  return database
+    .selectFrom('clubs')
+    .selectAll()
+    .where('id', '=', clubId)
+    .where('isDeleted', '=', 0)
+    .executeTakeFirst();
 }
 
 export function listUpcomingSlots(
   database: Database,
   clubId: string,
   now: Date,
-): Promise<Tables['clubSlots'][]> {
+): Promise<Selectable<Tables['clubSlots']>[]> {
   return database
     .selectFrom('clubSlots')
     .selectAll()
     .where('clubId', '=', clubId)
     .where('startsAt', '>', now)
+    .where('isDeleted', '=', 0)
     .orderBy('startsAt')
     .execute();
 }
@@ -45,11 +57,20 @@ export function listUpcomingSlots(
 export function lockSlot(
   transaction: DatabaseTransaction,
   slotId: string,
-): Promise<Tables['clubSlots'] | undefined> {
+): Promise<Selectable<Tables['clubSlots']> | undefined> {
   return transaction
     .selectFrom('clubSlots')
     .selectAll()
     .where('id', '=', slotId)
+    .where('isDeleted', '=', 0)
     .forUpdate()
     .executeTakeFirst();
+}
+
+export async function markClubSlotsDeleted(database: Database, clubIds: string[]): Promise<void> {
+  await database
+    .updateTable('clubSlots')
+    .set({ isDeleted: true })
+    .where(buildInCondition('clubId', clubIds))
+    .execute();
 }

@@ -1,5 +1,7 @@
-import type { DateRange, Grade, Homework, Lesson } from '@balam/contract/diary';
+import type { DateRange } from '@balam/contract/dateRange';
+import type { Grade, Homework, Lesson } from '@balam/contract/diary';
 import { sql, type RawBuilder } from 'kysely';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { NO_LESSON_INDEX } from '../../infrastructure/database/tables/diary.ts';
 
@@ -53,4 +55,22 @@ export async function listHomework(
     ...row,
     lessonIndex: row.lessonIndex === NO_LESSON_INDEX ? null : row.lessonIndex,
   }));
+}
+
+/** The `HH:mm` start of a child's first lesson on a date, and the end of the last. */
+export type LessonHours = Pick<Lesson, 'childId' | 'date' | 'start' | 'end'>;
+
+export function listLessonHours(
+  database: Database,
+  childIds: string[],
+  { from, to }: DateRange,
+): Promise<LessonHours[]> {
+  return database
+    .selectFrom('lessons')
+    .select(({ fn }) => ['childId', 'date', fn.min('start').as('start'), fn.max('end').as('end')])
+    .where(buildInCondition('childId', childIds))
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .groupBy(['childId', 'date'])
+    .execute();
 }

@@ -1,5 +1,4 @@
 import { gradeRecordSchema, homeworkRecordSchema, lessonRecordSchema } from '@balam/contract/diary';
-import { omit } from 'es-toolkit';
 import { NO_LESSON_INDEX } from '../../infrastructure/database/tables/diary.ts';
 import { createUpsertStream } from '../../infrastructure/feed/upsertStream.ts';
 
@@ -11,8 +10,8 @@ export const gradesStream = createUpsertStream({
   table: 'grades',
   keyColumns: ['id'],
   reference: CHILD_REFERENCE,
-  buildRow: (record) =>
-    record.deleted ? record : { ...omit(record, ['deleted']), value: String(record.value) },
+  deletion: 'removeRow',
+  buildRow: (record) => ({ ...record, value: String(record.value) }),
 });
 
 export const lessonsStream = createUpsertStream({
@@ -21,7 +20,8 @@ export const lessonsStream = createUpsertStream({
   table: 'lessons',
   keyColumns: ['childId', 'date', 'index'],
   reference: CHILD_REFERENCE,
-  buildRow: (record) => (record.deleted ? record : omit(record, ['deleted'])),
+  deletion: 'removeRow',
+  buildRow: (record) => record,
 });
 
 export const homeworkStream = createUpsertStream({
@@ -33,5 +33,6 @@ export const homeworkStream = createUpsertStream({
   table: 'homework',
   keyColumns: ['childId', 'date', 'lessonIndex', 'subject'],
   reference: CHILD_REFERENCE,
-  buildRow: (record) => (record.deleted ? record : omit(record, ['deleted'])),
+  deletion: 'removeRow',
+  buildRow: (record) => record,
 });

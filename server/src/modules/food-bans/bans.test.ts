@@ -93,9 +93,9 @@ it('lists an inactive item only while it is banned', async ({ server, parent }) 
 
 it("returns 404 for another school's item", async ({ server, parent }) => {
   await server.postFeed('schools', { ...SCHOOL, id: 'school-2' });
-  await server.postFeed('menu-items', { ...MENU_ITEM, schoolId: 'school-2' });
+  await server.postFeed('menu-items', { ...MENU_ITEM, id: 'm18', schoolId: 'school-2' });
 
-  expect((await parent.put(BAN_URL)).status).toBe(404);
+  expect((await parent.put(`${CHILD_URL}/bans/m18`)).status).toBe(404);
 });
 
 it("lists and removes a ban from the child's previous school", async ({ server, parent }) => {

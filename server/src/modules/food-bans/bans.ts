@@ -77,10 +77,10 @@ export function setBan(
   const childId = child.id;
   return runTransaction(database, async (transaction) => {
     await lockChildren(transaction, [childId]);
-    const item = await findMenuItem(transaction, menuItemId);
+    const item = await findMenuItem(transaction, child.schoolId, menuItemId);
     const banList = await getBanList(transaction, childId);
     const wasBanned = banList.menuItemIds.includes(menuItemId);
-    if (!wasBanned && item?.schoolId !== child.schoolId) throw new ApiError(NOT_FOUND);
+    if (!wasBanned && !item) throw new ApiError(NOT_FOUND);
     if (isBanned && !item?.active) throw new ApiError(MENU_ITEM_INACTIVE);
     if (wasBanned === isBanned) return;
 

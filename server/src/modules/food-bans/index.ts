@@ -9,8 +9,9 @@ const menuItemsStream = createUpsertStream({
   name: 'menu-items',
   recordSchema: menuItemRecordSchema,
   table: 'menuItems',
-  keyColumns: ['id'],
+  keyColumns: ['schoolId', 'id'],
   reference: { column: 'schoolId', table: 'schools' },
+  deletion: { setColumns: { active: false } },
   buildRow: (record) => record,
 });
 

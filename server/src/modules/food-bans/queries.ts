@@ -26,11 +26,13 @@ export function listMenuItems(
 
 export function findMenuItem(
   database: Database,
+  schoolId: string,
   menuItemId: string,
 ): Promise<MenuItemRow | undefined> {
   return database
     .selectFrom('menuItems')
     .selectAll()
+    .where('schoolId', '=', schoolId)
     .where('id', '=', menuItemId)
     .executeTakeFirst();
 }

@@ -71,3 +71,8 @@ export function buildLedgerEntry(record: LedgerRecord, childId: string): LedgerE
 export function parseItems({ itemsJson }: LedgerEntry): PurchaseItem[] {
   return JSON.parse(itemsJson) as PurchaseItem[];
 }
+
+/** Only the credit of a top-up that was made in the app has no feed record to hash. */
+export function isAppTopUp({ contentHash }: LedgerEntry): boolean {
+  return contentHash === '';
+}

@@ -71,7 +71,7 @@ describe('the low-balance alert, from a balance of 500 ₽ and a threshold of 20
 
     expect(await parent.listNotificationTexts('lowBalance')).toEqual([]);
     expect(await otherParent.listNotificationTexts('lowBalance')).toEqual([
-      'Алия: low balance, 455 ₽ left at 12:10',
+      'Алия: low balance at 12:10. 455 ₽ left',
     ]);
   });
 

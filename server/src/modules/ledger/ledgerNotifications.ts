@@ -2,9 +2,9 @@ import { difference } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import { createNotifications, type AddressedNotification } from '../notifications/creation.ts';
-import type { NotificationDetails } from '../notifications/details.ts';
+import type { NotificationDetails } from '../notifications/kinds/index.ts';
 import { findRecipientsByChild } from '../notifications/recipientQueries.ts';
-import { parseItems } from './entries.ts';
+import { isAppTopUp, parseItems } from './entries.ts';
 import { setLowBalanceAlerted, type LedgerEntry } from './queries.ts';
 
 export interface AppliedEntry {
@@ -16,10 +16,12 @@ export interface AppliedEntry {
 const MAX_ITEM_NAMES_LENGTH = 120;
 
 function describeEntry(entry: LedgerEntry): NotificationDetails & { at: string } {
-  const { type, accountKind, place } = entry;
+  const { id: transactionId, type, accountKind, place } = entry;
   const at = entry.occurredAt.toISOString();
   const amount = Math.abs(entry.amount);
-  if (type === 'topup') return { type, at, accountKind, amount };
+  if (type === 'topup') {
+    return { type, at, transactionId, accountKind, amount, isFromApp: isAppTopUp(entry) };
+  }
 
   const itemNames = parseItems(entry)
     .map((item) => item.name)
@@ -27,6 +29,7 @@ function describeEntry(entry: LedgerEntry): NotificationDetails & { at: string }
   return {
     type: 'spend',
     at,
+    transactionId,
     transactionType: type,
     amount,
     subject: truncate(itemNames || place, { length: MAX_ITEM_NAMES_LENGTH }),

@@ -11,6 +11,7 @@ const loansStream = createUpsertStream({
   table: 'libraryLoans',
   keyColumns: ['id'],
   reference: { column: 'childId', table: 'children' },
+  deletion: 'removeRow',
   buildRow: (record) => record,
 });
 

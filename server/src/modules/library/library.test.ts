@@ -30,7 +30,7 @@ it('sends one reminder from concurrent runs', async ({ server, parent }) => {
   await runConcurrently(4, () => server.runJob('send-library-reminders'));
 
   expect(await parent.listNotificationTexts('libraryDue')).toEqual([
-    'Алия: “Шүрәле” is due back on 7 March',
+    'Алия: library reminder at 15:00. “Шүрәле” is due back on 7 March',
   ]);
 });
 
@@ -70,4 +70,25 @@ it('does not remind about a returned book', async ({ server, parent }) => {
   await server.runJob('send-library-reminders');
 
   expect(await parent.listNotificationTexts('libraryDue')).toEqual([]);
+});
+
+it('sends one reminder for fourteen books with one due date', async ({ server, parent }) => {
+  await server.postFeed(
+    'library-loans',
+    Array.from({ length: 14 }, (_, index) => ({ ...LOAN, id: `loan-${index}` })),
+  );
+
+  await server.runJob('send-library-reminders');
+
+  expect(await parent.listNotificationTexts('libraryDue')).toEqual([
+    'Алия: library reminder at 15:00. “Шүрәле” and 13 more are due back on 7 March',
+  ]);
+});
+
+it('sends a missed advance notice at the next run', async ({ server, parent }) => {
+  await server.postFeed('library-loans', { ...LOAN, dueAt: '2025-03-05' });
+
+  await server.runJob('send-library-reminders');
+
+  expect(await parent.listNotificationTexts('libraryDue')).toHaveLength(1);
 });

@@ -1,11 +1,13 @@
 import type { LoanRecord } from '@balam/contract/library';
+import { sql, type RawBuilder } from 'kysely';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 
 export interface ReminderFilter {
   timeZone: string;
-  today: string;
-  dueDates: string[];
+  dueAt: string;
+  /** The date from which this reminder is due. A loan reminded since then has had it. */
+  reminderDate: string;
 }
 
 const REMINDER_BATCH_SIZE = 500;
@@ -26,22 +28,37 @@ export async function listSchoolTimeZones(database: Database): Promise<string[]>
   return rows.map((row) => row.timeZone);
 }
 
-/** Returns one batch of the loans that have not had today's reminder. */
+function buildReminderCondition({ dueAt, reminderDate }: ReminderFilter): RawBuilder<boolean> {
+  return sql`returnedAt IS NULL AND dueAt = ${dueAt}
+    AND (lastReminderDate IS NULL OR lastReminderDate < ${reminderDate})`;
+}
+
+/** Returns the next batch of children, in id order after `afterChildId`, who are due the reminder. */
+export async function listChildrenToRemind(
+  database: Database,
+  filter: ReminderFilter,
+  afterChildId: string,
+): Promise<string[]> {
+  // The fixed index and join order let each batch continue where the previous one ended.
+  const { rows } = await sql<{ childId: string }>`
+    SELECT STRAIGHT_JOIN childId FROM libraryLoans FORCE INDEX (reminders)
+    JOIN children ON children.id = childId JOIN schools ON schools.id = schoolId
+    WHERE ${buildReminderCondition(filter)} AND childId > ${afterChildId} AND timeZone = ${filter.timeZone}
+    ORDER BY returnedAt, dueAt, childId LIMIT ${REMINDER_BATCH_SIZE}`.execute(database);
+  return rows.map(({ childId }) => childId);
+}
+
 export function listLoansToRemind(
   database: Database,
-  { timeZone, today, dueDates }: ReminderFilter,
+  filter: ReminderFilter,
+  childIds: string[],
 ): Promise<LoanRecord[]> {
   return database
     .selectFrom('libraryLoans')
-    .innerJoin('children', 'children.id', 'libraryLoans.childId')
-    .innerJoin('schools', 'schools.id', 'children.schoolId')
-    .selectAll('libraryLoans')
-    .where('timeZone', '=', timeZone)
-    .where(buildInCondition('dueAt', dueDates))
-    .where('returnedAt', 'is', null)
-    .where((builder) => builder('lastReminderDate', 'is', null).or('lastReminderDate', '<', today))
-    .orderBy('libraryLoans.id')
-    .limit(REMINDER_BATCH_SIZE)
+    .selectAll()
+    .where(buildReminderCondition(filter))
+    .where(buildInCondition('childId', childIds))
+    .orderBy('title')
     .execute();
 }
 

@@ -1,4 +1,6 @@
+import { listDates } from '@balam/contract/dateRange';
 import { getTimePart, shiftDate } from '@balam/contract/wallClock';
+import { uniqBy } from 'es-toolkit';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import {
   runTransaction,
@@ -9,6 +11,7 @@ import { formatInstant, getLocalDate } from '../../infrastructure/schoolTime.ts'
 import { lockChildren } from '../children/locking.ts';
 import { notifyLinkedParents, type ChildEvent } from '../notifications/creation.ts';
 import {
+  listChildrenToRemind,
   listLoansToRemind,
   listSchoolTimeZones,
   markLoansReminded,
@@ -19,48 +22,51 @@ const ADVANCE_NOTICE_DAY_COUNT = 3;
 const DAYTIME_START = '09:00';
 const DAYTIME_END = '20:00';
 
-/** Returns whether it found any loan. */
-async function createReminderBatch(
+/** Sends each child's parents one reminder for all of the child's books that match `filter`. */
+async function remindChildren(
   transaction: DatabaseTransaction,
   filter: ReminderFilter,
+  childIds: string[],
   now: Date,
-): Promise<boolean> {
-  const candidates = await listLoansToRemind(transaction, filter);
-  if (candidates.length === 0) return false;
-
-  // Read again under the lock, because another instance can have sent the reminders meanwhile.
-  const lockedChildIds = await lockChildren(
-    transaction,
-    candidates.map((loan) => loan.childId),
+): Promise<void> {
+  // The loans are read under the lock, because another instance can be sending the same reminders.
+  await lockChildren(transaction, childIds);
+  const loans = await listLoansToRemind(transaction, filter, childIds);
+  const events = uniqBy(loans, (loan) => loan.childId).map(
+    ({ childId, title, dueAt }): ChildEvent => {
+      const otherBookCount = loans.filter((loan) => loan.childId === childId).length - 1;
+      return { childId, details: { type: 'libraryDue', title, dueAt, otherBookCount } };
+    },
   );
-  const remainingLoans = await listLoansToRemind(transaction, filter);
-  const loans = remainingLoans.filter((loan) => lockedChildIds.has(loan.childId));
-  const events = loans.map(({ childId, title, dueAt }): ChildEvent => ({
-    childId,
-    details: { type: 'libraryDue', title, dueAt },
-  }));
 
-  await markLoansReminded(
-    transaction,
-    loans.map((loan) => loan.id),
-    filter.today,
-  );
+  const loanIds = loans.map((loan) => loan.id);
+  await markLoansReminded(transaction, loanIds, getLocalDate(now, filter.timeZone));
   await notifyLinkedParents(transaction, events, now);
-  return true;
 }
 
-export async function sendLibraryReminders(
+async function sendReminders(
   { database, clock }: ServerContext,
+  filter: ReminderFilter,
+): Promise<void> {
+  let lastChildId: string | undefined = '';
+  while (lastChildId !== undefined) {
+    const childIds = await listChildrenToRemind(database, filter, lastChildId);
+    await runTransaction(database, (transaction) =>
+      remindChildren(transaction, filter, childIds, clock.getNow()),
+    );
+    lastChildId = childIds.at(-1);
+  }
+}
+
+/** Sends the due date's reminders, and every advance notice that has not gone out yet. */
+export async function sendLibraryReminders(
+  context: ServerContext,
   timeZone: string,
 ): Promise<void> {
-  const today = getLocalDate(clock.getNow(), timeZone);
-  const filter = { timeZone, today, dueDates: [today, shiftDate(today, ADVANCE_NOTICE_DAY_COUNT)] };
-
-  let hasMoreLoans = true;
-  while (hasMoreLoans) {
-    hasMoreLoans = await runTransaction(database, (transaction) =>
-      createReminderBatch(transaction, filter, clock.getNow()),
-    );
+  const today = getLocalDate(context.clock.getNow(), timeZone);
+  for (const dueAt of listDates({ from: today, to: shiftDate(today, ADVANCE_NOTICE_DAY_COUNT) })) {
+    const reminderDate = dueAt === today ? today : shiftDate(dueAt, -ADVANCE_NOTICE_DAY_COUNT);
+    await sendReminders(context, { timeZone, dueAt, reminderDate });
   }
 }
 

@@ -1,9 +1,17 @@
 import type { Child } from '@balam/contract/children';
+import { getEnclosingRange } from '@balam/contract/dateRange';
+import { VISIBLE_DIGIT_COUNT } from '@balam/contract/limits';
+import { maskPhone } from '@balam/contract/phone';
 import { mapValues } from 'es-toolkit';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import { TOGGLE_COLUMNS } from '../../infrastructure/database/tables/links.ts';
 import { ApiError, NOT_FOUND } from '../../infrastructure/http/errors.ts';
-import { formatInstant, getUtcOffsetMinutes } from '../../infrastructure/schoolTime.ts';
+import {
+  formatInstant,
+  getLocalDate,
+  getUtcOffsetMinutes,
+} from '../../infrastructure/schoolTime.ts';
+import { loadAttendanceDays, type GetAttendanceDay } from '../attendance/days.ts';
 import type { LinkKey } from '../children/access.ts';
 import {
   listLinkedChildren,
@@ -12,13 +20,12 @@ import {
   type LinkedParentRow,
 } from './queries.ts';
 
-const VISIBLE_DIGIT_COUNT = 4;
-
-export function maskPhone(phone: string): string {
-  return `••• ${phone.slice(-VISIBLE_DIGIT_COUNT)}`;
-}
-
-function buildChild(row: LinkedChildRow, linkedParents: LinkedParentRow[], now: Date): Child {
+function buildChild(
+  row: LinkedChildRow,
+  linkedParents: LinkedParentRow[],
+  getDay: GetAttendanceDay,
+  now: Date,
+): Child {
   return {
     id: row.childId,
     firstName: row.firstName,
@@ -31,6 +38,9 @@ function buildChild(row: LinkedChildRow, linkedParents: LinkedParentRow[], now: 
     balances: { wallet: row.walletBalance, transport: row.transportBalance },
     lowBalanceThreshold: row.lowBalanceThreshold,
     notify: mapValues(TOGGLE_COLUMNS, (column) => Boolean(row[column])),
+    today: getDay(row, getLocalDate(now, row.timeZone)),
+    syncedThrough: row.syncedThrough && formatInstant(row.syncedThrough, row.timeZone),
+    leftAt: row.leftAt,
     otherParents: linkedParents
       .filter(({ childId, parentId }) => childId === row.childId && parentId !== row.parentId)
       .map(({ phone, linkedAt }) => ({
@@ -45,11 +55,16 @@ export async function listChildren(
   parentId: number,
 ): Promise<Child[]> {
   const rows = await listLinkedChildren(database, parentId);
-  const linkedParents = await listLinkedParents(
-    database,
-    rows.map((row) => row.childId),
-  );
-  return rows.map((row) => buildChild(row, linkedParents, clock.getNow()));
+  if (rows.length === 0) return [];
+
+  const now = clock.getNow();
+  const childIds = rows.map((row) => row.childId);
+  const range = getEnclosingRange(rows.map((row) => getLocalDate(now, row.timeZone)));
+  const [linkedParents, getDay] = await Promise.all([
+    listLinkedParents(database, childIds),
+    loadAttendanceDays(database, rows, range, now),
+  ]);
+  return rows.map((row) => buildChild(row, linkedParents, getDay, now));
 }
 
 export async function getChild(

@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit';
 import { expect } from 'vitest';
-import { CHILD, NOW, OTHER_CHILD } from '../../../../tests/support/records.ts';
+import { CHILD, NOW, OTHER_CHILD, TODAY } from '../../../../tests/support/records.ts';
 import { it, runConcurrently } from '../../../../tests/support/server/fixtures.ts';
 import { OTHER_PHONE, PHONE } from '../../../../tests/support/server/testServer.ts';
 import { ApiError, OPERATOR_UNAVAILABLE } from '../../infrastructure/http/errors.ts';
@@ -29,7 +29,16 @@ it('links a child by a card number typed with spaces and hyphens', async ({ serv
       cardLastDigits: '5678',
       balances: { wallet: 50_000, transport: 42_000 },
       lowBalanceThreshold: 20_000,
-      notify: { entryExit: true, spending: true, lowBalance: true, library: true },
+      notify: {
+        entryExit: true,
+        missedEntry: true,
+        spending: true,
+        lowBalance: true,
+        library: true,
+      },
+      today: expect.objectContaining({ date: TODAY, status: 'noLessons' }),
+      syncedThrough: null,
+      leftAt: null,
       otherParents: [],
     },
   });
@@ -71,7 +80,7 @@ it('notifies the parents who were linked before', async ({ server, parent }) => 
   const newParent = await server.signInParent(OTHER_PHONE, [CHILD]);
 
   expect(await parent.listNotificationTexts('parentLinked')).toEqual([
-    'Алия: another adult, ••• 0022, added the card at 15:00',
+    'Алия: another adult added the card at 15:00. Phone ••• 0022',
   ]);
   expect(await newParent.listNotificationTexts('parentLinked')).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import type { CardCredentials, LinkResult } from '@balam/contract/children';
 import { DEFAULT_LOW_BALANCE_THRESHOLD_KOPECKS } from '@balam/contract/limits';
+import { maskPhone } from '@balam/contract/phone';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
@@ -14,7 +15,7 @@ import { lockChildren } from '../children/locking.ts';
 import { notifyLinkedParents } from '../notifications/creation.ts';
 import { getParent, lockParentByPhone, type ParentRow } from '../profile/queries.ts';
 import { CARD_NOT_FOUND, CHILD_ALREADY_LINKED } from './errors.ts';
-import { getChild, maskPhone } from './linkedChildren.ts';
+import { getChild } from './linkedChildren.ts';
 import { isLinkRevoked, listLinkedParents } from './queries.ts';
 
 const DAILY_FAILURE_LIMIT_PER_PHONE = 5;

@@ -5,9 +5,12 @@ import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import type { LinkKey } from '../children/access.ts';
 
 export interface LinkedChildRow
-  extends Selectable<Tables['parentChildren']>, Omit<Tables['children'], 'id' | 'schoolId'> {
+  extends
+    Selectable<Tables['parentChildren']>,
+    Omit<Tables['children'], 'schoolId' | 'openingBalancesAt'> {
   schoolName: string;
   timeZone: string;
+  syncedThrough: Date | null;
   walletBalance: number;
   transportBalance: number;
 }
@@ -32,9 +35,19 @@ export function listLinkedChildren(
       join.onRef('transport.childId', '=', 'children.id').on('transport.kind', '=', 'transport'),
     )
     .selectAll('parentChildren')
-    .select(['cardNumber', 'firstName', 'lastName', 'birthDate', 'className', 'timeZone'])
+    .select([
+      'children.id',
+      'cardNumber',
+      'firstName',
+      'lastName',
+      'birthDate',
+      'className',
+      'leftAt',
+    ])
     .select([
       'schools.name as schoolName',
+      'timeZone',
+      'syncedThrough',
       'wallet.balance as walletBalance',
       'transport.balance as transportBalance',
     ])

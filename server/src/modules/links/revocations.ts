@@ -25,9 +25,22 @@ async function revokeLink(
   return 'accepted';
 }
 
+async function deleteRevocation(
+  transaction: DatabaseTransaction,
+  { childId, phone }: LinkRevocationRecord,
+): Promise<RecordOutcome> {
+  const { numDeletedRows } = await transaction
+    .deleteFrom('linkRevocations')
+    .where('childId', '=', childId)
+    .where('phoneHash', '=', hashText(phone))
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0 ? 'accepted' : 'duplicate';
+}
+
 export const linkRevocationsStream: FeedStream<LinkRevocationRecord> = {
   name: 'link-revocations',
   recordSchema: linkRevocationRecordSchema,
+  acceptsDeletions: true,
   async ingestRecords(records, { transaction }) {
     const knownChildIds = await lockChildren(
       transaction,
@@ -35,9 +48,10 @@ export const linkRevocationsStream: FeedStream<LinkRevocationRecord> = {
     );
     const outcomes: RecordOutcome[] = [];
     for (const record of records) {
+      const applyRecord = record.deleted ? deleteRevocation : revokeLink;
       outcomes.push(
         knownChildIds.has(record.childId)
-          ? await revokeLink(transaction, record)
+          ? await applyRecord(transaction, record)
           : rejectUnknownReference('childId', record.childId),
       );
     }

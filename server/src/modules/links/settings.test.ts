@@ -11,6 +11,7 @@ it('keeps the toggles that a patch omits', async ({ parent }) => {
 
   expect(body.notify).toEqual({
     entryExit: true,
+    missedEntry: true,
     spending: false,
     lowBalance: true,
     library: false,

@@ -99,3 +99,10 @@ it('keeps the inbox items about another child', async ({ server, parent }) => {
 
   expect(await parent.listNotificationTexts('entry')).toHaveLength(1);
 });
+
+it('lets an adult link again after the revocation is deleted', async ({ server, parent }) => {
+  const revocation = { childId: CHILD.id, phone: PHONE };
+  await server.postFeed('link-revocations', [revocation, { ...revocation, deleted: true }]);
+
+  expect((await parent.post('/children', CHILD)).status).toBe(201);
+});

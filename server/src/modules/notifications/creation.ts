@@ -4,8 +4,8 @@ import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { TOGGLE_COLUMNS } from '../../infrastructure/database/tables/links.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
-import type { NotificationDetails } from './details.ts';
-import { NOTIFICATION_KINDS } from './kinds.ts';
+import { getNotificationKind, type NotificationDetails } from './kinds/index.ts';
+import { calculatePushTtlSeconds } from './pushLifetime.ts';
 import { findRecipientsByChild, type Recipient } from './recipientQueries.ts';
 
 export interface ChildEvent {
@@ -16,9 +16,15 @@ export interface ChildEvent {
 export interface AddressedNotification {
   recipient: Recipient;
   details: NotificationDetails;
+  ignoresToggle?: boolean;
+  /** Pushes with one key reach a device one after another. */
+  orderingKey?: string;
 }
 
-/** Writes an inbox item, and a push for each device, unless the recipient's toggle is off. */
+/**
+ * Writes an inbox item, and a push for each device, unless the recipient's toggle is off. An event
+ * whose push has already expired gets only an item that is marked as read.
+ */
 export async function createNotifications(
   transaction: DatabaseTransaction,
   notifications: AddressedNotification[],
@@ -27,15 +33,26 @@ export async function createNotifications(
   const inboxRows: Insertable<Tables['notifications']>[] = [];
   const outboxRows: Insertable<Tables['pushOutbox']>[] = [];
 
-  for (const { recipient, details } of notifications) {
-    const { toggle } = NOTIFICATION_KINDS[details.type];
-    if (toggle && !recipient[TOGGLE_COLUMNS[toggle]]) continue;
+  for (const { recipient, details, ignoresToggle, orderingKey = null } of notifications) {
+    const { toggle } = getNotificationKind(details.type);
+    if (toggle && !recipient[TOGGLE_COLUMNS[toggle]] && !ignoresToggle) continue;
 
     const { parentId, childId, devices } = recipient;
     const id = createTimeOrderedUuid();
-    inboxRows.push({ parentId, id, childId, detailsJson: JSON.stringify(details), createdAt: now });
-    for (const { sessionId, platform } of devices) {
-      outboxRows.push({ channel: platform, dueAt: now, sessionId, parentId, notificationId: id });
+    const isExpired = calculatePushTtlSeconds(details, now, now) <= 0;
+    const detailsJson = JSON.stringify(details);
+    inboxRows.push({ parentId, id, childId, detailsJson, createdAt: now, isRead: isExpired });
+    if (isExpired) continue;
+
+    for (const { sessionId, platform: channel } of devices) {
+      outboxRows.push({
+        channel,
+        dueAt: now,
+        sessionId,
+        parentId,
+        notificationId: id,
+        orderingKey,
+      });
     }
   }
 

@@ -2,9 +2,11 @@ import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import {
   buildAttendanceRecord,
+  buildPurchaseRecord,
   CHILD,
   NOW,
   OTHER_CHILD,
+  SIBLING,
 } from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
 
@@ -20,7 +22,13 @@ it('creates an unread item for an entry', async ({ server, parent }) => {
         id: expect.any(String),
         type: 'entry',
         childId: CHILD.id,
-        text: 'Алия entered school at 07:58',
+        text: 'Алия entered school at 07:58. Main',
+        title: 'Алия entered school',
+        detail: 'Main',
+        occurredAt: ENTRY.at,
+        transactionId: null,
+        transactionType: null,
+        accountKind: null,
         createdAt: NOW,
         read: false,
       },
@@ -31,8 +39,8 @@ it('creates an unread item for an entry', async ({ server, parent }) => {
 });
 
 it.for([
-  ['ru', 'Алия: вход в школу 3 марта в 07:58'],
-  ['tt', 'Алия мәктәпкә керде: 3 март, 07:58'],
+  ['ru', 'Алия: вход в школу 3 марта в 07:58. Main'],
+  ['tt', 'Алия мәктәпкә керде (3 март, 07:58). Main'],
 ])(
   'renders an event of another day in %s, with its date, after the language changes',
   async ([language, expectedText], { server, parent }) => {
@@ -52,7 +60,7 @@ it('keeps placeholder syntax in a name as text', async ({ server, parent }) => {
   await server.postFeed('attendance', ENTRY);
 
   expect(await parent.listNotificationTexts('entry')).toEqual([
-    '{time} $& entered school at 07:58',
+    '{time} $& entered school at 07:58. Main',
   ]);
 });
 
@@ -66,7 +74,9 @@ it('gives a late entry its own time', async ({ server, parent }) => {
   await server.postFeed('attendance', EXIT);
   await server.postFeed('attendance', ENTRY);
 
-  expect(await parent.listNotificationTexts('entry')).toEqual(['Алия entered school at 07:58']);
+  expect(await parent.listNotificationTexts('entry')).toEqual([
+    'Алия entered school at 07:58. Main',
+  ]);
 });
 
 it('notifies once for two entries within a minute', async ({ server, parent }) => {
@@ -92,7 +102,9 @@ it('notifies only the parents whose toggle is on', async ({ server, parent, othe
   await server.postFeed('attendance', EXIT);
 
   expect(await parent.listNotificationTexts('exit')).toEqual([]);
-  expect(await otherParent.listNotificationTexts('exit')).toEqual(['Алия left school at 14:10']);
+  expect(await otherParent.listNotificationTexts('exit')).toEqual([
+    'Алия left school at 14:10. Main',
+  ]);
 });
 
 it('does not notify about an unlinked child', async ({ server, parent }) => {
@@ -112,7 +124,10 @@ it('pages newest first', async ({ server, parent }) => {
 
   expect(firstPage.items[0].text).toContain('08:51');
   expect(lastPage).toMatchObject({
-    items: [{ text: 'Алия entered school at 08:01' }, { text: 'Алия entered school at 08:00' }],
+    items: [
+      { text: 'Алия entered school at 08:01. Main' },
+      { text: 'Алия entered school at 08:00. Main' },
+    ],
     nextCursor: null,
   });
 });
@@ -151,4 +166,53 @@ it('marks only the listed items as read', async ({ server, parent }) => {
     { read: true },
     { read: false },
   ]);
+});
+
+it('names the transaction of a purchase', async ({ server, parent }) => {
+  await server.postFeed('transactions', buildPurchaseRecord({ id: 't1' }));
+
+  expect((await parent.getBody('/notifications')).items).toMatchObject([{ transactionId: 't1' }]);
+});
+
+it.for([
+  ['Алия left school at 15:00', { type: 'exit' }],
+  [
+    'Алия spent 95 ₽ at 15:00. Soup',
+    { type: 'spend', transactionType: 'purchase', amount: 9500, subject: 'Soup' },
+  ],
+  [
+    'Алия: wallet topped up by 95 ₽ at 15:00',
+    { type: 'topup', accountKind: 'wallet', amount: 9500 },
+  ],
+  ['Алия: low balance at 15:00. 95 ₽ left', { type: 'lowBalance', amount: 9500 }],
+  [
+    'Алия: library reminder at 15:00. “Шүрәле” is due back on 7 March',
+    { type: 'libraryDue', at: undefined, title: 'Шүрәле', dueAt: '2025-03-07' },
+  ],
+])(
+  'renders "%s" from details that 1.0.0 stored',
+  async ([expectedText, details], { server, parent }) => {
+    await server.database
+      .insertInto('notifications')
+      .values({
+        parentId: parent.parent.id,
+        id: crypto.randomUUID(),
+        childId: CHILD.id,
+        detailsJson: JSON.stringify({ at: NOW, ...details }),
+        createdAt: new Date(NOW),
+      })
+      .execute();
+
+    expect(await parent.listNotificationTexts(details.type)).toEqual([expectedText]);
+  },
+);
+
+it('tells a child from a sibling with the same first name', async ({ server, parent }) => {
+  await server.postFeed('children', { ...CHILD, firstName: SIBLING.firstName });
+
+  await server.postFeed('attendance', ENTRY);
+
+  expect((await parent.getBody('/notifications')).items[0].title).toBe(
+    'Камиль (5Б) entered school',
+  );
 });

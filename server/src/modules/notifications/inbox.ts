@@ -1,16 +1,17 @@
-import type { InboxPage } from '@balam/contract/notifications';
+import type { InboxItem, InboxPage } from '@balam/contract/notifications';
 import { z } from 'zod';
-import type { Database } from '../../infrastructure/database/connection.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
 import { buildPage, decodeCursor } from '../../infrastructure/http/pagination.ts';
 import type { Session } from '../../infrastructure/http/session.ts';
 import { formatInstant } from '../../infrastructure/schoolTime.ts';
+import { addChildNames } from './childNames.ts';
 import { countUnreadNotifications, listInboxRows } from './inboxQueries.ts';
-import { renderNotification } from './text.ts';
+import { composeText, renderNotification } from './rendering.ts';
 
 const sortKeySchema = z.uuid();
 
 export async function getInboxPage(
-  database: Database,
+  { database, clock }: ServerContext,
   { parentId, language }: Session,
   cursor?: string,
 ): Promise<InboxPage> {
@@ -20,15 +21,19 @@ export async function getInboxPage(
     countUnreadNotifications(database, parentId),
   ]);
   const page = buildPage(
-    rows,
+    await addChildNames(database, rows),
     (row) => row.id,
-    (row) => ({
-      id: row.id,
-      childId: row.childId,
-      createdAt: formatInstant(row.createdAt, row.timeZone),
-      read: Boolean(row.isRead),
-      ...renderNotification(row, language),
-    }),
+    (row): InboxItem => {
+      const notification = renderNotification(row, language, clock.getNow());
+      return {
+        ...notification.data,
+        title: notification.title,
+        detail: notification.detail,
+        text: composeText(notification),
+        createdAt: formatInstant(row.createdAt, row.timeZone),
+        read: Boolean(row.isRead),
+      };
+    },
   );
   return { ...page, unreadCount };
 }

@@ -2,7 +2,7 @@ import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { PAGE_QUERY_LIMIT } from '../../infrastructure/http/pagination.ts';
 import type { LinkKey } from '../children/access.ts';
-import type { NotificationSource } from './text.ts';
+import type { NotificationSource } from './rendering.ts';
 
 export function listInboxRows(
   database: Database,
@@ -17,7 +17,7 @@ export function listInboxRows(
     .selectFrom(page.orderBy('id', 'desc').limit(PAGE_QUERY_LIMIT).as('page'))
     .innerJoin('children', 'children.id', 'page.childId')
     .innerJoin('schools', 'schools.id', 'children.schoolId')
-    .select(['page.id', 'childId', 'detailsJson', 'createdAt', 'isRead', 'firstName', 'timeZone'])
+    .select(['page.id', 'parentId', 'childId', 'detailsJson', 'createdAt', 'isRead', 'timeZone'])
     .orderBy('page.id', 'desc')
     .execute();
 }

@@ -24,6 +24,7 @@ export async function findRecipientsByChild(
       'platform',
       'lowBalanceThreshold',
       'isLowBalanceAlerted',
+      'missedEntryAlertDate',
     ])
     .select(Object.values(TOGGLE_COLUMNS))
     .where(buildInCondition('childId', childIds))

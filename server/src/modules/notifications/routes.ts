@@ -10,12 +10,14 @@ import { getRequestLanguage } from '../../infrastructure/http/language.ts';
 import { getInboxPage } from './inbox.ts';
 import { countUnreadNotifications, markNotificationsRead } from './inboxQueries.ts';
 
-export function registerNotificationRoutes(app: HttpApp, { database }: ServerContext): void {
+export function registerNotificationRoutes(app: HttpApp, context: ServerContext): void {
+  const { database } = context;
+
   app.route({
     ...listNotificationsRoute,
     handler: (request) =>
       getInboxPage(
-        database,
+        context,
         { ...request.session, language: getRequestLanguage(request) },
         request.query.cursor,
       ),

@@ -31,9 +31,17 @@ it("sends the text in the parent's current language", async ({ server, parent })
   expect(server.sendPush).toHaveBeenCalledExactlyOnceWith({
     token: 'token-1',
     title: 'Балам',
-    text: 'Алия: вход в школу в 07:58',
-    ttlSeconds: 86_400,
-    data: { id: expect.any(String), type: 'entry', childId: CHILD.id },
+    text: 'Алия: вход в школу в 07:58. Main',
+    ttlSeconds: 61_080,
+    data: {
+      id: expect.any(String),
+      type: 'entry',
+      childId: CHILD.id,
+      occurredAt: ENTRY.at,
+      transactionId: null,
+      transactionType: null,
+      accountKind: null,
+    },
   });
 });
 
@@ -78,8 +86,8 @@ it('honours Retry-After', async ({ server }) => {
   expect(await countAttemptsAfter(server, { seconds: 1 })).toBe(2);
 });
 
-it('drops a push after 24 hours and keeps its inbox item', async ({ server }) => {
-  expect(await countAttemptsAfter(server, { hours: 24 })).toBe(0);
+it('drops a push 24 hours after its event and keeps its inbox item', async ({ server }) => {
+  expect(await countAttemptsAfter(server, { hours: 16, minutes: 58 })).toBe(0);
   expect(await server.listRows('pushOutbox')).toEqual([]);
   expect(await server.listRows('notifications')).toHaveLength(1);
 });
@@ -137,7 +145,7 @@ it('sends later pushes while one delivery hangs', async ({ server }) => {
   });
   await expect.poll(() => server.sendPush).toHaveBeenCalledOnce();
 
-  await server.postFeed('attendance', buildAttendanceRecord('out', '14:10'));
+  await server.postFeed('transactions', buildPurchaseRecord());
 
   await expect.poll(() => server.sendPush).toHaveBeenCalledTimes(2);
 });
@@ -159,4 +167,21 @@ it('does not claim a push for a platform without a sender', async ({ server }) =
   await server.deliverDueRows();
 
   expect(await server.listRows('pushOutbox')).toMatchObject([{ attemptCount: 0 }]);
+});
+
+it("delivers a push after the server's credentials were refused for ten minutes", async ({
+  server,
+}) => {
+  server.sendPush.mockResolvedValue({ status: 'unauthorized', reason: '403' });
+  for (let minute = 0; minute < 10; minute++) await countAttemptsAfter(server, { minutes: 1 });
+  server.sendPush.mockClear().mockResolvedValue({ status: 'sent' });
+
+  expect(await countAttemptsAfter(server, { minutes: 6 })).toBe(1);
+});
+
+it('does not retry a push whose payload is refused', async ({ server }) => {
+  server.sendPush.mockResolvedValue({ status: 'refused', reason: '400' });
+  await server.deliverDueRows();
+
+  expect(await countAttemptsAfter(server, { hours: 1 })).toBe(1);
 });

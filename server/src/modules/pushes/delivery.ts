@@ -1,38 +1,40 @@
 import type { PushPlatform } from '@balam/contract/notifications';
-import { addSeconds, differenceInSeconds, max, subSeconds } from 'date-fns';
-import { secondsInDay } from 'date-fns/constants';
+import { addSeconds, max, subSeconds } from 'date-fns';
 import type { ServerContext } from '../../infrastructure/context.ts';
-import type { PushResult, PushSender } from '../../infrastructure/gateways/pushSender.ts';
+import type { Push, PushResult, PushSender } from '../../infrastructure/gateways/pushSender.ts';
 import { DAILY, type Job } from '../../infrastructure/jobs/scheduler.ts';
 import { calculateRetryTime, type BackoffPolicy } from '../../infrastructure/outbox/backoff.ts';
-import type { OutboxConsumer } from '../../infrastructure/outbox/worker.ts';
-import { PUSH_TITLE } from '../notifications/templates.ts';
-import { renderNotification } from '../notifications/text.ts';
+import type { Delivery, OutboxConsumer } from '../../infrastructure/outbox/worker.ts';
+import { addChildNames } from '../notifications/childNames.ts';
+import { calculatePushTtlSeconds, PUSH_LIFETIME_SECONDS } from '../notifications/pushLifetime.ts';
+import { renderNotification } from '../notifications/rendering.ts';
+import { composeCurrentTexts } from './currentText.ts';
 import {
   deleteInvalidPushToken,
   deletePushesDueBefore,
+  findBlockedRowIds,
   listQueuedPushes,
-  type QueuedPush,
 } from './queries.ts';
 
-/** After this a push is dropped; its inbox item stays. */
-const PUSH_LIFETIME_SECONDS = secondsInDay;
+const PUSH_TITLE = { ru: 'Балам', tt: 'Балам', en: 'Balam' };
 const MAX_CONCURRENT_PUSH_COUNT = 1000;
 const BACKOFF: BackoffPolicy = { initialDelayMs: 10_000, maxDelayMs: 300_000 };
+const BLOCKED_BACKOFF: BackoffPolicy = { initialDelayMs: 100, maxDelayMs: 2000 };
 
-async function deliverPush(
+async function sendPush(
   { database, clock, logger }: ServerContext,
   sender: PushSender,
-  push: QueuedPush,
+  push: Push,
+  attemptCount: number,
 ): Promise<Date | null> {
+  const {
+    token,
+    ttlSeconds,
+    data: { id },
+  } = push;
   const startedAt = clock.getNow();
-  const ttlSeconds = PUSH_LIFETIME_SECONDS - differenceInSeconds(startedAt, push.createdAt);
-  if (ttlSeconds <= 0) return null;
-
-  const { id, childId, token, language, attemptCount } = push;
-  const { type, text } = renderNotification(push, language);
   const result = await sender
-    .sendPush({ token, text, ttlSeconds, title: PUSH_TITLE[language], data: { id, type, childId } })
+    .sendPush(push)
     .catch((error: unknown): PushResult => ({ status: 'retry', reason: String(error) }));
 
   switch (result.status) {
@@ -42,11 +44,14 @@ async function deliverPush(
       await deleteInvalidPushToken(database, token, result.invalidSince ?? startedAt);
       return null;
     case 'refused':
+      logger.error({ notificationId: id, reason: result.reason }, 'Push refused and dropped');
+      return null;
+    case 'unauthorized':
       logger.error(
         { notificationId: id, reason: result.reason },
-        'Push refused; check the platform configuration',
+        'Push refused; check the platform credentials',
       );
-      return null;
+      return calculateRetryTime(BACKOFF, attemptCount, clock.getNow());
     case 'retry': {
       logger.warn(
         { notificationId: id, attemptCount, reason: result.reason },
@@ -61,6 +66,41 @@ async function deliverPush(
   }
 }
 
+/** Renders each push now, and omits one that has expired or is no longer true. */
+async function loadPushDeliveries(
+  context: ServerContext,
+  sender: PushSender,
+  rowIds: number[],
+): Promise<Map<number, Delivery>> {
+  const { database } = context;
+  const now = context.clock.getNow();
+  const rows = await addChildNames(database, await listQueuedPushes(database, rowIds));
+  const notifications = rows.map((row) => ({
+    ...renderNotification(row, row.language, now),
+    row,
+    child: { id: row.childId, timeZone: row.timeZone, syncedThrough: row.syncedThrough },
+  }));
+  const [blockedRowIds, texts] = await Promise.all([
+    findBlockedRowIds(database, rows, now),
+    composeCurrentTexts(database, notifications, now),
+  ]);
+
+  const deliveries = new Map<number, Delivery>();
+  for (const [index, { row, details, data }] of notifications.entries()) {
+    const text = texts[index];
+    const ttlSeconds = calculatePushTtlSeconds(details, row.createdAt, now);
+    if (!text || ttlSeconds <= 0) continue;
+
+    const push = { token: row.token, title: PUSH_TITLE[row.language], text, data, ttlSeconds };
+    deliveries.set(row.outboxRowId, async () =>
+      blockedRowIds.has(row.outboxRowId)
+        ? calculateRetryTime(BLOCKED_BACKOFF, row.attemptCount, now)
+        : sendPush(context, sender, push, row.attemptCount),
+    );
+  }
+  return deliveries;
+}
+
 /** Each platform has its own consumer, so an outage of one does not delay the other. */
 export function createPushConsumer(platform: PushPlatform, sender: PushSender): OutboxConsumer {
   return {
@@ -68,12 +108,7 @@ export function createPushConsumer(platform: PushPlatform, sender: PushSender): 
     channel: platform,
     maxConcurrency: MAX_CONCURRENT_PUSH_COUNT,
     wakesOnFeedCommit: true,
-    async loadDeliveries(context, rowIds) {
-      const pushes = await listQueuedPushes(context.database, rowIds);
-      return new Map(
-        pushes.map((push) => [push.outboxRowId, () => deliverPush(context, sender, push)]),
-      );
-    },
+    loadDeliveries: (context, rowIds) => loadPushDeliveries(context, sender, rowIds),
   };
 }
 

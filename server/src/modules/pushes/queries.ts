@@ -1,18 +1,22 @@
 import { pushPlatformSchema } from '@balam/contract/notifications';
 import type { Language } from '@balam/contract/primitives';
+import { compact, groupBy } from 'es-toolkit';
 import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { runTransaction } from '../../infrastructure/database/transaction.ts';
 import { lockSession } from '../auth/sessionQueries.ts';
-import type { NotificationSource } from '../notifications/text.ts';
+import type { NotificationSource } from '../notifications/rendering.ts';
 
 export interface QueuedPush extends NotificationSource {
   outboxRowId: number;
   attemptCount: number;
+  sessionId: number;
+  orderingKey: string | null;
   token: string;
   language: Language;
+  syncedThrough: Date | null;
 }
 
 /** Omits a row whose device token or inbox item was deleted after the row was queued. */
@@ -31,11 +35,41 @@ export function listQueuedPushes(
     )
     .innerJoin('children', 'children.id', 'notifications.childId')
     .innerJoin('schools', 'schools.id', 'children.schoolId')
-    .select(['pushOutbox.id as outboxRowId', 'attemptCount', 'token', 'language'])
+    .select(['pushOutbox.id as outboxRowId', 'pushOutbox.sessionId', 'attemptCount', 'orderingKey'])
     .select(['notifications.id', 'notifications.createdAt', 'childId', 'detailsJson'])
-    .select(['firstName', 'timeZone'])
+    .select(['token', 'language', 'pushOutbox.parentId', 'timeZone', 'syncedThrough'])
     .where(buildInCondition('pushOutbox.id', outboxRowIds))
     .execute();
+}
+
+/**
+ * Returns the outbox row ids of those of `pushes` that have an earlier push in flight with their
+ * session and ordering key. That one was rendered from older data, so it must not arrive last.
+ */
+export async function findBlockedRowIds(
+  database: Database,
+  pushes: QueuedPush[],
+  now: Date,
+): Promise<Set<number>> {
+  const claimedIds = new Set(pushes.map((push) => push.outboxRowId));
+  const leasedRows = await database
+    .selectFrom('pushOutbox')
+    .select(['id', 'sessionId', 'orderingKey'])
+    .where(buildInCondition('orderingKey', compact(pushes.map((push) => push.orderingKey))))
+    .where('isLeased', '=', 1)
+    .where('dueAt', '>', now)
+    .execute();
+  const rowsBySession = groupBy(
+    leasedRows.filter(({ id }) => !claimedIds.has(id)),
+    (row) => row.sessionId,
+  );
+
+  const blockedPushes = pushes.filter(({ sessionId, orderingKey, outboxRowId }) =>
+    rowsBySession[sessionId]?.some(
+      (row) => row.orderingKey === orderingKey && row.id < outboxRowId,
+    ),
+  );
+  return new Set(blockedPushes.map((push) => push.outboxRowId));
 }
 
 /** Replaces the session's previous token, and takes the token from any other session. */

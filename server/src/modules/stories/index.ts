@@ -8,6 +8,7 @@ const storiesStream = createUpsertStream({
   recordSchema: storyRecordSchema,
   table: 'stories',
   keyColumns: ['id'],
+  deletion: 'removeRow',
   buildRow: ({ pages, publishedAt, ...story }) => ({
     ...story,
     pagesJson: JSON.stringify(pages),

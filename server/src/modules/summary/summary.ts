@@ -1,9 +1,8 @@
 import type { Summary } from '@balam/contract/summary';
 import { shiftDate } from '@balam/contract/wallClock';
 import type { ServerContext } from '../../infrastructure/context.ts';
-import { getDayRange, getLocalDate } from '../../infrastructure/schoolTime.ts';
-import { listAttendanceEvents } from '../attendance/queries.ts';
-import { buildAttendanceDay } from '../attendance/rules.ts';
+import { formatInstant, getDayRange, getLocalDate } from '../../infrastructure/schoolTime.ts';
+import { loadAttendanceDays } from '../attendance/days.ts';
 import type { LinkedChild } from '../children/access.ts';
 import { buildTransaction } from '../ledger/history.ts';
 import { getWalletBalance, listMovements, listPurchases } from '../ledger/queries.ts';
@@ -21,8 +20,8 @@ export async function getSummary(
   const date = getLocalDate(clock.getNow(), timeZone);
   const today = getDayRange(date, timeZone);
   const windowStart = getDayRange(shiftDate(date, -ESTIMATE_WINDOW_DAY_COUNT), timeZone).start;
-  const [events, purchases, recentMovements, walletBalance, pendingTopUps] = await Promise.all([
-    listAttendanceEvents(database, child, today),
+  const [getDay, purchases, recentMovements, walletBalance, pendingTopUps] = await Promise.all([
+    loadAttendanceDays(database, [child], { from: date, to: date }, clock.getNow()),
     listPurchases(database, child.id, today),
     listMovements(database, child.id, { start: windowStart, end: today.start }),
     getWalletBalance(database, child.id),
@@ -31,7 +30,8 @@ export async function getSummary(
 
   return {
     date,
-    attendance: buildAttendanceDay(date, events),
+    syncedThrough: child.syncedThrough && formatInstant(child.syncedThrough, timeZone),
+    attendance: getDay(child, date),
     lunch: buildLunch(purchases.map((entry) => buildTransaction(entry, timeZone))),
     pendingTopUps: pendingTopUps.map((row) => buildTopUp(row, parentId, timeZone)),
     estimatedRemainingDayCount: estimateRemainingDayCount(walletBalance, recentMovements, timeZone),

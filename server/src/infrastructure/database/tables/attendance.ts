@@ -7,5 +7,12 @@ export interface AttendanceTables {
     direction: Direction;
     occurredAt: Date;
     gate: string;
+    /** The zone of the event's school, once the child has moved; null means the current school's. */
+    formerTimeZone: string | null;
+  };
+  attendanceMarks: {
+    childId: string;
+    date: string;
+    mark: 'missed' | 'plannedAbsence';
   };
 }

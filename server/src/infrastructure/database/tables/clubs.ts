@@ -1,8 +1,10 @@
 import type { BookingStatus, NewBooking } from '@balam/contract/bookings';
 import type { Club } from '@balam/contract/clubs';
+import type { BooleanColumnWithDefault } from './columns.ts';
 
 export interface ClubTables {
-  clubs: Club & { timeZone: string };
+  /** A deleted club or slot keeps its row, because bookings refer to it. */
+  clubs: Club & { timeZone: string; isDeleted: BooleanColumnWithDefault };
   clubSlots: {
     id: string;
     clubId: string;
@@ -10,6 +12,7 @@ export interface ClubTables {
     capacity: number;
     /** Places taken outside this app. */
     booked: number;
+    isDeleted: BooleanColumnWithDefault;
   };
   bookings: NewBooking & {
     id: string;

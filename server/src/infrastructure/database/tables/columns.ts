@@ -9,4 +9,6 @@ export interface OutboxColumns<Channel> {
   channel: Channel;
   dueAt: Date;
   attemptCount: Generated<number>;
+  /** Whether `dueAt` ends a worker's lease rather than a backoff. */
+  isLeased: BooleanColumnWithDefault;
 }

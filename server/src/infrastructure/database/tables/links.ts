@@ -4,6 +4,7 @@ import type { BooleanColumnWithDefault } from './columns.ts';
 /** The column of `parentChildren` that stores each notification toggle. */
 export const TOGGLE_COLUMNS = {
   entryExit: 'notifyEntryExit',
+  missedEntry: 'notifyMissedEntry',
   spending: 'notifySpending',
   lowBalance: 'notifyLowBalance',
   library: 'notifyLibrary',
@@ -17,11 +18,15 @@ export interface LinkTables {
     parentId: number;
     lowBalanceThreshold: number;
     isLowBalanceAlerted: BooleanColumnWithDefault;
+    /** The date of the last missed entry that this parent was alerted to. */
+    missedEntryAlertDate: string | null;
     linkedAt: Date;
   };
   linkRevocations: {
     childId: string;
     /** An unkeyed hash, so that a revocation survives the rotation of any secret. */
     phoneHash: Buffer;
+    /** The child's card at the time; null in a revocation that blocks only its phone. */
+    cardNumber: string | null;
   };
 }

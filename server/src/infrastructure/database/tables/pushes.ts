@@ -13,5 +13,7 @@ export interface PushTables {
     sessionId: number;
     parentId: number;
     notificationId: string;
+    /** A push waits while an earlier one with the same session and key is being sent. */
+    orderingKey: string | null;
   };
 }
