@@ -3,6 +3,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
+import { ToastHost } from '@/common/components/ToastHost';
+import { ToastProvider } from '@/common/components/ToastProvider';
 import { createStylesHook, useColors } from '@/common/theme';
 import { useQueuedRevocations } from '@/modules/auth/hooks/useQueuedRevocations';
 import { BiometricOfferScreen } from '@/modules/auth/screens/BiometricOfferScreen';
@@ -23,7 +25,8 @@ const CONTENT_BY_STATUS: Record<SessionStatus, ComponentType> = {
 export function RootView(): ReactNode {
   const styles = useStyles();
   const { background } = useColors();
-  const Content = CONTENT_BY_STATUS[useSelector(selectSession).status];
+  const { status } = useSelector(selectSession);
+  const Content = CONTENT_BY_STATUS[status];
   useQueuedRevocations();
 
   useEffect(() => {
@@ -33,7 +36,10 @@ export function RootView(): ReactNode {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="auto" />
-      <Content />
+      <ToastProvider key={status}>
+        <Content />
+        <ToastHost edge="bottom" />
+      </ToastProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,10 +1,18 @@
+import { getAttendanceRoute } from '@balam/contract/attendance';
 import { listChildrenRoute } from '@balam/contract/children';
 import { getUnreadCountRoute } from '@balam/contract/notifications';
 import { getSummaryRoute } from '@balam/contract/summary';
 import { screen, waitFor } from '@testing-library/react-native';
-import { changeAppState, pressControl } from '@/tests/support/app/interactions';
+import { changeAppState, pressButton, pressControl } from '@/tests/support/app/interactions';
 import { setPhoneTime } from '@/tests/support/app/phoneTime';
-import { ALIYA, buildDay, buildSummary, LUNCH, TIMUR } from '@/tests/support/app/responses';
+import {
+  ALIYA,
+  buildDay,
+  buildMonth,
+  buildSummary,
+  LUNCH,
+  TIMUR,
+} from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
 import { buildInstant } from '@/tests/support/records';
 
@@ -13,10 +21,9 @@ const HOME_ROUTES = [listChildrenRoute, getSummaryRoute, getUnreadCountRoute];
 let app;
 beforeEach(async () => {
   app = createTestApp();
+  app.setFirstChild({ today: buildDay(['in 07:58']) });
   app.api.setHandler(getSummaryRoute, ({ url }) =>
-    buildSummary(
-      url.includes(ALIYA.id) ? { attendance: buildDay(['in 07:58']), lunch: LUNCH } : {},
-    ),
+    buildSummary(url.includes(ALIYA.id) ? { lunch: LUNCH } : {}),
   );
   await app.launchSignedIn();
   await screen.findByText('At school since 07:58');
@@ -78,12 +85,12 @@ it('says that a screen was never cached', async () => {
 });
 
 it('keeps an unmounted query available offline after a refresh', async () => {
-  await pressControl('radio', 'Timur');
+  await pressControl('radio', /^Timur/);
   await screen.findByText('No entry recorded today');
   await changeAppState('active');
   app.setOnline(false);
 
-  await pressControl('radio', 'Aliya');
+  await pressControl('radio', /^Aliya/);
 
   expect(await screen.findByText('Buckwheat with chicken')).toBeOnTheScreen();
 });
@@ -108,4 +115,66 @@ it('removes the data of a child who is no longer linked', async () => {
 
   await screen.findByText('No entry recorded today');
   expect(JSON.stringify(app.services.keyValueStorage.items)).not.toMatch(/Aliya|Buckwheat/);
+});
+
+it('states the age of a two-day-old cache while the first requests hang', async () => {
+  setPhoneTime(buildInstant('15:00', '2025-03-06'));
+
+  await restartWithUnansweredRequests();
+
+  expect(await screen.findByText('Updating. Last updated 4 March at 07:00')).toBeOnTheScreen();
+});
+
+it("has today's row in a month that was never loaded", async () => {
+  app.setOnline(false);
+
+  await pressControl('tab', 'Attendance');
+
+  expect(await screen.findByLabelText(/^Tuesday, 4 March, entry at 07:58/)).toBeOnTheScreen();
+});
+
+it('has the status of a sibling who was never selected', async () => {
+  app.setOnline(false);
+
+  await pressControl('radio', /^Timur/);
+
+  expect(await screen.findByText('No entry recorded today')).toBeOnTheScreen();
+});
+
+describe('after a last sync at 08:00 without events', () => {
+  beforeEach(async () => {
+    app.api.setResponse(
+      getAttendanceRoute,
+      buildMonth([buildDay(), buildDay([], { date: '2025-03-05' })]),
+    );
+    await pressControl('radio', /^Timur/);
+    setPhoneTime(buildInstant('08:00'));
+    await app.restart();
+    await pressControl('tab', 'Attendance');
+    await screen.findByText('Attended');
+  });
+
+  it('gives the unpaid lunch that time', async () => {
+    await restartOffline(buildInstant('15:00'));
+
+    expect(await screen.findByText(/^Not paid as of 08:00/)).toBeOnTheScreen();
+  });
+
+  it("gives today's row that time", async () => {
+    await restartOffline(buildInstant('15:00'));
+
+    await pressControl('tab', 'Attendance');
+
+    expect(await screen.findByLabelText('Tuesday, 4 March, as of 08:00')).toBeOnTheScreen();
+  });
+
+  it("has no data in the next day's sheet", async () => {
+    await restartOffline(buildInstant('15:00', '2025-03-05'));
+
+    await pressControl('tab', 'Attendance');
+    await pressButton(/^Wednesday/);
+
+    await screen.findByText('No data for this day');
+    expect(screen.queryByText('No entries or exits recorded')).not.toBeOnTheScreen();
+  });
 });

@@ -9,6 +9,7 @@ import { SessionStore } from '@/common/services/sessionStore';
 import { STORAGE_KEYS } from '@/common/services/storageKeys';
 import { createI18n } from '@/i18n/createI18n';
 import { endSession, restoreSession } from '@/modules/auth/services/sessionLifecycle';
+import { restoreSelection } from '@/modules/children/services/selectionSlice';
 import { createStore, type AppStore } from './store';
 
 /** The long-lived objects of one app launch. */
@@ -38,6 +39,7 @@ export async function startRuntime(
 
   // A storage failure leaves the app signed out rather than on the splash screen.
   await store.dispatch(restoreSession()).catch(console.warn);
+  await store.dispatch(restoreSelection()).catch(console.warn);
   const stopCacheSync = startCacheSync(store, dependencies);
   const stopConnectionMonitor = startConnectionMonitor(store, dependencies);
 

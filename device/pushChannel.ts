@@ -1,6 +1,6 @@
 import {
   ANDROID_CHANNEL_ID,
-  pushDataSchema,
+  receivedPushDataSchema,
   type DeviceToken,
   type PushPlatform,
 } from '@balam/contract/notifications';
@@ -63,7 +63,7 @@ export const pushChannel: PushChannel = {
   onMessage(handler) {
     const subscription = Notifications.addNotificationReceivedListener(
       ({ request: { content } }) => {
-        const { data } = pushDataSchema.safeParse(content.data);
+        const { data } = receivedPushDataSchema.safeParse(content.data);
         if (data) handler({ ...data, text: content.body ?? '' });
       },
     );
@@ -72,7 +72,9 @@ export const pushChannel: PushChannel = {
 
   onTap(handler) {
     function handleResponse(response: Notifications.NotificationResponse | null): void {
-      const { data } = pushDataSchema.safeParse(response?.notification.request.content.data);
+      const { data } = receivedPushDataSchema.safeParse(
+        response?.notification.request.content.data,
+      );
       if (!data || handledTapIds.has(data.id)) return;
       handledTapIds.add(data.id);
       Notifications.clearLastNotificationResponse();

@@ -43,6 +43,7 @@ export const DATE_LOCALES: Record<Language, Locale> = { ru, tt, en: enGB };
 
 export const DATE_PATTERNS = {
   day: 'd',
+  shortWeekday: 'EEEEEE',
   shortWeekdayDay: 'EEEEEE, d',
   dayMonth: 'd MMMM',
   weekdayDayMonth: 'EEEE, d MMMM',

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainStackParams } from '@/common/services/navigationTypes';
+import { PlannedAbsenceScreen } from '@/modules/attendance/screens/PlannedAbsenceScreen';
 import { useProfileSync } from '@/modules/auth/hooks/useProfileSync';
 import { AddChildScreen } from '@/modules/children/screens/AddChildScreen';
 import { BookingsScreen } from '@/modules/clubs/screens/BookingsScreen';
@@ -41,6 +42,7 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="AddChild" component={AddChildScreen} />
         <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="PlannedAbsence" component={PlannedAbsenceScreen} />
         <Stack.Screen name="TopUp" component={TopUpScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

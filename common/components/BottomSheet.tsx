@@ -8,22 +8,39 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SendingContext } from '@/common/forms/SendingContext';
+import { useNavigationEvent } from '@/common/hooks/useNavigationEvent';
 import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 interface BottomSheetProps {
   title: string;
   subtitle?: string;
+  /** Disables the sheet's controls and keeps it open. */
+  isSending?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Open while it is mounted. The backdrop, a downward swipe and Android's back button close it. */
-export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({
+  title,
+  subtitle,
+  isSending = false,
+  onClose,
+  children,
+}: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+  useNavigationEvent('blur', onClose);
+
+  function requestClose(): void {
+    if (!isSending) onClose();
+  }
+
+  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(requestClose);
 
   return (
     <Modal
@@ -31,16 +48,19 @@ export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetP
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <GestureHandlerRootView style={styles.overlay}>
         <Pressable
           role="button"
           aria-label={t('close')}
-          onPress={onClose}
+          onPress={requestClose}
           style={styles.backdrop}
         />
-        <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: bottom }]}>
+        <View
+          onAccessibilityEscape={requestClose}
+          style={[styles.sheet, { paddingBottom: bottom }]}
+        >
           <GestureDetector gesture={swipeDown}>
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
@@ -54,8 +74,11 @@ export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetP
               ) : null}
             </View>
           </GestureDetector>
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView contentContainerStyle={styles.content}>
+            <SendingContext value={isSending}>{children}</SendingContext>
+          </ScrollView>
         </View>
+        <ToastHost edge="top" onOpen={onClose} />
       </GestureHandlerRootView>
     </Modal>
   );

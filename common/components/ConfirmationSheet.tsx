@@ -1,16 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWrite } from '@/common/hooks/useWrite';
 import { SPACING } from '@/common/theme';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { ErrorBanner } from './ErrorBanner';
 import { Text } from './Text';
 
 export interface Confirmation {
   title: string;
   description: string;
   confirmLabel: string;
+  successText?: string;
   /** When it rejects, the sheet stays open and shows the error. */
   onConfirm: () => Promise<unknown> | void;
 }
@@ -20,36 +21,30 @@ export function ConfirmationSheet({
   title,
   description,
   confirmLabel,
+  successText,
   onConfirm,
   onClose,
 }: Confirmation & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<unknown>();
+  const { sendWrite, isSending } = useWrite();
 
   async function confirmAction(): Promise<void> {
-    setIsBusy(true);
-    try {
-      await onConfirm();
-      onClose();
-    } catch (failure) {
-      setError(failure);
-      setIsBusy(false);
-    }
+    await onConfirm();
+    onClose();
   }
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet title={title} isSending={isSending} onClose={onClose}>
       <View style={styles.content}>
         <Text color="secondaryText" style={styles.description}>
           {description}
         </Text>
-        <ErrorBanner error={error} />
+
         <Button
           variant="destructive"
           label={confirmLabel}
-          isBusy={isBusy}
-          onPress={confirmAction}
+          isBusy={isSending}
+          onPress={() => sendWrite(confirmAction, successText)}
         />
         <Button variant="text" label={t('keep')} onPress={onClose} />
       </View>

@@ -2,6 +2,7 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SendingContext } from '@/common/forms/SendingContext';
 import { useBottomPadding } from '@/common/hooks/useBottomPadding';
 import { SCREEN_MARGIN, SPACING } from '@/common/theme';
 
@@ -9,9 +10,10 @@ interface FormScreenProps {
   children: ReactNode;
   /** The main action, which stays above the keyboard. */
   footer?: ReactNode;
+  isSending?: boolean;
 }
 
-export function FormScreen({ children, footer }: FormScreenProps): ReactNode {
+export function FormScreen({ children, footer, isSending = false }: FormScreenProps): ReactNode {
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
@@ -21,13 +23,15 @@ export function FormScreen({ children, footer }: FormScreenProps): ReactNode {
       keyboardVerticalOffset={headerHeight}
       style={[styles.screen, headerHeight === 0 && { paddingTop: top }]}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
-      >
-        {children}
-      </ScrollView>
-      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      <SendingContext value={isSending}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      </SendingContext>
     </KeyboardAvoidingView>
   );
 }

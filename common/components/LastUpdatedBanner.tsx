@@ -8,7 +8,9 @@ import type { QueryResult } from '@/common/services/api';
 import { formatIsoDate } from '@/common/utils/calendar';
 import { Banner } from './Banner';
 
-/** While `queries` cannot be refreshed, states the age of the oldest, on the phone's clock. */
+const MAX_UNMARKED_AGE_MS = 10 * 60_000;
+
+/** While `queries` are old or cannot be refreshed, states the age of the oldest, on the phone's clock. */
 export function LastUpdatedBanner({ queries }: { queries: QueryResult<unknown>[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -16,13 +18,21 @@ export function LastUpdatedBanner({ queries }: { queries: QueryResult<unknown>[]
   const today = useClockValue(formatIsoDate);
 
   const fetchTimes = queries.flatMap((query) => query.fulfilledTimeStamp ?? []);
-  const isOutdated = isOffline || queries.some((query) => query.error);
-  if (!isOutdated || fetchTimes.length === 0) return null;
-
   const fetchedAt = Math.min(...fetchTimes);
+  const isOld = useClockValue((now) => now - fetchedAt > MAX_UNMARKED_AGE_MS);
+
+  function describeCause(): string | null {
+    if (isOffline) return t('offline.title');
+    if (queries.some((query) => query.error)) return t('errors.refreshFailed');
+    return isOld && queries.some((query) => query.isFetching) ? t('refreshing') : null;
+  }
+
+  const cause = describeCause();
+  if (!cause || fetchTimes.length === 0) return null;
+
   const date = formatIsoDate(fetchedAt);
   const time = lightFormat(fetchedAt, 'HH:mm');
-  const cause = isOffline ? t('offline.title') : t('errors.refreshFailed');
+
   const age =
     date === today
       ? t('offline.updatedToday', { time })

@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  isTitleStrong?: boolean;
   maxLineCount?: number;
   subtitle?: string;
   icon?: IconName;
@@ -21,6 +22,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  isTitleStrong,
   maxLineCount,
   subtitle,
   icon,
@@ -33,7 +35,9 @@ export function ListRow({
     <>
       {icon && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text numberOfLines={maxLineCount}>{title}</Text>
+        <Text variant={isTitleStrong ? 'detailStrong' : 'body'} numberOfLines={maxLineCount}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="detail" color="secondaryText" numberOfLines={maxLineCount}>
             {subtitle}

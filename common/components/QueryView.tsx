@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useNavigationEvent } from '@/common/hooks/useNavigationEvent';
 import type { QueryResult } from '@/common/services/api';
 import { LastUpdatedBanner } from './LastUpdatedBanner';
 import { QueryPlaceholder } from './QueryPlaceholder';
@@ -10,12 +11,14 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's data with its loading, error and offline states. */
+/** Renders a query's data with its loading, error and offline states, and refreshes it on view. */
 export function QueryView<Data>({
   query,
   relatedQueries = [],
   children,
 }: QueryViewProps<Data>): ReactNode {
+  useNavigationEvent('focus', query.refetch);
+
   if (query.currentData === undefined) return <QueryPlaceholder query={query} />;
   return (
     <>

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
+import { SendingContext } from '@/common/forms/SendingContext';
 import {
   createStylesHook,
   DISABLED_OPACITY,
@@ -28,6 +29,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isSending = use(SendingContext);
   const track = (
     <View
       aria-hidden
@@ -48,7 +50,7 @@ export function SwitchRow({
       role="switch"
       aria-checked={isOn}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || isSending}
       onPress={() => onChange(!isOn)}
       style={({ pressed }) => pressed && styles.pressed}
     >

@@ -1,5 +1,6 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { SendingContext } from '@/common/forms/SendingContext';
 import { createStylesHook, RADII, SPACING, TEXT_VARIANTS, useColors } from '@/common/theme';
 import { FieldNote } from './FieldNote';
 import { Text } from './Text';
@@ -21,10 +22,12 @@ export function TextField({
   error,
   style,
   onBlur,
+  editable = true,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isSending = use(SendingContext);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -36,6 +39,7 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
+        editable={editable && !isSending}
         maxFontSizeMultiplier={TEXT_VARIANTS.heading.maxScale}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}

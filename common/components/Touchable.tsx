@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { SendingContext } from '@/common/forms/SendingContext';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/common/theme';
 
 /** iOS has no accessibility trait for the `tab` role. */
@@ -18,15 +19,16 @@ interface TouchableProps extends PressableProps {
 
 /** The base of every control: a role, a minimum target size, and pressed and disabled feedback. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+  const isDisabled = use(SendingContext) || disabled;
   return (
     <Pressable
       role="button"
-      disabled={disabled}
+      disabled={isDisabled}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        isDisabled && styles.disabled,
       ]}
       {...pressableProps}
     />

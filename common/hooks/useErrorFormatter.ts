@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { getRequestError } from '@/common/services/requestError';
+import { useIsOffline } from './useIsOffline';
 
 /** The statuses whose message the server writes for parents. */
 const USER_MESSAGE_STATUSES = [404, 409, 422, 429, 503];
 
 export function useErrorFormatter(): (error: unknown) => string {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   return (error) => {
     const requestError = getRequestError(error);
+    // Once online, the data has been reloaded, and `useWrite` clears the error of a saved write.
+    if (requestError?.isOutcomeUnknown) {
+      return isOffline ? t('errors.unknownOutcome') : t('errors.notApplied');
+    }
     if (requestError?.code === 'UNREACHABLE') return t('errors.unreachable');
     return requestError && USER_MESSAGE_STATUSES.includes(requestError.status)
       ? requestError.message

@@ -8,6 +8,7 @@ import {
 import type { PeriodNavigatorProps } from '@/common/components/PeriodNavigator';
 import type { TabParams } from '@/common/services/navigationTypes';
 import { shiftMonth } from '@/common/utils/calendar';
+import { useDateAtFocus } from './useDateAtFocus';
 import { useFormatters } from './useFormatters';
 
 type MonthTab = 'Attendance' | 'Expenses';
@@ -17,20 +18,20 @@ interface MonthSelection {
   navigatorProps: PeriodNavigatorProps;
 }
 
-/** The offset is a route parameter, so navigating to the tab returns to the month of `today`. */
+/** The month is a route parameter, so navigating to the tab returns to the month of `today`. */
 export function useMonthSelection(today: string): MonthSelection {
   const { formatDate } = useFormatters();
   const navigation = useNavigation<NavigationProp<TabParams, MonthTab>>();
-  const monthOffset = useRoute<RouteProp<TabParams, MonthTab>>().params?.monthOffset ?? 0;
-  const month = shiftMonth(getMonthPart(today), monthOffset);
+  const defaultMonth = getMonthPart(useDateAtFocus(today));
+  const month = useRoute<RouteProp<TabParams, MonthTab>>().params?.month ?? defaultMonth;
 
   return {
     month,
     navigatorProps: {
       unit: 'month',
       title: formatDate(month, 'monthYear'),
-      hasNext: monthOffset < 0,
-      onStep: (step) => navigation.setParams({ monthOffset: monthOffset + step }),
+      hasNext: month < getMonthPart(today),
+      onStep: (step) => navigation.setParams({ month: shiftMonth(month, step) }),
     },
   };
 }

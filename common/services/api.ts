@@ -51,8 +51,12 @@ const sendQueryRequest: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
   { dispatch, extra },
 ) => {
   const result = await (extra as ThunkDependencies).apiClient.sendRequest(request);
-  dispatch(setIsOffline(result.error?.code === 'UNREACHABLE'));
-  return result;
+  const isUnreachable = result.error?.code === 'UNREACHABLE';
+  dispatch(setIsOffline(isUnreachable));
+  if (!result.error) return result;
+
+  const isOutcomeUnknown = isUnreachable && request.method !== 'GET' && !request.isPublic;
+  return { error: { ...result.error, isOutcomeUnknown } };
 };
 
 export type CacheState = CombinedState<EndpointDefinitions, CacheTag, 'api'>;

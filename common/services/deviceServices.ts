@@ -1,4 +1,4 @@
-import type { DeviceToken, PushData } from '@balam/contract/notifications';
+import type { DeviceToken, ReceivedPushData } from '@balam/contract/notifications';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -36,7 +36,7 @@ export interface Biometrics {
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
-export interface PushMessage extends PushData {
+export interface PushMessage extends ReceivedPushData {
   text: string;
 }
 
@@ -54,7 +54,7 @@ export interface PushChannel {
   /** Fires only while the app is in the foreground. */
   onMessage: (handler: (message: PushMessage) => void) => Unsubscribe;
   /** Also delivers the last tap from before the subscription, such as one that started the app. */
-  onTap: (handler: (data: PushData) => void) => Unsubscribe;
+  onTap: (handler: (data: ReceivedPushData) => void) => Unsubscribe;
 }
 
 export type PaymentErrorCode = 'loadFailed' | 'bankAppMissing';

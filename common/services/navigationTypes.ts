@@ -1,6 +1,7 @@
 import type { Story } from '@balam/contract/stories';
 import type { TopUpRequest } from '@balam/contract/topUps';
 import type { Transaction } from '@balam/contract/transactions';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -11,8 +12,9 @@ export type AuthStackParams = {
 
 export type TabParams = {
   Home: undefined;
-  Attendance: { monthOffset: number } | undefined;
-  Expenses: { monthOffset: number } | undefined;
+  /** `date` is the day whose sheet is open. */
+  Attendance: { month?: string; date?: string } | undefined;
+  Expenses: { month?: string } | undefined;
   Diary: undefined;
   More: undefined;
 };
@@ -21,6 +23,7 @@ export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   AddChild: undefined;
   Inbox: undefined;
+  PlannedAbsence: { childId: string; date: string };
   TopUp: Partial<TopUpRequest> & { childId: string };
   Payment: { topUpId: string };
   FoodBans: undefined;
@@ -32,8 +35,8 @@ export type MainStackParams = {
   StoryViewer: { story: Story };
   Settings: undefined;
   ChildSettings: { childId: string };
-  /** A transaction never changes, so its detail screen needs no request and works offline. */
-  TransactionDetail: { transaction: Transaction };
+  /** A transaction never changes, so with `transaction` the screen needs no request. */
+  TransactionDetail: { childId: string; transactionId: string; transaction?: Transaction };
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<
@@ -44,3 +47,4 @@ export type MainScreenProps<Name extends keyof MainStackParams> = NativeStackScr
   MainStackParams,
   Name
 >;
+export type TabScreenProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;

@@ -6,8 +6,8 @@ import {
   ResponseCache,
 } from './responseCache';
 
-const VERSION_1_ROW =
-  '{"formatVersion":1,"sessionId":"s1","response":{"endpointName":"getUnreadCount","data":3,"fulfilledTimeStamp":1000}}';
+const CURRENT_ROW =
+  '{"formatVersion":2,"sessionId":"s1","response":{"endpointName":"getUnreadCount","data":3,"fulfilledTimeStamp":1000}}';
 
 async function loadRow(text) {
   const storage = new FakeStorage({ 'response:key': text });
@@ -30,8 +30,8 @@ async function saveResponses(dataLengths) {
   return (await storage.getAllKeys()).map((key) => Number(key.replace('response:', '')));
 }
 
-it('reads a row of format version 1', async () => {
-  expect((await loadRow(VERSION_1_ROW)).response).toEqual({
+it('reads a row of the current format version', async () => {
+  expect((await loadRow(CURRENT_ROW)).response).toEqual({
     endpointName: 'getUnreadCount',
     data: 3,
     fulfilledTimeStamp: 1000,
@@ -39,10 +39,10 @@ it('reads a row of format version 1', async () => {
 });
 
 it.each([
-  ['truncated', VERSION_1_ROW.slice(0, 40)],
-  ['of another format version', VERSION_1_ROW.replace(':1,', ':2,')],
-  ['of another session', VERSION_1_ROW.replace('s1', 's2')],
-  ['without data', VERSION_1_ROW.replace('"data":3,', '')],
+  ['truncated', CURRENT_ROW.slice(0, 40)],
+  ['of another format version', CURRENT_ROW.replace(':2,', ':1,')],
+  ['of another session', CURRENT_ROW.replace('s1', 's2')],
+  ['without data', CURRENT_ROW.replace('"data":3,', '')],
 ])('discards a row that is %s', async (_description, text) => {
   expect(await loadRow(text)).toEqual({ response: undefined, storageKeys: [] });
 });

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from './deviceServices';
 import { STORAGE_KEYS } from './storageKeys';
 
 /** Increment when a response's shape changes; entries of another version are fetched again. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 // Android's AsyncStorage holds 6 MB and cannot read a row over 2 MB. A character takes at most
 // 3 bytes.

@@ -3,6 +3,7 @@ export const STORAGE_KEYS = {
   installationMarker: 'installed',
   language: 'language',
   gradesView: 'grades-view',
+  selectedChild: 'selected-child',
   responsePrefix: 'response:',
 };
 

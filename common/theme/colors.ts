@@ -17,6 +17,8 @@ export const LIGHT_COLORS = {
   errorFill: '#FDE4E1',
   transport: '#0B7285',
   transportFill: '#DCF1F5',
+  plum: '#8A2BA0',
+  plumFill: '#F6E3FA',
   brandStart: '#3238B0',
   brandEnd: '#6A45D6',
   textOnBrand: '#FFFFFF',
@@ -47,6 +49,8 @@ export const DARK_COLORS: Colors = {
   errorFill: '#4F1713',
   transport: '#72D2E3',
   transportFill: '#0F3840',
+  plum: '#E9B3F5',
+  plumFill: '#431A4D',
 };
 
 /** Pairs of a content colour and the fill that it is readable on. */
@@ -57,6 +61,7 @@ export const TONES = {
   warning: { content: 'warning', fill: 'warningFill' },
   error: { content: 'error', fill: 'errorFill' },
   transport: { content: 'transport', fill: 'transportFill' },
+  plum: { content: 'plum', fill: 'plumFill' },
 } satisfies Record<string, { content: ColorRole; fill: ColorRole }>;
 
 export type Tone = keyof typeof TONES;

@@ -29,6 +29,7 @@ export const TEXT_VARIANTS = {
   bodyStrong: defineVariant('Inter_600SemiBold', 16, 22, 2),
   detail: defineVariant('Inter_400Regular', 14, 20, 2),
   detailStrong: defineVariant('Inter_600SemiBold', 14, 20, 2),
+  caption: defineVariant('Inter_400Regular', 12, 16, 1.6),
   label: defineVariant('Inter_600SemiBold', 12, 16, 1.6),
   tab: defineVariant('Inter_600SemiBold', 10, 14, 1.1),
 };

@@ -1,6 +1,8 @@
-import { getDatePart } from '@balam/contract/wallClock';
+import type { DateRange } from '@balam/contract/dateRange';
+import { getDatePart, shiftDate } from '@balam/contract/wallClock';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
+import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -20,4 +22,10 @@ export function getDateAtOffset(epochMs: number, utcOffsetMinutes: number): stri
 
 export function shiftMonth(month: string, monthCount: number): string {
   return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+/** Returns Monday to Sunday of the week of `date`. */
+export function getWeekRange(date: string): DateRange {
+  const from = shiftDate(date, 1 - getISODay(parseISO(date)));
+  return { from, to: shiftDate(from, 6) };
 }

@@ -36,11 +36,25 @@ export class FakeApi {
   private readonly requests: (RecordedRequest & { route: Route })[] = [];
 
   setHandler<R extends Route>(route: R, handler: Handler<RouteResponse<R>>): void {
-    this.handlers.set(route, handler);
+    const [responseSchema] = Object.values(route.schema.response);
+    this.handlers.set(route, async (request) => responseSchema?.parse(await handler(request)));
   }
 
   setResponse<R extends Route>(route: R, response: RouteResponse<R>): void {
+    this.setHandler(route, () => response);
+  }
+
+  /** Answers with what only a newer server would send, such as an unknown enum value. */
+  setUncheckedResponse(route: Route, response: unknown): void {
     this.handlers.set(route, () => response);
+  }
+
+  /** Runs `applyWrite` as the server would, and then loses the response. */
+  setLostResponse(route: Route, applyWrite: Handler<void>): void {
+    this.handlers.set(route, async (request) => {
+      await applyWrite(request);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    });
   }
 
   setError(route: Route, status: number, body: ErrorResponse): void {
@@ -58,6 +72,7 @@ export class FakeApi {
     try {
       return { ...response, status: 200, data: (await this.handleRequest(config)) ?? '' };
     } catch (error) {
+      if (error instanceof AxiosError) throw error;
       if (!(error instanceof FakeApiError)) {
         // The app would report a plain rejection as a network error and hide the mistake.
         console.error(error);
@@ -87,6 +102,6 @@ export class FakeApi {
       query: config.params as unknown,
     };
     this.requests.push(request);
-    return Object.values(route.schema.response)[0]?.parse(await handler(request));
+    return await handler(request);
   }
 }

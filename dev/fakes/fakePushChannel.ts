@@ -1,4 +1,4 @@
-import type { DeviceToken, PushData } from '@balam/contract/notifications';
+import type { DeviceToken, ReceivedPushData } from '@balam/contract/notifications';
 import { nanoid } from '@reduxjs/toolkit';
 import type {
   PushChannel,
@@ -12,9 +12,9 @@ export class FakePushChannel implements PushChannel {
   permissionStatus: PushPermission = 'granted';
   deviceToken: DeviceToken = { platform: 'android', token: nanoid() };
   isRegistered = false;
-  private pendingTap?: PushData;
+  private pendingTap?: ReceivedPushData;
   private readonly messageHandlers = new HandlerSet<PushMessage>();
-  private readonly tapHandlers = new HandlerSet<PushData>();
+  private readonly tapHandlers = new HandlerSet<ReceivedPushData>();
   private readonly tokenHandlers = new HandlerSet<DeviceToken>();
 
   configureChannel(): Promise<void> {
@@ -53,7 +53,7 @@ export class FakePushChannel implements PushChannel {
     return this.messageHandlers.addHandler(handler);
   }
 
-  onTap(handler: (data: PushData) => void): Unsubscribe {
+  onTap(handler: (data: ReceivedPushData) => void): Unsubscribe {
     if (this.pendingTap) handler(this.pendingTap);
     this.pendingTap = undefined;
     return this.tapHandlers.addHandler(handler);
@@ -63,7 +63,7 @@ export class FakePushChannel implements PushChannel {
     if (this.permissionStatus === 'granted') this.messageHandlers.emitValue(message);
   }
 
-  emitTap(data: PushData): void {
+  emitTap(data: ReceivedPushData): void {
     if (!this.tapHandlers.emitValue(data)) this.pendingTap = data;
   }
 

@@ -1,71 +1,106 @@
-import type { AttendanceDay } from '@balam/contract/attendance';
+import type { Child } from '@balam/contract/children';
 import { getTimePart } from '@balam/contract/wallClock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatters } from '@/common/hooks/useFormatters';
-import { createStylesHook } from '@/common/theme';
-import { formatDuration, formatEventTime } from '../utils/attendanceText';
+import { createStylesHook, RADII, SPACING, TONES, useColors } from '@/common/theme';
+import { MISSING_VALUE } from '@/common/utils/text';
+import { usePresence, type FetchedDay } from '../hooks/usePresence';
+import { describeOutcome, getCoverage, type DayOutcome } from '../utils/dayOutcome';
 import { CellText, TableColumns } from './TableColumns';
 
 interface AttendanceRowProps {
-  day: AttendanceDay;
-  /** The school's date when `day` was fetched. Only earlier days are complete. */
-  fetchDate: string;
-  isAtSchool: boolean;
+  child: Child;
+  fetchedDay: FetchedDay;
   isToday: boolean;
   onPress: () => void;
 }
 
-function TimeCell({ instant }: { instant: string | null }): ReactNode {
+function TimeCell({
+  instant,
+  warning,
+}: {
+  instant: string | null;
+  warning: string | null;
+}): ReactNode {
+  if (!instant) {
+    return (
+      <CellText variant="detail" color="secondaryText">
+        {MISSING_VALUE}
+      </CellText>
+    );
+  }
   return (
-    <CellText
-      isTabular
-      variant={instant ? 'bodyStrong' : 'detail'}
-      color={instant ? 'text' : 'secondaryText'}
-    >
-      {formatEventTime(instant)}
-    </CellText>
+    <>
+      <CellText isTabular variant="bodyStrong" color={warning ? 'warning' : 'text'}>
+        {getTimePart(instant)}
+      </CellText>
+      {warning && (
+        <CellText variant="label" color="warning">
+          {warning}
+        </CellText>
+      )}
+    </>
+  );
+}
+
+function OutcomeCell({ text, tone }: DayOutcome): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  if (!tone) {
+    return (
+      <CellText variant="caption" color="secondaryText" style={styles.outcome}>
+        {text}
+      </CellText>
+    );
+  }
+  return (
+    <View style={[styles.tag, { backgroundColor: colors[TONES[tone].fill] }]}>
+      <CellText variant="label" color={TONES[tone].content} isCentered>
+        {text}
+      </CellText>
+    </View>
   );
 }
 
 export function AttendanceRow({
-  day,
-  fetchDate,
-  isAtSchool,
+  child,
+  fetchedDay,
   isToday,
   onPress,
 }: AttendanceRowProps): ReactNode {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
   const { formatDate } = useFormatters();
-  const { date, firstEntryAt, lastExitAt, durationMinutes, events } = day;
+  const presence = usePresence(child, fetchedDay);
+  const { date, firstEntryAt, lastExitAt, lateMinutes, earlyExitMinutes, events } = presence.day;
 
-  function describeOutcome(): string | null {
-    const lastEvent = events.at(-1);
-    if (!lastEvent) return date > fetchDate ? t('row.notLoaded') : null;
-    if (isAtSchool) return t('row.atSchool');
-    if (durationMinutes !== null) return formatDuration(t, durationMinutes);
-    if (lastEvent.direction === 'out') return t('row.noEntry');
-    return date >= fetchDate
-      ? t('row.entryAt', { time: getTimePart(lastEvent.at) })
-      : t('row.noExit');
-  }
-
-  const outcome = describeOutcome();
+  const outcome = describeOutcome(t, presence);
+  const coverageText = {
+    none: t('row.notLoaded'),
+    partial: t('row.asOf', { time: presence.freshness.knownTime }),
+    full: null,
+  }[getCoverage(presence)];
+  const earlyExitText = earlyExitMinutes === null ? null : t('row.early');
   const hasExtraEvents = events.length > [firstEntryAt, lastExitAt].filter(Boolean).length;
   const eventCountText = hasExtraEvents ? t('row.eventCount', { count: events.length }) : null;
-  const sentenceParts = new Set([
-    formatDate(date, 'weekdayDayMonth'),
+  const description = [
     firstEntryAt && t('row.entryAt', { time: getTimePart(firstEntryAt) }),
+    lateMinutes && t('sheet.late', { minutes: lateMinutes }),
     lastExitAt && t('row.exitAt', { time: getTimePart(lastExitAt) }),
-    outcome ?? t('row.noEvents'),
+    earlyExitText,
+    outcome?.text,
+    coverageText,
     eventCountText,
-  ]);
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Touchable
-      aria-label={[...sentenceParts].filter(Boolean).join(', ')}
+      aria-label={`${formatDate(date, 'weekdayDayMonth')}, ${description || t('row.noEvents')}`}
       onPress={onPress}
       style={[styles.row, isToday && styles.today]}
     >
@@ -74,27 +109,29 @@ export function AttendanceRow({
           <>
             <CellText
               variant={isToday ? 'bodyStrong' : 'body'}
-              color={events.length > 0 || isToday ? 'text' : 'secondaryText'}
+              color={outcome || isToday ? 'text' : 'secondaryText'}
             >
               {formatDate(date, 'shortWeekdayDay')}
             </CellText>
             {eventCountText && (
-              <CellText variant="label" color="primary">
+              <CellText variant="caption" color="primary">
                 {eventCountText}
               </CellText>
             )}
           </>
         }
-        entry={<TimeCell instant={firstEntryAt} />}
-        exit={<TimeCell instant={lastExitAt} />}
+        entry={
+          <TimeCell
+            instant={firstEntryAt}
+            warning={lateMinutes === null ? null : t('row.late', { minutes: lateMinutes })}
+          />
+        }
+        exit={<TimeCell instant={lastExitAt} warning={earlyExitText} />}
         duration={
-          <CellText
-            variant={isAtSchool ? 'detailStrong' : 'detail'}
-            color={isAtSchool ? 'success' : 'secondaryText'}
-            style={styles.outcome}
-          >
-            {outcome}
-          </CellText>
+          <>
+            {outcome && <OutcomeCell {...outcome} />}
+            {coverageText && <OutcomeCell text={coverageText} />}
+          </>
         }
       />
     </Touchable>
@@ -102,12 +139,8 @@ export function AttendanceRow({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    minHeight: 48,
-    justifyContent: 'center',
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
+  row: { minHeight: 46, justifyContent: 'center', backgroundColor: colors.card },
   today: { backgroundColor: colors.primaryFill },
   outcome: { textAlign: 'right' },
+  tag: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxs, borderRadius: RADII.control },
 }));

@@ -1,21 +1,20 @@
-import type { AttendanceDay } from '@balam/contract/attendance';
 import type { Child } from '@balam/contract/children';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/common/components/Card';
-import { SPACING } from '@/common/theme';
-import { getDateAtOffset } from '@/common/utils/calendar';
-import { usePresenceStatus } from '../hooks/usePresenceStatus';
+import { createStylesHook, RADII, SPACING } from '@/common/theme';
+import { getWeekRange } from '@/common/utils/calendar';
+import { groupIntoSections } from '@/common/utils/sections';
+import type { FetchedDay } from '../hooks/usePresence';
 import { AttendanceRow } from './AttendanceRow';
-import { DaySheet } from './DaySheet';
 import { CellText, TableColumns } from './TableColumns';
 
 interface AttendanceTableProps {
   child: Child;
-  days: AttendanceDay[];
+  /** In ascending order. */
+  days: FetchedDay[];
   today: string;
-  fetchedAt: number;
+  onOpenDay: (date: string) => void;
 }
 
 function ColumnTitle({ column }: { column: 'day' | 'entry' | 'exit' | 'duration' }): ReactNode {
@@ -31,21 +30,15 @@ export function AttendanceTable({
   child,
   days,
   today,
-  fetchedAt,
+  onOpenDay,
 }: AttendanceTableProps): ReactNode {
-  const [openDate, setOpenDate] = useState<string>();
-  const openDay = days.find((day) => day.date === openDate);
-  const visibleDays = days.filter((day) => day.date <= today).reverse();
-  const fetchDate = getDateAtOffset(fetchedAt, child.schoolUtcOffsetMinutes);
-  const presenceStatus = usePresenceStatus(
-    child,
-    days.find((day) => day.date === today),
-    fetchedAt,
-  );
+  const styles = useStyles();
+  const visibleDays = days.filter(({ day }) => day.date <= today).reverse();
+  const weeks = groupIntoSections(visibleDays, ({ day }) => getWeekRange(day.date).from);
 
   return (
-    <Card style={styles.table}>
-      <View aria-hidden style={styles.header}>
+    <View>
+      <View aria-hidden>
         <TableColumns
           day={<ColumnTitle column="day" />}
           entry={<ColumnTitle column="entry" />}
@@ -53,22 +46,31 @@ export function AttendanceTable({
           duration={<ColumnTitle column="duration" />}
         />
       </View>
-      {visibleDays.map((day) => (
-        <AttendanceRow
-          key={day.date}
-          day={day}
-          fetchDate={fetchDate}
-          isAtSchool={day.date === today && presenceStatus === 'atSchool'}
-          isToday={day.date === today}
-          onPress={() => setOpenDate(day.date)}
-        />
-      ))}
-      {openDay && <DaySheet day={openDay} onClose={() => setOpenDate(undefined)} />}
-    </Card>
+      <View style={styles.weeks}>
+        {weeks.map((week) => (
+          <View key={week.key} style={styles.week}>
+            {week.data.map((fetchedDay) => (
+              <AttendanceRow
+                key={fetchedDay.day.date}
+                child={child}
+                fetchedDay={fetchedDay}
+                isToday={fetchedDay.day.date === today}
+                onPress={() => onOpenDay(fetchedDay.day.date)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  table: { padding: 0, gap: 0, overflow: 'hidden' },
-  header: { paddingVertical: SPACING.sm },
-});
+const useStyles = createStylesHook((colors) => ({
+  weeks: { gap: SPACING.md, paddingTop: SPACING.xs },
+  week: {
+    gap: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+    borderRadius: RADII.tile,
+    backgroundColor: colors.divider,
+  },
+}));

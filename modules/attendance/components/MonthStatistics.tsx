@@ -4,33 +4,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
 import { Text } from '@/common/components/Text';
+import { useIsNarrow } from '@/common/hooks/useIsNarrow';
 import { SPACING } from '@/common/theme';
 import { MISSING_VALUE } from '@/common/utils/text';
 
 export function MonthStatistics({ attendance }: { attendance: AttendanceMonth }): ReactNode {
   const { t } = useTranslation('attendance');
+  const isNarrow = useIsNarrow();
   const statistics = [
-    { label: t('attendedDayCount'), value: attendance.attendedDayCount },
-    { label: t('medianEntryTime'), value: attendance.medianEntryTime ?? MISSING_VALUE },
+    {
+      label: t('statistics.attended'),
+      value: t('statistics.dayCount', { count: attendance.attendedDayCount }),
+    },
+    { label: t('statistics.missed'), value: attendance.missedDayCount },
+    { label: t('statistics.late'), value: attendance.lateDayCount },
+    { label: t('statistics.medianEntry'), value: attendance.medianEntryTime ?? MISSING_VALUE },
   ];
 
   return (
-    <View style={styles.row}>
+    <Card style={styles.card}>
       {statistics.map(({ label, value }) => (
-        <Card key={label} accessible style={styles.card}>
-          <Text variant="label" color="secondaryText">
+        <View key={label} accessible style={isNarrow && styles.halfWidth}>
+          <Text variant="caption" color="secondaryText">
             {label}
           </Text>
-          <Text variant="title" isTabular>
-            {value}
-          </Text>
-        </Card>
+          <Text variant="heading">{value}</Text>
+        </View>
       ))}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  card: { flex: 1, justifyContent: 'space-between', gap: SPACING.xxs, paddingVertical: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.md,
+  },
+  halfWidth: { width: '47%' },
 });

@@ -1,6 +1,6 @@
-import type { AttendanceDay } from '@balam/contract/attendance';
 import type { Child } from '@balam/contract/children';
 import { getTimePart } from '@balam/contract/wallClock';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,64 +9,111 @@ import { IconBadge } from '@/common/components/IconBadge';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
-import { createStylesHook, RADII, SPACING, type Tone } from '@/common/theme';
-import { getWallClock } from '@/common/utils/calendar';
+import { createStylesHook, RADII, SPACING } from '@/common/theme';
+import { joinDetails } from '@/common/utils/text';
 import { describeSchool } from '@/modules/children/utils/childText';
-import { usePresenceStatus } from '../hooks/usePresenceStatus';
+import { useListedDay, usePresence, type Presence } from '../hooks/usePresence';
 import { formatEventTime } from '../utils/attendanceText';
-import type { PresenceStatus } from '../utils/presence';
+import { PRESENCE_BADGES } from '../utils/presenceBadges';
+import { AbsenceButton } from './AbsenceButton';
 
-const STATUS_TONES: Partial<Record<PresenceStatus, Tone>> = {
-  atSchool: 'success',
-  left: 'primary',
-};
+function listDetails(
+  t: TFunction<'attendance'>,
+  child: Child,
+  { day, status, freshness }: Presence,
+): string[] {
+  const time = freshness.knownThroughText;
+  const knownThroughText = t('knownThrough', { time });
+  const lastEvent = day.events.at(-1);
 
-interface PresenceCardProps {
-  child: Child;
-  day: AttendanceDay;
-  fetchedAt: number;
+  switch (status) {
+    case 'atSchool': {
+      const lessonsText =
+        day.lessonsEndAt && t('lessons.until', { time: getTimePart(day.lessonsEndAt) });
+      return [joinDetails(lessonsText, describeSchool(child))];
+    }
+    case 'missed': {
+      const lessonsText = t('lessons.started', { time: formatEventTime(day.lessonsStartAt) });
+      if (freshness.level === 'complete') return [lessonsText];
+      return [
+        lessonsText,
+        joinDetails(freshness.level === 'delayed' && t('status.delayed'), knownThroughText),
+      ];
+    }
+    case 'delayed':
+      if (!lastEvent) return [t('status.lastNoEntry', { time })];
+      return [
+        t(lastEvent.direction === 'in' ? 'status.lastEntry' : 'status.lastExit', {
+          time: getTimePart(lastEvent.at),
+        }),
+        knownThroughText,
+      ];
+    case 'lastEntry':
+    case 'lastExit':
+      return [knownThroughText];
+    default:
+      return [describeSchool(child)];
+  }
 }
 
-export function PresenceCard({ child, day, fetchedAt }: PresenceCardProps): ReactNode {
+function EventTime({ label, instant }: { label: string; instant: string | null }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.eventTime}>
+      <Text variant="caption" color="secondaryText">
+        {label}
+      </Text>
+      <Text variant="heading" isTabular>
+        {formatEventTime(instant)}
+      </Text>
+    </View>
+  );
+}
+
+export function PresenceCard({ child }: { child: Child }): ReactNode {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
   const navigation = useMainNavigation();
-  const status = usePresenceStatus(child, day, fetchedAt);
-  // Without events, the status names the time up to which none was recorded.
-  const time = getTimePart(
-    day.events.at(-1)?.at ?? getWallClock(fetchedAt, child.schoolUtcOffsetMinutes),
-  );
-  const eventTimes = [
-    { label: t('firstEntry'), instant: day.firstEntryAt },
-    { label: t('lastExit'), instant: day.lastExitAt },
-  ];
+  const presence = usePresence(child, useListedDay(child));
+  const { day, status, freshness } = presence;
+  const lastEvent = day.events.at(-1);
+  const isKnown = status !== 'unknown';
 
   return (
-    <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Attendance' })}>
-      <Card style={styles.card}>
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('Tabs', { screen: 'Attendance' })}
+        style={styles.card}
+      >
         <View style={styles.status}>
-          <IconBadge icon="school" tone={STATUS_TONES[status] ?? 'neutral'} />
+          <IconBadge {...PRESENCE_BADGES[status]} />
           <View style={styles.statusTexts}>
-            <Text variant="heading">{t(`status.${status}`, { time })}</Text>
-            <Text variant="detail" color="secondaryText" numberOfLines={2}>
-              {describeSchool(child)}
+            <Text variant="heading">
+              {t(`status.${status}`, {
+                time: lastEvent ? getTimePart(lastEvent.at) : freshness.knownTime,
+              })}
             </Text>
+            {listDetails(t, child, presence).map((detail) => (
+              <Text key={detail} variant="detail" color="secondaryText">
+                {detail}
+              </Text>
+            ))}
           </View>
         </View>
+        {status === 'missed' && (
+          <Text variant="detail" color="secondaryText">
+            {t('missedAdvice')}
+          </Text>
+        )}
         <View style={styles.eventTimes}>
-          {eventTimes.map(({ label, instant }) => (
-            <View key={label} style={styles.eventTime}>
-              <Text variant="label" color="secondaryText">
-                {label}
-              </Text>
-              <Text variant="heading" isTabular>
-                {formatEventTime(status === 'unknown' ? null : instant)}
-              </Text>
-            </View>
-          ))}
+          <EventTime label={t('firstEntry')} instant={isKnown ? day.firstEntryAt : null} />
+          <EventTime label={t('lastExit')} instant={isKnown ? day.lastExitAt : null} />
         </View>
-      </Card>
-    </Touchable>
+      </Touchable>
+      {(status === 'missed' || status === 'atHome') && (
+        <AbsenceButton childId={child.id} day={day} />
+      )}
+    </Card>
   );
 }
 

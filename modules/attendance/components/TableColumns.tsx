@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, type TextProps } from '@/common/components/Text';
+import { useIsNarrow } from '@/common/hooks/useIsNarrow';
 import { SPACING } from '@/common/theme';
 
 /** Four columns fit a narrow phone only up to this font scale; the day sheet scales fully. */
@@ -14,8 +15,9 @@ type TableColumnsProps = Record<'day' | 'entry' | 'exit' | 'duration', ReactNode
 
 /** The column widths that the table's header and rows share. */
 export function TableColumns({ day, entry, exit, duration }: TableColumnsProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       <View style={styles.day}>{day}</View>
       <View style={styles.time}>{entry}</View>
       <View style={styles.time}>{exit}</View>
@@ -31,7 +33,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  day: { flex: 26, minWidth: 70 },
-  time: { flex: 22, minWidth: 58 },
-  duration: { flex: 30, alignItems: 'flex-end' },
+  narrowRow: { paddingHorizontal: SPACING.md },
+  day: { flex: 25, minWidth: 64 },
+  time: { flex: 22, minWidth: 55 },
+  duration: { flex: 31, alignItems: 'flex-end' },
 });

@@ -13,7 +13,7 @@ async function openAttendance(days) {
   app.api.setResponse(getAttendanceRoute, buildMonth(days));
   await app.launchSignedIn();
   await pressControl('tab', 'Attendance');
-  await screen.findByText('Days attended');
+  await screen.findByText('Attended');
   return app;
 }
 
@@ -46,7 +46,22 @@ it('shows a dash in both columns of a day without events', async () => {
 it.each([
   ['Tuesday, 4 March, entry at 07:58, at school', buildDay(['in 07:58'])],
   ['Monday, 3 March, entry at 07:58, no exit', buildDay(['in 07:58'], { date: MONDAY })],
-  ['Tuesday, 4 March, exit at 14:10, no entry', buildDay(['out 14:10'])],
+  ['Tuesday, 4 March, exit at 14:10, record missing', buildDay(['out 14:10'])],
+  [
+    'Monday, 3 March, entry at 07:58, exit at 10:00, no final exit, 3 records',
+    buildDay(['in 07:58', 'out 10:00', 'in 10:45'], { date: MONDAY }),
+  ],
+  [
+    'Tuesday, 4 March, entry at 08:41, 26 min late, at school',
+    buildDay(['in 08:41'], { lateMinutes: 26 }),
+  ],
+  [
+    'Tuesday, 4 March, entry at 08:00, exit at 10:20, early, 2 h 20 min',
+    buildDay(['in 08:00', 'out 10:20'], { durationMinutes: 140, earlyExitMinutes: 180 }),
+  ],
+  ['Tuesday, 4 March, no entry', buildDay([], { status: 'missed' })],
+  ['Tuesday, 4 March, at home', buildDay([], { status: 'plannedAbsence' })],
+  ['Tuesday, 4 March, no records', buildDay([], { status: 'noLessons' })],
   [
     'Tuesday, 4 March, entry at 07:52, exit at 14:35, 6 h 13 min, 4 records',
     buildDay(['in 07:52', 'out 11:05', 'in 11:35', 'out 14:35'], { durationMinutes: 373 }),
@@ -58,11 +73,14 @@ it.each([
 });
 
 it('stops saying "at school" when the data is over 2 minutes old', async () => {
-  await openAttendance([buildDay(['in 07:58'])]);
+  const app = await openAttendance([buildDay(['in 07:58'])]);
 
+  app.setOnline(false);
   setPhoneTime(buildInstant('15:05'));
 
-  expect(await screen.findByLabelText('Tuesday, 4 March, entry at 07:58')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('Tuesday, 4 March, entry at 07:58, as of 15:00'),
+  ).toBeOnTheScreen();
 });
 
 it('marks a day that began after the last fetch as not loaded', async () => {
@@ -79,7 +97,9 @@ it('does not report a missing exit from data fetched during that day', async () 
   setPhoneTime(buildInstant('09:00', '2025-03-05'));
 
   await screen.findByLabelText(/^Wednesday/);
-  expect(await screen.findByLabelText('Tuesday, 4 March, entry at 07:58')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('Tuesday, 4 March, entry at 07:58, as of 15:00'),
+  ).toBeOnTheScreen();
 });
 
 it('opens a sheet with every event and its gate', async () => {
@@ -95,7 +115,7 @@ it('requests the previous month', async () => {
 
   await pressButton('Previous month');
 
-  await screen.findByText('Days attended');
+  await screen.findByText('Attended');
   expect(app.api.listRequests(getAttendanceRoute).at(-1).query).toEqual({ month: '2025-02' });
 });
 
@@ -103,4 +123,25 @@ it('offers no month after the current one', async () => {
   await openAttendance([buildDay()]);
 
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+});
+
+it.each([/^Lessons 08:15–13:20/, 'The turnstile recorded no entry'])(
+  'shows %s in the sheet of a day with two exits',
+  async (expectedText) => {
+    await openAttendance([buildDay(['in 08:00', 'out 08:05', 'out 14:00'])]);
+
+    await pressButton(/^Tuesday/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('stays on December at the midnight that ends it', async () => {
+  setPhoneTime(buildInstant('23:59', '2025-12-31'));
+  await openAttendance([]);
+
+  setPhoneTime(buildInstant('00:00', '2026-01-01'));
+
+  await screen.findByRole('button', { name: 'Next month', disabled: false });
+  expect(screen.getByText('December 2025')).toBeOnTheScreen();
 });

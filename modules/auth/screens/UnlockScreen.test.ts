@@ -64,7 +64,7 @@ it("opens a tapped push's child and screen after unlocking", async () => {
 
   await pressButton('Unlock');
 
-  expect(await screen.findByText('Days attended')).toBeOnTheScreen();
+  expect(await screen.findByText('Attended')).toBeOnTheScreen();
   expect(screen.getByLabelText('Child: Timur')).toBeOnTheScreen();
 });
 

@@ -17,7 +17,11 @@ export function endSession({ wasRefused = false, isSameParentContinuing = false 
     try {
       await queueRevocation(services.secureStorage, session.refreshToken);
     } finally {
-      await Promise.all([sessionStore.removeSession(), dispatch(clearCachedData())]);
+      await Promise.all([
+        sessionStore.removeSession(),
+        services.keyValueStorage.multiRemove([STORAGE_KEYS.selectedChild]),
+        dispatch(clearCachedData()),
+      ]);
     }
     dispatch(countEndedSession());
     if (isSameParentContinuing) return;

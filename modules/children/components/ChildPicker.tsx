@@ -5,27 +5,31 @@ import { Icon } from '@/common/components/Icon';
 import { RadioRow } from '@/common/components/RadioRow';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
+import { useIsNarrow } from '@/common/hooks/useIsNarrow';
 import { createStylesHook, RADII, SPACING } from '@/common/theme';
 import { useChildSelection } from '../hooks/useChildSelection';
 import { describeSchool, getFullName } from '../utils/childText';
+import { ChildAvatar } from './ChildAvatar';
 
 /** A header button that names the selected child and opens a sheet of all children. */
 export function ChildPicker(): ReactNode {
   const { t } = useTranslation('children');
   const styles = useStyles();
-  const { linkedChildren, selectedChild, selectChild } = useChildSelection();
+  const { linkedChildren, selectedChild, selectChild, getChildName } = useChildSelection();
+  const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
   if (!selectedChild) return null;
 
   return (
     <>
       <Touchable
-        aria-label={t('selectedChild', { name: selectedChild.firstName })}
+        aria-label={t('selectedChild', { name: getChildName(selectedChild) })}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
+        {!isNarrow && <ChildAvatar child={selectedChild} />}
         <Text variant="detailStrong" numberOfLines={1} style={styles.name}>
-          {selectedChild.firstName}
+          {getChildName(selectedChild)}
         </Text>
         <Icon name="chevron-down" size="sm" />
       </Touchable>
@@ -52,16 +56,15 @@ export function ChildPicker(): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   button: {
     flexShrink: 1,
-    maxWidth: 148,
+    maxWidth: 176,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingLeft: SPACING.lg,
+    gap: SPACING.xxs,
+    paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
     borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.divider,
+
     backgroundColor: colors.card,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, marginLeft: SPACING.sm },
 }));

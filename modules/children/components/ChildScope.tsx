@@ -6,6 +6,7 @@ import { QueryView } from '@/common/components/QueryView';
 import { ScrollScreen } from '@/common/components/ScrollScreen';
 import { StateMessage } from '@/common/components/StateMessage';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
+import { useNavigationEvent } from '@/common/hooks/useNavigationEvent';
 import { useChildSelection } from '../hooks/useChildSelection';
 import { useListChildrenQuery } from '../services/childrenApi';
 
@@ -23,6 +24,8 @@ export function ChildScope({ childId, children }: ChildScopeProps): ReactNode {
   const { linkedChildren, selectedChild } = useChildSelection();
   const child =
     childId === undefined ? selectedChild : linkedChildren.find(({ id }) => id === childId);
+
+  useNavigationEvent('focus', query.refetch);
 
   if (child) return <Fragment key={child.id}>{children(child)}</Fragment>;
   return (

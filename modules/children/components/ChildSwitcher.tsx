@@ -3,19 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/common/components/ChipGroup';
 import { useChildSelection } from '../hooks/useChildSelection';
 
-/** One chip for each linked child, followed by `trailing`. */
-export function ChildSwitcher({ trailing }: { trailing?: ReactNode }): ReactNode {
+/** One chip for each linked child. */
+export function ChildSwitcher(): ReactNode {
   const { t } = useTranslation('children');
-  const { linkedChildren, selectedChild, selectChild } = useChildSelection();
+  const { linkedChildren, selectedChild, selectChild, getChildName } = useChildSelection();
   return (
     <ChipGroup
       layout="scroll"
       label={t('chooseChild')}
-      options={linkedChildren.map(({ id, firstName }) => ({ value: id, label: firstName }))}
+      options={linkedChildren.map((child) => ({ value: child.id, label: getChildName(child) }))}
       selectedValue={selectedChild?.id ?? null}
       onSelect={selectChild}
-    >
-      {trailing}
-    </ChipGroup>
+    />
   );
 }

@@ -24,7 +24,7 @@ export const childrenApi = api.injectEndpoints({
   endpoints: (builder) => ({
     listChildren: builder.query<List<Child>, void>({
       query: () => buildRequest(listChildrenRoute, {}),
-      providesTags: ['Children', 'Money'],
+      providesTags: ['Children', 'Attendance', 'Money'],
       // A child can be removed here, on another phone or by the operator; delete its cached data.
       async onQueryStarted(_, lifecycle) {
         const previousChildren = lifecycle.getCacheEntry().data?.items ?? [];

@@ -6,7 +6,7 @@ export const { useGetSummaryQuery } = api.injectEndpoints({
   endpoints: (builder) => ({
     getSummary: builder.query<Summary, string>({
       query: (childId) => buildRequest(getSummaryRoute, { params: { id: childId } }),
-      providesTags: ['Attendance', 'Money'],
+      providesTags: ['Money'],
     }),
   }),
 });

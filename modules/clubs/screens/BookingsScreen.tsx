@@ -31,8 +31,12 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
   const { formatDateTime } = useFormatters();
   const isOffline = useIsOffline();
   const [cancelBooking] = useCancelBookingMutation();
-  const child = useChildSelection().linkedChildren.find(({ id }) => id === booking.childId);
-  const details = joinDetails(child?.firstName, formatDateTime(booking.startsAt, 'dayMonth'));
+  const { linkedChildren, getChildName } = useChildSelection();
+  const child = linkedChildren.find(({ id }) => id === booking.childId);
+  const details = joinDetails(
+    child && getChildName(child),
+    formatDateTime(booking.startsAt, 'dayMonth'),
+  );
 
   return (
     <ListRow title={booking.clubName} subtitle={details}>

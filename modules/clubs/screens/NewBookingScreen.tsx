@@ -56,7 +56,7 @@ function BookingForm({
   const { t } = useTranslation(['clubs', 'children']);
   const isOffline = useIsOffline();
   const describeSlot = useSlotDescriber();
-  const { linkedChildren } = useChildSelection();
+  const { linkedChildren, getChildName } = useChildSelection();
   const query = useGetClubQuery(clubId);
   const [childId, setChildId] = useState(defaultChildId);
   const [slotId, setSlotId] = useState('');
@@ -80,7 +80,7 @@ function BookingForm({
       <SectionTitle>{t('children:chooseChild')}</SectionTitle>
       <ChipGroup
         label={t('children:chooseChild')}
-        options={linkedChildren.map(({ id, firstName }) => ({ value: id, label: firstName }))}
+        options={linkedChildren.map((child) => ({ value: child.id, label: getChildName(child) }))}
         selectedValue={childId}
         onSelect={setChildId}
       />

@@ -70,7 +70,7 @@ it('books the chosen child and slot', async () => {
   await pressButton(CLUB.name);
   await pressButton('Sign up');
 
-  await pressControl('radio', 'Timur');
+  await pressControl('radio', /^Timur/);
   await pressControl('radio', 'Thursday, 6 March, 16:00');
   await pressButton('Sign up');
 

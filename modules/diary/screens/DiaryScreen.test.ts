@@ -1,11 +1,13 @@
 import { listGradesRoute, listHomeworkRoute, listLessonsRoute } from '@balam/contract/diary';
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl } from '@/tests/support/app/interactions';
+import { changeAppState, pressButton, pressControl } from '@/tests/support/app/interactions';
+import { setPhoneTime } from '@/tests/support/app/phoneTime';
 import { createTestApp } from '@/tests/support/app/testApp';
-import { GRADE, HOMEWORK, LESSON } from '@/tests/support/records';
+import { buildInstant, GRADE, HOMEWORK, LESSON } from '@/tests/support/records';
 
+let app;
 beforeEach(async () => {
-  const app = createTestApp();
+  app = createTestApp();
   app.api.setResponse(listGradesRoute, {
     items: [{ ...GRADE, value: 'н' }],
     averages: [{ subject: GRADE.subject, average: null }],
@@ -42,4 +44,27 @@ it('shows a dash for a subject without numeric marks', async () => {
   await pressControl('radio', 'By subject');
 
   expect(await screen.findByText('—')).toBeOnTheScreen();
+});
+
+it('stays on the next week at the midnight that ends this one', async () => {
+  await pressButton('Next week');
+
+  setPhoneTime(buildInstant('00:00', '2025-03-10'));
+  await changeAppState('active');
+
+  expect(screen.getByText('10 – 16 March')).toBeOnTheScreen();
+});
+
+it('shows a grade that was corrected while Home was open', async () => {
+  await pressControl('radio', 'By subject');
+  await screen.findByText('—');
+  await pressControl('tab', 'Home');
+  app.api.setResponse(listGradesRoute, {
+    items: [{ ...GRADE, value: 4 }],
+    averages: [{ subject: GRADE.subject, average: 4 }],
+  });
+
+  await pressControl('tab', 'Diary');
+
+  expect(await screen.findByText('4.0')).toBeOnTheScreen();
 });

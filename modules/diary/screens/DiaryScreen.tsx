@@ -1,5 +1,5 @@
 import type { Child } from '@balam/contract/children';
-import { getMonthPart } from '@balam/contract/wallClock';
+import { getMonthPart, shiftDate } from '@balam/contract/wallClock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,15 +7,17 @@ import { ChipGroup } from '@/common/components/ChipGroup';
 import { PeriodNavigator } from '@/common/components/PeriodNavigator';
 import { SegmentedTabs } from '@/common/components/SegmentedTabs';
 import { TabScreen } from '@/common/components/TabScreen';
+import { useDateAtFocus } from '@/common/hooks/useDateAtFocus';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { SCREEN_MARGIN, SPACING } from '@/common/theme';
+import { getWeekRange } from '@/common/utils/calendar';
 import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { ChildScope } from '@/modules/children/components/ChildScope';
 import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { GradesBySubject } from '../components/GradesBySubject';
 import { GradesByDay, HomeworkList, Schedule } from '../components/weekLists';
 import { GRADES_VIEWS, useGradesView } from '../hooks/useGradesView';
-import { getSchoolYearRange, getWeekRange } from '../utils/periods';
+import { getSchoolYearRange } from '../utils/periods';
 
 const TABS = ['grades', 'schedule', 'homework'] as const;
 type DiaryTab = (typeof TABS)[number];
@@ -24,16 +26,17 @@ function ChildDiary({ child, tab }: { child: Child; tab: DiaryTab }): ReactNode 
   const { t } = useTranslation('diary');
   const { formatDate } = useFormatters();
   const today = useSchoolToday(child);
-  const [weekOffset, setWeekOffset] = useState(0);
+  const defaultDate = useDateAtFocus(today);
+  const [chosenDate, setChosenDate] = useState<string>();
   const [gradesView, setGradesView] = useGradesView();
 
-  const week = getWeekRange(today, weekOffset);
+  const week = getWeekRange(chosenDate ?? defaultDate);
   const firstDateStyle = getMonthPart(week.from) === getMonthPart(week.to) ? 'day' : 'dayMonth';
   const weekNavigator = (
     <PeriodNavigator
       unit="week"
       title={`${formatDate(week.from, firstDateStyle)} – ${formatDate(week.to, 'dayMonth')}`}
-      onStep={(step) => setWeekOffset(weekOffset + step)}
+      onStep={(step) => setChosenDate(shiftDate(week.from, step * 7))}
     />
   );
   if (tab === 'schedule') {

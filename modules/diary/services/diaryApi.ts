@@ -1,8 +1,8 @@
+import type { DateRange } from '@balam/contract/dateRange';
 import {
   listGradesRoute,
   listHomeworkRoute,
   listLessonsRoute,
-  type DateRange,
   type GradeList,
   type Homework,
   type Lesson,

@@ -15,8 +15,10 @@ function describePurchase({ type, items, place }: Transaction): string {
 }
 
 export const TransactionRow = memo(function TransactionRow({
+  childId,
   transaction,
 }: {
+  childId: string;
   transaction: Transaction;
 }): ReactNode {
   const { t } = useTranslation('expenses');
@@ -39,7 +41,13 @@ export const TransactionRow = memo(function TransactionRow({
           {amountText}
         </Text>
       }
-      onPress={() => navigation.navigate('TransactionDetail', { transaction })}
+      onPress={() =>
+        navigation.navigate('TransactionDetail', {
+          childId,
+          transactionId: transaction.id,
+          transaction,
+        })
+      }
     />
   );
 });

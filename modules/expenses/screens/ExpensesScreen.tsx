@@ -49,7 +49,7 @@ function ChildExpenses({ child }: { child: Child }): ReactNode {
         (date) => formatRelativeDate(date, today),
       )}
       getItemKey={({ id }) => id}
-      renderItem={(transaction) => <TransactionRow transaction={transaction} />}
+      renderItem={(transaction) => <TransactionRow childId={child.id} transaction={transaction} />}
       header={
         <>
           <Card style={styles.monthCard}>

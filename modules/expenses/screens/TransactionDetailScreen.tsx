@@ -1,9 +1,11 @@
+import type { Transaction } from '@balam/contract/transactions';
 import { getDatePart, getTimePart } from '@balam/contract/wallClock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
 import { IconBadge } from '@/common/components/IconBadge';
+import { QueryView } from '@/common/components/QueryView';
 import { ScrollScreen } from '@/common/components/ScrollScreen';
 import { Text } from '@/common/components/Text';
 import { ValueRow } from '@/common/components/ValueRow';
@@ -12,18 +14,16 @@ import type { MainScreenProps } from '@/common/services/navigationTypes';
 import { SPACING } from '@/common/theme';
 import { PurchaseItems } from '../components/PurchaseItems';
 import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
+import { useGetTransactionQuery } from '../services/expensesApi';
 
-export function TransactionDetailScreen({
-  route,
-}: MainScreenProps<'TransactionDetail'>): ReactNode {
-  const { transaction } = route.params;
+function TransactionDetails({ transaction }: { transaction: Transaction }): ReactNode {
   const { t } = useTranslation(['expenses', 'common']);
   const { formatDate, formatMoney } = useFormatters();
   const { icon, tone, typeName, amountText, amountColor } = useTransactionDisplay(transaction);
   const { items, amount, place, occurredAt, accountKind, fee } = transaction;
 
   return (
-    <ScrollScreen>
+    <>
       <View style={styles.summary}>
         <IconBadge icon={icon} tone={tone} isLarge />
         <Text variant="amount" color={amountColor}>
@@ -43,6 +43,30 @@ export function TransactionDetailScreen({
         <ValueRow label={t('detail.account')} value={t(`common:accounts.${accountKind}`)} />
         {fee !== null && <ValueRow label={t('common:fee')} value={formatMoney(fee)} />}
       </Card>
+    </>
+  );
+}
+
+function FetchedTransaction(transactionKey: { childId: string; transactionId: string }): ReactNode {
+  const query = useGetTransactionQuery(transactionKey);
+  return (
+    <QueryView query={query}>
+      {(transaction) => <TransactionDetails transaction={transaction} />}
+    </QueryView>
+  );
+}
+
+export function TransactionDetailScreen({
+  route,
+}: MainScreenProps<'TransactionDetail'>): ReactNode {
+  const { transaction, ...transactionKey } = route.params;
+  return (
+    <ScrollScreen>
+      {transaction ? (
+        <TransactionDetails transaction={transaction} />
+      ) : (
+        <FetchedTransaction {...transactionKey} />
+      )}
     </ScrollScreen>
   );
 }

@@ -9,20 +9,21 @@ import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { PresenceCard } from '@/modules/attendance/components/PresenceCard';
-import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { useListChildrenQuery } from '@/modules/children/services/childrenApi';
 import { useGetSummaryQuery } from '@/modules/children/services/summaryApi';
 import { PushPermissionPrompt } from '@/modules/notifications/components/PushPermissionPrompt';
 import { StoryStrip } from '@/modules/stories/components/StoryStrip';
 import { PendingTopUps } from '@/modules/top-ups/components/PendingTopUps';
+import { isBalanceLow } from '../utils/isBalanceLow';
 import { BalanceCard } from './BalanceCard';
+import { FamilyTiles } from './FamilyTiles';
 import { LunchCard } from './LunchCard';
 
 export function ChildOverview({ child }: { child: Child }): ReactNode {
   const { t } = useTranslation('home');
   const { formatMoney } = useFormatters();
   const navigation = useMainNavigation();
-  const today = useSchoolToday(child);
+
   const childrenQuery = useListChildrenQuery();
   const summaryQuery = useGetSummaryQuery(child.id);
   const summary = summaryQuery.currentData;
@@ -35,16 +36,9 @@ export function ChildOverview({ child }: { child: Child }): ReactNode {
 
   return (
     <ScrollScreen>
+      <FamilyTiles />
       <LastUpdatedBanner queries={[childrenQuery, summaryQuery]} />
-      {summary ? (
-        <PresenceCard
-          child={child}
-          day={summary.attendance}
-          fetchedAt={summaryQuery.fulfilledTimeStamp ?? 0}
-        />
-      ) : (
-        <QueryPlaceholder query={summaryQuery} cardCount={1} />
-      )}
+      <PresenceCard child={child} />
       <PushPermissionPrompt />
       <BalanceCard
         child={child}
@@ -52,7 +46,7 @@ export function ChildOverview({ child }: { child: Child }): ReactNode {
         onTopUp={openTopUp}
       />
       <PendingTopUps topUps={summary?.pendingTopUps} />
-      {child.balances.wallet < child.lowBalanceThreshold && (
+      {isBalanceLow(child) && (
         <Banner
           icon="warning"
           tone="warning"
@@ -60,7 +54,15 @@ export function ChildOverview({ child }: { child: Child }): ReactNode {
           onPress={openTopUp}
         />
       )}
-      {summary && <LunchCard summary={summary} today={today} />}
+      {summary ? (
+        <LunchCard
+          child={child}
+          summary={summary}
+          fetchedAt={summaryQuery.fulfilledTimeStamp ?? 0}
+        />
+      ) : (
+        <QueryPlaceholder query={summaryQuery} cardCount={1} />
+      )}
       <StoryStrip />
     </ScrollScreen>
   );

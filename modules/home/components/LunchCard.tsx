@@ -1,3 +1,4 @@
+import type { Child } from '@balam/contract/children';
 import type { Summary } from '@balam/contract/summary';
 import { getTimePart } from '@balam/contract/wallClock';
 import type { ReactNode } from 'react';
@@ -5,13 +6,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
 import { Text } from '@/common/components/Text';
+import { useFreshness } from '@/common/hooks/useFreshness';
 import { SPACING } from '@/common/theme';
+import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { PurchaseItems } from '@/modules/expenses/components/PurchaseItems';
 
-export function LunchCard({ summary, today }: { summary: Summary; today: string }): ReactNode {
+interface LunchCardProps {
+  child: Child;
+  summary: Summary;
+  fetchedAt: number;
+}
+
+export function LunchCard({ child, summary, fetchedAt }: LunchCardProps): ReactNode {
   const { t } = useTranslation('home');
-  const isOfEarlierDay = summary.date < today;
-  const lunch = isOfEarlierDay ? null : summary.lunch;
+  const today = useSchoolToday(child);
+  const { level, knownDate, knownTime } = useFreshness(
+    { fetchedAt, syncedThrough: summary.syncedThrough },
+    child.schoolUtcOffsetMinutes,
+  );
+  const lunch = summary.date < today ? null : summary.lunch;
+
+  function describeMissingLunch(): string {
+    if (summary.date < today || knownDate < today) return t('lunch.unknown');
+    return level === 'complete' ? t('lunch.none') : t('lunch.noneAsOf', { time: knownTime });
+  }
 
   return (
     <Card style={styles.card}>
@@ -29,7 +47,7 @@ export function LunchCard({ summary, today }: { summary: Summary; today: string 
         <PurchaseItems items={lunch.items} total={lunch.total} />
       ) : (
         <Text variant="detail" color="secondaryText">
-          {isOfEarlierDay ? t('lunch.unknown') : t('lunch.none')}
+          {describeMissingLunch()}
         </Text>
       )}
     </Card>

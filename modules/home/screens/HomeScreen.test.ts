@@ -7,7 +7,7 @@ import { ALIYA, buildDay, buildSummary, LUNCH } from '@/tests/support/app/respon
 import { createTestApp } from '@/tests/support/app/testApp';
 import { buildInstant } from '@/tests/support/records';
 
-const AT_SCHOOL_SUMMARY = buildSummary({ attendance: buildDay(['in 07:58']), lunch: LUNCH });
+const LUNCH_SUMMARY = buildSummary({ lunch: LUNCH });
 
 let app;
 beforeEach(() => {
@@ -21,7 +21,7 @@ it.each([
   [['out 08:00:30', 'in 08:00:50'], 'At school since 08:00'],
   [['in 07:58', 'out 14:10'], 'Left school at 14:10'],
 ])('describes %j as "%s"', async (eventDescriptions, expectedStatus) => {
-  app.api.setResponse(getSummaryRoute, buildSummary({ attendance: buildDay(eventDescriptions) }));
+  app.setFirstChild({ today: buildDay(eventDescriptions) });
 
   await app.launchSignedIn();
 
@@ -39,7 +39,7 @@ it('shows a negative balance with a minus sign', async () => {
 });
 
 it("shows the items and time of today's lunch", async () => {
-  app.api.setResponse(getSummaryRoute, AT_SCHOOL_SUMMARY);
+  app.api.setResponse(getSummaryRoute, LUNCH_SUMMARY);
 
   await app.launchSignedIn();
 
@@ -54,14 +54,15 @@ it('says when no lunch was paid', async () => {
 });
 
 it("hides yesterday's entry and lunch after the school's midnight", async () => {
-  app.api.setResponse(getSummaryRoute, AT_SCHOOL_SUMMARY);
+  app.setFirstChild({ today: buildDay(['in 07:58']) });
+  app.api.setResponse(getSummaryRoute, LUNCH_SUMMARY);
   await app.launchSignedIn();
   await screen.findByText('At school since 07:58');
 
   setPhoneTime(buildInstant('00:00', '2025-03-05'));
 
   await screen.findByText('No data for today yet');
-  await screen.findByText('Will appear after the next update');
+  await screen.findByText('Will appear when the data arrives');
   expect(screen.queryByText(/07:58|Buckwheat/)).not.toBeOnTheScreen();
 });
 
@@ -74,18 +75,18 @@ it("ignores the previous child's late response", async () => {
     url.includes(ALIYA.id) ? lateSummary : buildSummary(),
   );
   await app.launchSignedIn();
-  await pressControl('radio', 'Timur');
+  await pressControl('radio', /^Timur/);
   await screen.findByText('No entry recorded today');
 
-  await act(async () => resolveSummary(AT_SCHOOL_SUMMARY));
+  await act(async () => resolveSummary(LUNCH_SUMMARY));
 
-  expect(screen.queryByText(/07:58/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Buckwheat/)).not.toBeOnTheScreen();
 });
 
 it('refreshes when the app returns to the foreground', async () => {
   await app.launchSignedIn();
   await screen.findByText('No entry recorded today');
-  app.api.setResponse(getSummaryRoute, AT_SCHOOL_SUMMARY);
+  app.setFirstChild({ today: buildDay(['in 07:58']) });
 
   await changeAppState('active');
 
@@ -104,4 +105,23 @@ it('offers a retry after a server error', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('500 ₽')).toBeOnTheScreen();
+});
+
+describe('when heartbeats have stopped for 20 minutes', () => {
+  beforeEach(async () => {
+    const syncedThrough = buildInstant('07:20');
+    setPhoneTime(buildInstant('07:40'));
+    app.setFirstChild({ syncedThrough });
+    app.api.setResponse(getSummaryRoute, buildSummary({ syncedThrough }));
+    await app.launchSignedIn();
+  });
+
+  it('says that the data is delayed, and as of when', async () => {
+    expect(await screen.findByText('Data from the school is delayed')).toBeOnTheScreen();
+    expect(screen.getByText('No entry recorded as of 07:20')).toBeOnTheScreen();
+  });
+
+  it('does not claim that no lunch was paid', async () => {
+    expect(await screen.findByText(/^Not paid as of 07:20/)).toBeOnTheScreen();
+  });
 });

@@ -1,40 +1,47 @@
+import type { Child } from '@balam/contract/children';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/common/components/IconButton';
 import { TabScreen } from '@/common/components/TabScreen';
+import { Text } from '@/common/components/Text';
+import { useFormatters } from '@/common/hooks/useFormatters';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
-import { createStylesHook, RADII, SCREEN_MARGIN } from '@/common/theme';
+import { SPACING } from '@/common/theme';
 import { ChildScope } from '@/modules/children/components/ChildScope';
-import { ChildSwitcher } from '@/modules/children/components/ChildSwitcher';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
+import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { InboxButton } from '@/modules/notifications/components/InboxButton';
 import { ChildOverview } from '../components/ChildOverview';
 
-export function HomeScreen(): ReactNode {
-  const { t } = useTranslation(['auth', 'children']);
-  const styles = useStyles();
+function FamilyHeader({ child }: { child: Child }): ReactNode {
+  const { t } = useTranslation('children');
+  const { formatDate } = useFormatters();
   const navigation = useMainNavigation();
-  const { selectedChild } = useChildSelection();
-  const addButton = (
-    <IconButton
-      icon="add"
-      label={t('children:addChild')}
-      onPress={() => navigation.navigate('AddChild')}
-      style={styles.addButton}
-    />
+  const today = useSchoolToday(child);
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="heading" style={styles.date}>
+        {formatDate(today, 'weekdayDayMonth')}
+      </Text>
+      <IconButton
+        icon="person-add-outline"
+        label={t('addChild')}
+        onPress={() => navigation.navigate('AddChild')}
+      />
+    </View>
   );
+}
 
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('auth');
+  const { selectedChild } = useChildSelection();
   return (
     <TabScreen
       title={selectedChild ? undefined : t('appName')}
       headerControls={
         <>
-          {selectedChild && (
-            <View style={styles.switcher}>
-              <ChildSwitcher trailing={addButton} />
-            </View>
-          )}
+          {selectedChild && <FamilyHeader child={selectedChild} />}
           <InboxButton />
         </>
       }
@@ -44,12 +51,7 @@ export function HomeScreen(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  switcher: { flex: 1, paddingRight: SCREEN_MARGIN },
-  addButton: {
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.card,
-  },
-}));
+const styles = StyleSheet.create({
+  header: { flex: 1, flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  date: { flex: 1 },
+});

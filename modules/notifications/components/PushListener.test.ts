@@ -1,8 +1,20 @@
+import { getAttendanceRoute } from '@balam/contract/attendance';
+import { listChildrenRoute } from '@balam/contract/children';
 import { registerPushTokenRoute } from '@balam/contract/notifications';
 import { getSummaryRoute } from '@balam/contract/summary';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { getTransactionRoute } from '@balam/contract/transactions';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { pressButton, pressControl } from '@/tests/support/app/interactions';
-import { buildDay, buildSummary, TIMUR } from '@/tests/support/app/responses';
+import {
+  ALIYA,
+  buildDay,
+  buildMonth,
+  buildSummary,
+  LUNCH,
+  PURCHASE,
+  TIMUR,
+} from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
 import { PUSH } from '@/tests/support/records';
 
@@ -53,7 +65,7 @@ it('requests an undetermined permission after saying why', async () => {
   await waitFor(() => expect(pushChannel.permissionStatus).toBe('granted'));
 });
 
-it('shows a foreground push as a banner', async () => {
+it('shows a foreground push as a toast', async () => {
   await launchHome();
 
   act(() => pushChannel.emitMessage({ ...PUSH.data, text: 'Aliya entered school' }));
@@ -63,7 +75,7 @@ it('shows a foreground push as a banner', async () => {
 
 it('refreshes Home after a foreground push', async () => {
   await launchHome();
-  app.api.setResponse(getSummaryRoute, buildSummary({ attendance: buildDay(['in 07:58']) }));
+  app.setFirstChild({ today: buildDay(['in 07:58']) });
 
   act(() => pushChannel.emitMessage({ ...PUSH.data, text: '' }));
 
@@ -75,16 +87,16 @@ it("opens a tapped push's child and screen from a cold start", async () => {
 
   await app.launchSignedIn();
 
-  expect(await screen.findByText('Days attended')).toBeOnTheScreen();
+  expect(await screen.findByText('Attended')).toBeOnTheScreen();
   expect(screen.getByLabelText('Child: Timur')).toBeOnTheScreen();
 });
 
-it('stays on Home when a push about an unlinked child is tapped', async () => {
+it('says why a push about an unlinked child opens nothing', async () => {
   await launchHome();
 
   act(() => pushChannel.emitTap({ ...PUSH.data, childId: 'child-9' }));
 
-  expect(screen.getByText('Today’s lunch')).toBeOnTheScreen();
+  expect(await screen.findByText(/no longer linked/)).toBeOnTheScreen();
 });
 
 it('refetches a summary that was in flight when a push arrived', async () => {
@@ -92,15 +104,12 @@ it('refetches a summary that was in flight when a push arrived', async () => {
   app.api.setHandler(getSummaryRoute, () => new Promise((resolve) => (resolveSummary = resolve)));
   await app.launchSignedIn();
   await waitFor(() => expect(resolveSummary).toBeDefined());
-  app.api.setResponse(
-    getSummaryRoute,
-    buildSummary({ attendance: buildDay(['in 07:58', 'out 14:10']) }),
-  );
+  app.api.setResponse(getSummaryRoute, buildSummary({ lunch: LUNCH }));
 
-  act(() => pushChannel.emitMessage({ ...PUSH.data, type: 'exit', text: '' }));
-  resolveSummary(buildSummary({ attendance: buildDay(['in 07:58']) }));
+  act(() => pushChannel.emitMessage({ ...PUSH.data, type: 'spend', text: '' }));
+  resolveSummary(buildSummary());
 
-  expect(await screen.findByText('Left school at 14:10')).toBeOnTheScreen();
+  expect(await screen.findByText('Buckwheat with chicken')).toBeOnTheScreen();
 });
 
 it('returns to the current month when a push is tapped', async () => {
@@ -112,4 +121,59 @@ it('returns to the current month when a push is tapped', async () => {
   act(() => pushChannel.emitTap(PUSH.data));
 
   expect(await screen.findByText('March 2025')).toBeOnTheScreen();
+});
+
+it('dismisses a foreground push', async () => {
+  await launchHome();
+  act(() => pushChannel.emitMessage({ ...PUSH.data, text: 'Aliya entered school' }));
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('Aliya entered school')).not.toBeOnTheScreen();
+});
+
+it('shows a foreground push above an open sheet', async () => {
+  await launchHome();
+  await pressControl('tab', 'Attendance');
+  await pressButton('Child: Aliya');
+
+  act(() => pushChannel.emitMessage({ ...PUSH.data, text: 'Aliya entered school' }));
+
+  expect(
+    within(screen.UNSAFE_getByType(Modal)).getByText('Aliya entered school'),
+  ).toBeOnTheScreen();
+});
+
+it("opens the sheet of a tapped push's day in an earlier month", async () => {
+  const day = buildDay(['out 14:10'], { date: '2024-12-31' });
+  app.api.setHandler(getAttendanceRoute, ({ query }) =>
+    buildMonth(query.month === '2024-12' ? [day] : []),
+  );
+  await launchHome();
+
+  act(() => pushChannel.emitTap({ ...PUSH.data, type: 'exit', occurredAt: day.lastExitAt }));
+
+  expect(await screen.findByText('Tuesday, 31 December')).toBeOnTheScreen();
+});
+
+it("opens a tapped push's purchase while Expenses is filtered", async () => {
+  app.api.setResponse(getTransactionRoute, PURCHASE);
+  await launchHome();
+  await pressControl('tab', 'Expenses');
+  fireEvent.press(await screen.findByText('Transport'));
+
+  act(() => pushChannel.emitTap({ ...PUSH.data, type: 'spend', transactionId: PURCHASE.id }));
+
+  expect(await screen.findByText('Buckwheat with chicken')).toBeOnTheScreen();
+});
+
+it('opens a child who was added on another phone', async () => {
+  await launchHome();
+  app.api.setResponse(listChildrenRoute, {
+    items: [ALIYA, TIMUR, { ...TIMUR, id: 'child-3', firstName: 'Kamil' }],
+  });
+
+  act(() => pushChannel.emitTap({ ...PUSH.data, childId: 'child-3' }));
+
+  expect(await screen.findByLabelText('Child: Kamil')).toBeOnTheScreen();
 });

@@ -1,29 +1,50 @@
-import type { PushData } from '@balam/contract/notifications';
+import type { Child } from '@balam/contract/children';
+import type { ReceivedPushData } from '@balam/contract/notifications';
+import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/common/hooks/useAppDispatch';
+import { useErrorFormatter } from '@/common/hooks/useErrorFormatter';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
+import { useToasts } from '@/common/hooks/useToasts';
 import { api } from '@/common/services/api';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
+import { childrenApi } from '@/modules/children/services/childrenApi';
 import { useMarkNotificationReadMutation } from '../services/notificationsApi';
-import { NOTIFICATION_KINDS } from '../utils/notificationKinds';
+import { getNotificationKind } from '../utils/notificationKinds';
 
-/** Returns the one action behind a tapped push, a tapped banner and a tapped inbox row. */
-export function useOpenNotification(): (notification: PushData) => void {
+/** Returns the one action behind a tapped push, a tapped toast and a tapped inbox row. */
+export function useOpenNotification(): (data: ReceivedPushData) => Promise<void> {
+  const { t } = useTranslation('notifications');
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
+  const formatError = useErrorFormatter();
+  const { showToast } = useToasts();
   const { linkedChildren, selectChild } = useChildSelection();
   const [markRead] = useMarkNotificationReadMutation();
 
-  return ({ id, type, childId }) => {
-    // Opening an unlinked child's push would show another child's screen instead.
-    if (linkedChildren.length > 0 && !linkedChildren.some((child) => child.id === childId)) return;
+  return async (data) => {
+    function isNotifiedChild({ id }: Child): boolean {
+      return id === data.childId;
+    }
 
-    const { tag, target } = NOTIFICATION_KINDS[type];
-    void markRead(id);
+    // The child can have been added on another phone, or removed since.
+    if (!linkedChildren.some(isNotifiedChild)) {
+      const result = await dispatch(
+        childrenApi.endpoints.listChildren.initiate(undefined, {
+          subscribe: false,
+          forceRefetch: true,
+        }),
+      );
+      if (!result.data?.items.some(isNotifiedChild)) {
+        const text = result.error ? formatError(result.error) : t('childNotLinked');
+        showToast({ id: data.id, icon: 'alert', tone: 'warning', text });
+        return;
+      }
+    }
+
+    const { tag, openScreen } = getNotificationKind(data);
+    void markRead(data.id);
     dispatch(api.util.invalidateTags([tag]));
-    selectChild(childId);
-
-    if ('tab' in target) navigation.navigate('Tabs', { screen: target.tab }, { pop: true });
-    else if ('screen' in target) navigation.navigate(target.screen);
-    else navigation.navigate(target.childScreen, { childId });
+    selectChild(data.childId);
+    openScreen(navigation, data);
   };
 }

@@ -5,16 +5,22 @@ import {
   markNotificationsReadRoute,
 } from '@balam/contract/notifications';
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '@/tests/support/app/interactions';
+import { changeAppState, pressButton } from '@/tests/support/app/interactions';
 import { TIMUR } from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
-import { NOW } from '@/tests/support/records';
+import { buildInstant, NOW } from '@/tests/support/records';
 
 const ITEM = {
   id: 'n1',
   type: 'spend',
   childId: TIMUR.id,
-  text: 'Timur spent 95 ₽',
+  title: 'Timur spent 95 ₽',
+  detail: 'Soup',
+  text: 'Timur spent 95 ₽ at 12:10. Soup',
+  occurredAt: buildInstant('12:10'),
+  transactionId: null,
+  transactionType: 'purchase',
+  accountKind: null,
   createdAt: NOW,
   read: false,
 };
@@ -51,4 +57,43 @@ it('marks everything up to the newest visible item as read', async () => {
   await waitFor(() =>
     expect(app.api.listRequests(markInboxReadRoute)).toMatchObject([{ body: { newestId: 'n1' } }]),
   );
+});
+
+it("shows a row's title, detail and event time", async () => {
+  expect(await screen.findByRole('button', { name: /Timur spent/ })).toHaveTextContent(
+    /95\s₽Soup12:10$/,
+  );
+});
+
+it("orders rows by their events' times", async () => {
+  const lateItem = {
+    ...ITEM,
+    id: 'n2',
+    title: 'Timur spent 1 ₽',
+    occurredAt: buildInstant('09:00'),
+  };
+  await screen.findByText(ITEM.title);
+  app.api.setResponse(listNotificationsRoute, {
+    items: [lateItem, ITEM],
+    nextCursor: null,
+    unreadCount: 2,
+  });
+
+  await changeAppState('active');
+
+  await screen.findByText(lateItem.title);
+  expect(screen.getAllByText(/Timur spent/)[0]).toHaveTextContent(ITEM.title);
+});
+
+it('shows a plain row for an unknown type', async () => {
+  await screen.findByText(ITEM.title);
+  app.api.setUncheckedResponse(listNotificationsRoute, {
+    items: [{ ...ITEM, type: 'schoolClosed', title: 'School is closed', transactionType: 'fine' }],
+    nextCursor: null,
+    unreadCount: 1,
+  });
+
+  await changeAppState('active');
+
+  expect(await screen.findByText('School is closed')).toBeOnTheScreen();
 });

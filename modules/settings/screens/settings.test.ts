@@ -83,7 +83,7 @@ it('stays signed in when the server did not delete the account', async () => {
   await pressButton('Delete account');
   await pressButton('Yes, delete');
 
-  expect(await screen.findByText(/Cannot reach the server/)).toBeOnTheScreen();
+  expect(await screen.findByText(/No answer came/)).toBeOnTheScreen();
 });
 
 it('saves a typed threshold in kopecks', async () => {

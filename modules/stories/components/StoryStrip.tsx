@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
+import { useNavigationEvent } from '@/common/hooks/useNavigationEvent';
 import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
 import { useListStoriesQuery } from '../services/storiesApi';
 
@@ -36,7 +37,9 @@ function StoryCover({ story }: { story: Story }): ReactNode {
 /** Stories are optional content, so the strip is absent while there are none to show. */
 export function StoryStrip(): ReactNode {
   const styles = useStyles();
-  const stories = useListStoriesQuery().currentData?.items;
+  const { currentData, refetch } = useListStoriesQuery();
+  const stories = currentData?.items;
+  useNavigationEvent('focus', refetch);
   if (!stories?.length) return null;
 
   return (

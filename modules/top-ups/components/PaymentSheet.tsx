@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/common/components/Banner';
 import { IconButton } from '@/common/components/IconButton';
 import { Text } from '@/common/components/Text';
+import { ToastHost } from '@/common/components/ToastHost';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import type { PaymentErrorCode } from '@/common/services/deviceServices';
 import { createStylesHook, SPACING } from '@/common/theme';
@@ -64,6 +65,7 @@ export function PaymentSheet({
         >
           <PaymentView paymentUrl={paymentUrl} onReturn={onClose} onError={setErrorCode} />
         </KeyboardAvoidingView>
+        <ToastHost edge="bottom" onOpen={onClose} />
       </View>
     </Modal>
   );

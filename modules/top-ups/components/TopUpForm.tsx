@@ -22,6 +22,7 @@ import type { MainScreenProps } from '@/common/services/navigationTypes';
 import { SPACING, TEXT_VARIANTS } from '@/common/theme';
 import { joinDetails, MISSING_VALUE } from '@/common/utils/text';
 import { formatTypedAmount } from '@/common/utils/typedAmount';
+import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
 import { useCreateTopUpMutation } from '../services/topUpsApi';
 import { AccountPicker } from './AccountPicker';
 
@@ -34,6 +35,7 @@ export function TopUpForm({
 }: MainScreenProps<'TopUp'> & { child: Child }): ReactNode {
   const { t } = useTranslation(['topUps', 'common', 'navigation']);
   const { formatMoney } = useFormatters();
+  const { getChildName } = useChildSelection();
   const isOffline = useIsOffline();
   const [formId] = useState(useDeviceServices().createUuid);
   const [accountKind, setAccountKind] = useState(params.accountKind ?? 'wallet');
@@ -49,7 +51,7 @@ export function TopUpForm({
   const totalText =
     validAmount === undefined ? undefined : formatMoney(validAmount + TOP_UP_FEE_KOPECKS);
 
-  const title = joinDetails(t('navigation:screens.TopUp'), child.firstName);
+  const title = joinDetails(t('navigation:screens.TopUp'), getChildName(child));
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const submitForm = handleSubmit(async ({ amount }) => {

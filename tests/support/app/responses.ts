@@ -20,7 +20,10 @@ export const ALIYA = {
   cardLastDigits: '5678',
   balances: { wallet: 50_000, transport: 42_000 },
   lowBalanceThreshold: 20_000,
-  notify: { entryExit: true, spending: true, lowBalance: true, library: true },
+  notify: { entryExit: true, missedEntry: true, spending: true, lowBalance: true, library: true },
+  today: buildDay(),
+  syncedThrough: null,
+  leftAt: null,
   otherParents: [],
 };
 
@@ -54,27 +57,43 @@ export const SPENDING = {
 export const LUNCH = { items: [BUCKWHEAT], total: 9500, paidAt: buildInstant('12:10') };
 
 /** Builds a day from events such as `['in 07:58', 'out 14:10']`. */
-export function buildDay(eventDescriptions = [], { date = TODAY, durationMinutes = null } = {}) {
+export function buildDay(eventDescriptions = [], { date = TODAY, ...overrides } = {}) {
   const events = eventDescriptions
     .map((eventDescription) => eventDescription.split(' '))
     .map(([direction, time]) => ({ direction, at: buildInstant(time, date), gate: 'Main gate' }));
   return {
     date,
     events,
-    durationMinutes,
+    status: events.length > 0 ? 'attended' : 'unknown',
+    lessonsStartAt: buildInstant('08:15', date),
+    lessonsEndAt: buildInstant('13:20', date),
+    durationMinutes: null,
+    lateMinutes: null,
+    earlyExitMinutes: null,
     firstEntryAt: events.find(({ direction }) => direction === 'in')?.at ?? null,
     lastExitAt: events.findLast(({ direction }) => direction === 'out')?.at ?? null,
     lastDirection: events.at(-1)?.direction ?? null,
+    ...overrides,
   };
 }
 
-export function buildMonth(days) {
-  return { month: '2025-03', days, attendedDayCount: 9, medianEntryTime: '07:55' };
+export function buildMonth(days, overrides = {}) {
+  return {
+    month: '2025-03',
+    days,
+    syncedThrough: null,
+    attendedDayCount: 9,
+    missedDayCount: 0,
+    lateDayCount: 0,
+    medianEntryTime: '07:55',
+    ...overrides,
+  };
 }
 
 export function buildSummary(overrides = {}) {
   return {
     date: TODAY,
+    syncedThrough: null,
     attendance: buildDay(),
     lunch: null,
     pendingTopUps: [],

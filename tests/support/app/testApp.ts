@@ -1,5 +1,10 @@
 import { getAttendanceRoute } from '@balam/contract/attendance';
-import { requestCodeRoute, revokeSessionRoute, verifyCodeRoute } from '@balam/contract/auth';
+import {
+  refreshSessionRoute,
+  requestCodeRoute,
+  revokeSessionRoute,
+  verifyCodeRoute,
+} from '@balam/contract/auth';
 import { listChildrenRoute } from '@balam/contract/children';
 import { getHealthRoute } from '@balam/contract/health';
 import {
@@ -33,6 +38,7 @@ function createDefaultApi() {
   api.setResponse(getHealthRoute, { status: 'ok' });
   api.setResponse(requestCodeRoute, { resendAfterSeconds: 60 });
   api.setResponse(verifyCodeRoute, { ...TOKENS, parent: PARENT });
+  api.setResponse(refreshSessionRoute, TOKENS);
   api.setResponse(revokeSessionRoute);
   api.setHandler(updateProfileRoute, ({ body }) => ({ ...PARENT, ...body }));
   api.setResponse(listChildrenRoute, { items: [ALIYA, TIMUR] });
@@ -56,6 +62,10 @@ export function createTestApp() {
     setOnline(isOnline) {
       app.api.isReachable = isOnline;
       act(() => app.services.connectivity.setConnected(isOnline));
+    },
+    /** Lists ALIYA with `fields` changed, beside TIMUR. */
+    setFirstChild(fields) {
+      app.api.setResponse(listChildrenRoute, { items: [{ ...ALIYA, ...fields }, TIMUR] });
     },
     launch() {
       app.restart = launchApp(app.services, { adapter: app.api.adapter });
