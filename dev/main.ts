@@ -7,6 +7,7 @@ import { getDatabaseUrl, openDatabase } from './databases.ts';
 import { HEADLESS_EXPO_ENVIRONMENT, OFFLINE_EXPO_ENVIRONMENT } from './expo.ts';
 import { LOOPBACK_HOST } from './httpApps.ts';
 import { assertPortsFree, findLanAddress } from './network.ts';
+import { startHeartbeats } from './operator/schoolFeed.ts';
 import { SAMPLE_PHONE, SAMPLE_CHILDREN, SAMPLE_SCHOOL } from './sample-data/children.ts';
 import { sendSampleData } from './sample-data/sendSampleData.ts';
 import { exitOnSetupError, SetupError } from './setupError.ts';
@@ -57,6 +58,7 @@ async function startDevelopment(): Promise<void> {
     onSms: ({ phone, text }) => console.log(`SMS to ${phone}: ${text}`),
   });
   await sendSampleData(stack.simulator);
+  startHeartbeats(stack.simulator);
 
   const [{ cardNumber, birthDate }] = SAMPLE_CHILDREN;
   console.log(`

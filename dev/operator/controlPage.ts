@@ -24,6 +24,8 @@ function renderChild(child: ChildRecord, now: string): Html {
       <select name="menuItemId" aria-label="Item to buy">${menuOptions}</select><br>
       <button name="action" value="entry">Entry</button>
       <button name="action" value="exit">Exit</button>
+      <button name="action" value="deleteEvent">Delete the event</button>
+      <button name="action" value="withholdEntry">Withhold today's entry</button><br>
       <button name="action" value="purchase">Purchase</button>
       <button name="action" value="ride">Ride</button>
       <button name="action" value="scriptedDay">Play a day</button>
@@ -43,6 +45,13 @@ function renderSmsMessages({ smsMessages }: Simulator): Html {
   </section>`;
 }
 
+function renderFeedSwitch({ heldRequests }: Simulator): Html {
+  const form = heldRequests
+    ? buildHtml`<form method="post" action="/feed/resume"><button>Resume the feed</button></form>`
+    : buildHtml`<form method="post" action="/feed/stop"><button>Stop the feed</button></form>`;
+  return buildHtml`<section><h2>The school's feed</h2>${form}</section>`;
+}
+
 function renderBookings({ unansweredBookings }: Simulator): Html {
   const forms = [...unansweredBookings].map(
     ([id, { childId, slotId }]) => buildHtml`<form method="post" action="/booking-answers">
@@ -58,6 +67,7 @@ function renderBookings({ unansweredBookings }: Simulator): Html {
 export function renderControlPage(simulator: Simulator): Html {
   const now = formatInstant(simulator.clock.getNow(), SAMPLE_SCHOOL.timeZone);
   return buildHtml`${renderSmsMessages(simulator)}
+    ${renderFeedSwitch(simulator)}
     ${simulator.children.map((child) => renderChild(child, now))}
     ${renderBookings(simulator)}`;
 }

@@ -6,12 +6,27 @@ import { z } from 'zod';
 import { buildSchoolInstant } from '../sample-data/calendar.ts';
 import { renderControlPage } from './controlPage.ts';
 import { sendPage } from './html.ts';
+import { withholdEntry } from './missedEntry.ts';
+import { resumeSchoolFeed, stopSchoolFeed } from './schoolFeed.ts';
 import { playScriptedDay } from './scriptedDay.ts';
 import type { Simulator } from './simulator.ts';
-import { sendAttendanceEvent, sendPurchase, sendRide } from './terminals.ts';
+import {
+  deleteAttendanceEvents,
+  sendAttendanceEvent,
+  sendPurchase,
+  sendRide,
+} from './terminals.ts';
 
 const eventFormSchema = z.object({
-  action: z.enum(['entry', 'exit', 'purchase', 'ride', 'scriptedDay']),
+  action: z.enum([
+    'entry',
+    'exit',
+    'deleteEvent',
+    'withholdEntry',
+    'purchase',
+    'ride',
+    'scriptedDay',
+  ]),
   childId: z.string(),
   date: dateSchema,
   time: timeSchema,
@@ -36,11 +51,23 @@ export function registerControlRoutes(
     const actions: Record<typeof body.action, () => Promise<void>> = {
       entry: () => sendAttendanceEvent(simulator, tap, 'in'),
       exit: () => sendAttendanceEvent(simulator, tap, 'out'),
+      deleteEvent: () => deleteAttendanceEvents(simulator, tap),
+      withholdEntry: () => withholdEntry(simulator, context.database, child),
       purchase: () => sendPurchase(simulator, tap, [body.menuItemId]),
       ride: () => sendRide(simulator, tap),
       scriptedDay: () => playScriptedDay(simulator, context, tap),
     };
     await actions[body.action]();
+    return reply.redirect('/', 303);
+  });
+
+  app.post('/feed/stop', async (_request, reply) => {
+    await stopSchoolFeed(simulator, context.database);
+    return reply.redirect('/', 303);
+  });
+
+  app.post('/feed/resume', async (_request, reply) => {
+    await resumeSchoolFeed(simulator);
     return reply.redirect('/', 303);
   });
 

@@ -18,6 +18,8 @@ export interface Simulator {
   clock: Clock;
   postFeed: PostFeed;
   children: ChildRecord[];
+  /** The school's unsent records while its feed is stopped; null while it runs. */
+  heldRequests: { stream: string; records: object[] }[] | null;
   smsMessages: SmsMessage[];
   /** The address of the payment page and the images, as a phone reaches it. */
   publicUrl: string;
@@ -32,6 +34,7 @@ export function createSimulator(
   return {
     ...options,
     children: [],
+    heldRequests: null,
     smsMessages: [],
     payments: new Map(),
     banLists: new Map(),

@@ -3,6 +3,7 @@ import type { ChildRecord } from '@balam/contract/children';
 import type { TransactionRecord } from '@balam/contract/transactions';
 import { buildPurchaseItem, SAMPLE_MENU } from '../sample-data/menu.ts';
 import { BUS_RIDE, CANTEEN, MAIN_GATE } from '../sample-data/schoolDays.ts';
+import { postSchoolRecords } from './schoolFeed.ts';
 import type { Simulator } from './simulator.ts';
 
 /** A child's card, held to a terminal at `instant`. */
@@ -12,7 +13,7 @@ export interface CardTap {
 }
 
 export async function sendAttendanceEvent(
-  { postFeed }: Simulator,
+  simulator: Simulator,
   { child, instant }: CardTap,
   direction: Direction,
 ): Promise<void> {
@@ -23,7 +24,21 @@ export async function sendAttendanceEvent(
     at: instant,
     gate: MAIN_GATE,
   };
-  await postFeed('attendance', [record]);
+  await postSchoolRecords(simulator, 'attendance', [record]);
+}
+
+/** Deletes the child's entry and exit in the minute of the tap, if there are any. */
+export function deleteAttendanceEvents(
+  simulator: Simulator,
+  { child, instant }: CardTap,
+): Promise<void> {
+  const records = ['in', 'out'].map((direction) => ({
+    childId: child.id,
+    direction,
+    at: instant,
+    deleted: true,
+  }));
+  return postSchoolRecords(simulator, 'attendance', records);
 }
 
 export async function sendRide(
@@ -58,5 +73,5 @@ export async function sendPurchase(
   const record: TransactionRecord = hasBannedItem
     ? { ...purchase, type: 'refusedPurchase', reason: 'banned' }
     : { ...purchase, type: 'purchase' };
-  await simulator.postFeed('transactions', [record]);
+  await postSchoolRecords(simulator, 'transactions', [record]);
 }

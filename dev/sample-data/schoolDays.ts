@@ -2,7 +2,7 @@ import type { AttendanceRecord, Direction } from '@balam/contract/attendance';
 import type { ChildRecord } from '@balam/contract/children';
 import { accountKindSchema } from '@balam/contract/primitives';
 import { calculateItemsTotal, type TransactionRecord } from '@balam/contract/transactions';
-import { addMinutes } from 'date-fns';
+import { addMinutes, getISODay, getISOWeek, parseISO } from 'date-fns';
 import { sumBy } from 'es-toolkit';
 import { createRandom } from '../random.ts';
 import { buildSchoolInstant } from './calendar.ts';
@@ -17,9 +17,22 @@ interface Activity {
   transactions: TransactionRecord[];
 }
 
-/** Seeded by child and date, so every run generates the same records. */
-function generateSchoolDay({ id: childId, cardNumber }: ChildRecord, date: string): Activity {
-  const random = createRandom(`${childId} ${date}`);
+/** Every other week has an early exit on Monday, a missed Tuesday and a late Wednesday. */
+function getIncident(date: string): 'early' | 'missed' | 'late' | undefined {
+  const day = parseISO(date);
+  return getISOWeek(day) % 2 === 1
+    ? (['early', 'missed', 'late'] as const)[getISODay(day) - 1]
+    : undefined;
+}
+
+/** Every run generates the same records for one `seed` and `date`. */
+function generateSchoolDay(
+  { id: childId, cardNumber }: ChildRecord,
+  date: string,
+  seed: string,
+): Activity {
+  const random = createRandom(`${seed} ${date}`);
+  const incident = getIncident(date);
   const activity: Activity = { attendance: [], transactions: [] };
 
   function pickInstant(time: string, maxDelayMinutes: number): string {
@@ -40,12 +53,16 @@ function generateSchoolDay({ id: childId, cardNumber }: ChildRecord, date: strin
     activity.transactions.push({ type: 'purchase', cardNumber, place: CANTEEN, occurredAt, items });
   }
 
-  const isAbsent = random.pickBoolean(0.05);
-  if (isAbsent) return activity;
+  const isRandomAbsence = random.pickBoolean(0.05) && !incident;
+  if (isRandomAbsence || incident === 'missed') return activity;
 
   activity.transactions.push({ ...BUS_RIDE, cardNumber, occurredAt: pickInstant('07:20', 12) });
-  addAttendanceEvent('in', pickInstant('07:46', 18));
+  addAttendanceEvent('in', pickInstant(incident === 'late' ? '08:30' : '07:46', 18));
   if (random.pickBoolean(0.3)) addPurchase(pickInstant('09:35', 10), ['Буфет']);
+  if (incident === 'early') {
+    addAttendanceEvent('out', pickInstant('10:15', 15));
+    return activity;
+  }
   if (random.pickBoolean(0.15)) {
     addAttendanceEvent('out', pickInstant('11:00', 5), 'Спортзал');
     addAttendanceEvent('in', pickInstant('11:35', 5), 'Спортзал');
@@ -59,8 +76,8 @@ function generateSchoolDay({ id: childId, cardNumber }: ChildRecord, date: strin
 }
 
 /** The week starts with top-ups of about what it will cost, which keeps the balances steady. */
-export function generateSchoolWeek(child: ChildRecord, dates: string[]): Activity {
-  const days = dates.map((date) => generateSchoolDay(child, date));
+export function generateSchoolWeek(child: ChildRecord, dates: string[], seed: string): Activity {
+  const days = dates.map((date) => generateSchoolDay(child, date, seed));
   const debits = days.flatMap((day) => day.transactions);
   const costs = {
     wallet: sumBy(debits, (record) =>

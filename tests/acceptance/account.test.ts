@@ -24,7 +24,7 @@ it('check 2: a valid card and birth date put the child in the switcher with both
   await pressButton('Add');
   await pressButton('Done');
 
-  expect(await screen.findByRole('radio', { name: 'Алия' })).toBeChecked();
+  expect(await screen.findByRole('radio', { name: /^Алия/ })).toBeChecked();
   expect(screen.getByText('500 ₽')).toBeOnTheScreen();
   expect(screen.getByText('420 ₽')).toBeOnTheScreen();
 });

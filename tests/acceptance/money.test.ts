@@ -36,7 +36,7 @@ it('check 5: two purchases below the threshold send one low-balance push', async
   const { client } = await launchAsParentOf([child]);
 
   await postFeed('transactions', buildPurchaseRecord({ cardNumber }));
-  expect(await screen.findByText('Алия: low balance, 155 ₽ left at 12:10')).toBeOnTheScreen();
+  expect(await screen.findByText('Алия: low balance at 12:10. 155 ₽ left')).toBeOnTheScreen();
 
   await postFeed(
     'transactions',

@@ -31,7 +31,7 @@ it('check 9: a loan due in 3 days sends a push, and its row is red once overdue'
   await postFeed('library-loans', loan);
 
   await runJob('send-library-reminders');
-  await pressButton('Алия: “Шүрәле” is due back on 7 March');
+  await pressButton(/“Шүрәле” is due back on 7 March/);
   expect(await screen.findByText('Due 7 March 2025')).toHaveStyle({ color: LIGHT_COLORS.text });
 
   await postFeed('library-loans', { ...loan, dueAt: '2025-03-03' });

@@ -1,12 +1,19 @@
 import { describeScreens } from './describeScreens.ts';
-import { createLargeFamily, getSampleSiblings } from './families.ts';
+import { createLargeFamily, createSampleSiblings } from './families.ts';
 import { chainSteps, openTab, pressButton } from './steps.ts';
 
 const openAttendance = openTab('Attendance');
 
-describeScreens(getSampleSiblings, {
+describeScreens(createSampleSiblings, {
   attendance: openAttendance,
-  'attendance-day': chainSteps(openAttendance, pressButton(/, 4 (прохода|узу|records)$/)),
+  'attendance-day': chainSteps(openAttendance, pressButton(/, 20 /)),
+  'planned-absence': chainSteps(
+    openAttendance,
+    pressButton(/, 19 /),
+    pressButton('attendance:absence.open'),
+    pressButton(/^19 /),
+    pressButton(/^26 /),
+  ),
 });
 
 describeScreens(createLargeFamily, {

@@ -1,5 +1,5 @@
 import { describeScreens } from './describeScreens.ts';
-import { createLargeFamily, createOnlyChild, getSampleSiblings } from './families.ts';
+import { createLargeFamily, createOnlyChild, createSampleSiblings } from './families.ts';
 import {
   chainSteps,
   findText,
@@ -12,7 +12,7 @@ import {
 
 const openExpenses = openTab('Expenses');
 
-describeScreens(getSampleSiblings, {
+describeScreens(createSampleSiblings, {
   expenses: openExpenses,
   purchase: chainSteps(openExpenses, pressButton(/Столовая 2/)),
 });

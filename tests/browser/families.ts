@@ -1,11 +1,14 @@
-import { SAMPLE_CHILDREN } from '../../dev/sample-data/children.ts';
-import { createChild, postFeed } from '../support/backend/client.ts';
-import { buildAttendanceRecord, buildPurchaseRecord } from '../support/records.ts';
+import { SAMPLE_CHILDREN, SAMPLE_SCHOOL } from '../../dev/sample-data/children.ts';
+import { copySampleChild, createChild, postFeed } from '../support/backend/client.ts';
+import {
+  buildAttendanceRecord,
+  buildLessonRecords,
+  buildPurchaseRecord,
+} from '../support/records.ts';
 import { PREVIEW_NOW } from './preview.ts';
 
-/** Every test shares these two children, so a test that writes creates its own. */
-export function getSampleSiblings() {
-  return SAMPLE_CHILDREN.slice(0, 2);
+export function createSampleSiblings() {
+  return Promise.all(SAMPLE_CHILDREN.slice(0, 2).map(copySampleChild));
 }
 
 export async function createOnlyChild() {
@@ -42,4 +45,13 @@ export async function createLargeFamily() {
     ),
   );
   return children;
+}
+
+export async function createChildOfStoppedFeed() {
+  const schoolId = crypto.randomUUID();
+  await postFeed('schools', { ...SAMPLE_SCHOOL, id: schoolId });
+  const child = await createChild({ schoolId });
+  await postFeed('lessons', ...buildLessonRecords({ childId: child.id, date: '2027-01-21' }));
+  await postFeed('heartbeats', { schoolId, syncedThrough: '2027-01-21T07:20:00+03:00' });
+  return [child];
 }

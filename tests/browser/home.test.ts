@@ -1,6 +1,6 @@
 import { describeScreens } from './describeScreens.ts';
-import { createLargeFamily, getSampleSiblings } from './families.ts';
-import { chainSteps, findText, pressControl, restartOffline } from './steps.ts';
+import { createChildOfStoppedFeed, createLargeFamily, createSampleSiblings } from './families.ts';
+import { chainSteps, findText, pressControl, restartOffline, simulateAction } from './steps.ts';
 
 const openHome = findText('home:lunch.title');
 
@@ -12,7 +12,19 @@ function failRequests({ page }) {
 
 describeScreens(() => [], { 'home-empty': findText('children:empty.title') });
 
-describeScreens(getSampleSiblings, { home: openHome });
+describeScreens(createSampleSiblings, {
+  home: openHome,
+  'home-missed': chainSteps(
+    openHome,
+    simulateAction('withholdEntry'),
+    ({ page }) => page.reload(),
+    findText('attendance:status.missed'),
+  ),
+});
+
+describeScreens(createChildOfStoppedFeed, {
+  'home-delayed': findText('attendance:status.delayed'),
+});
 
 describeScreens(createLargeFamily, {
   'home-large-balance': openHome,

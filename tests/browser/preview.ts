@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { get } from 'es-toolkit/compat';
-import { createParent, getBackendUrls } from '../support/backend/client.ts';
+import { createClient, createParent, getBackendUrls } from '../support/backend/client.ts';
 
 /** A Thursday after lunch, late enough in the month to fill the tables. */
 export const PREVIEW_NOW = '2027-01-21T12:41:00+03:00';
@@ -53,7 +53,7 @@ export async function openPreview(page, language, children, afterLinking) {
   );
   // The preview's biometric prompt is a confirm dialog.
   page.on('dialog', (dialog) => dialog.accept());
-  await page.clock.setSystemTime(PREVIEW_NOW);
+  await page.clock.setSystemTime((await createClient('control').get('/time')).data);
   await page.route(`${origin}/**`, handleRoute);
   await page.goto(origin);
 
@@ -80,6 +80,5 @@ export async function openPreview(page, language, children, afterLinking) {
         .first()
         .click(),
     typeText: (key, text) => page.getByRole('textbox', { name: buildPattern(key) }).fill(text),
-    goBack: () => page.getByLabel(/back$/).filter({ visible: true }).click(),
   };
 }

@@ -1,5 +1,5 @@
 import { describeScreens } from './describeScreens.ts';
-import { createOnlyChild, getSampleSiblings } from './families.ts';
+import { createOnlyChild, createSampleSiblings } from './families.ts';
 import {
   chainSteps,
   findText,
@@ -22,7 +22,7 @@ const bookSlot = chainSteps(
   findText('clubs:requested.title'),
 );
 
-describeScreens(getSampleSiblings, {
+describeScreens(createSampleSiblings, {
   story: pressButton(/^Полезный перекус/),
   'grades-by-day': openDiary,
   'grades-by-subject': chainSteps(openDiary, pressControl('radio', 'diary:views.bySubject')),

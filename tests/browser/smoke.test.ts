@@ -27,7 +27,7 @@ test("an entry sent from the simulator's page reaches a new parent", async ({ pa
   await simulatorPage.goto(getBackendUrls().simulator);
   const childSection = simulatorPage.locator('section', { hasText: child.cardNumber });
   await childSection.getByLabel('School time').fill('07:58');
-  await childSection.getByRole('button', { name: 'Entry' }).click();
+  await childSection.getByRole('button', { name: 'Entry', exact: true }).click();
   await page.reload();
 
   await expect(page.getByText('At school since 07:58')).toBeVisible();

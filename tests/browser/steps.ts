@@ -1,3 +1,5 @@
+import { createClient } from '../support/backend/client.ts';
+
 // A step acts on the preview. `key` is a translation key such as `auth:phone.title`, or a pattern.
 
 export function chainSteps(...steps) {
@@ -33,4 +35,16 @@ export function openFromMoreTab(name) {
 export async function restartOffline({ page }) {
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
+}
+
+/** Presses a button of the simulator's page for the first child. */
+export function simulateAction(action) {
+  return ({ children: [child] }) =>
+    createClient('simulator').post('/events', {
+      action,
+      childId: child.id,
+      date: '2027-01-21',
+      time: '12:10',
+      menuItemId: '',
+    });
 }

@@ -29,15 +29,25 @@ export function generatePhone() {
   return `+7917${randomInt(1_000_000, 10_000_000)}`;
 }
 
+function generateIdentity() {
+  return { id: randomUUID(), cardNumber: String(randomInt(10 ** 13, 10 ** 14)) };
+}
+
 export async function createChild({ wallet = 50_000, ...overrides } = {}) {
   const child = {
     ...SAMPLE_CHILDREN[0],
-    id: randomUUID(),
-    cardNumber: String(randomInt(10 ** 13, 10 ** 14)),
+    ...generateIdentity(),
     openingBalances: { wallet, transport: 42_000 },
     ...overrides,
   };
   await postFeed('children', child);
+  return child;
+}
+
+/** Creates a child with the names and the last weeks of `sampleChild`. */
+export async function copySampleChild(sampleChild) {
+  const child = { ...sampleChild, ...generateIdentity() };
+  await createClient('control').post('/sample-children', { child, seed: sampleChild.id });
   return child;
 }
 
