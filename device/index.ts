@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '@/common/services/deviceServices';
 import { biometrics } from './biometrics';
@@ -16,6 +17,7 @@ export const baseDeviceServices: Omit<DeviceServices, 'pushChannel'> = {
   biometrics,
   location,
   createUuid: randomUUID,
+  copyText: setStringAsync,
   MapView,
   PaymentView,
 };

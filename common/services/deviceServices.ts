@@ -96,6 +96,7 @@ export interface DeviceServices {
   pushChannel: PushChannel;
   location: LocationService;
   createUuid: () => string;
+  copyText: (text: string) => Promise<unknown>;
   /** Renders nothing where no map is available. */
   MapView: ComponentType<MapViewProps>;
   PaymentView: ComponentType<PaymentViewProps>;

@@ -26,7 +26,7 @@ export type MainStackParams = {
   PlannedAbsence: { childId: string; date: string };
   TopUp: Partial<TopUpRequest> & { childId: string };
   Payment: { topUpId: string };
-  FoodBans: undefined;
+  FoodBans: { menuItemId: string } | undefined;
   Library: undefined;
   Clubs: undefined;
   ClubDetail: { clubId: string };

@@ -4,8 +4,12 @@ export const STORAGE_KEYS = {
   language: 'language',
   gradesView: 'grades-view',
   selectedChild: 'selected-child',
+  queuedReads: 'queued-reads',
   responsePrefix: 'response:',
 };
+
+/** The keys that are removed when a session ends. */
+export const SESSION_STORAGE_KEYS = [STORAGE_KEYS.selectedChild, STORAGE_KEYS.queuedReads];
 
 /** Keys of `SecureStorage`. The suffix is the format version of the JSON value. */
 export const SECURE_STORAGE_KEYS = {

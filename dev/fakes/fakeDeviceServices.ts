@@ -25,6 +25,7 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     pushChannel: new FakePushChannel(),
     location: new FakeLocation(),
     createUuid: () => nanoid(),
+    copyText: () => Promise.resolve(),
     MapView: FakeMapView,
     PaymentView: FakePaymentView,
   };

@@ -1,6 +1,6 @@
 import type { SignInResult } from '@balam/contract/auth';
 import { clearCachedData } from '@/common/services/cacheSync';
-import { STORAGE_KEYS } from '@/common/services/storageKeys';
+import { SESSION_STORAGE_KEYS, STORAGE_KEYS } from '@/common/services/storageKeys';
 import type { AppThunk } from '@/common/services/thunks';
 import { queueRevocation } from './revocationQueue';
 import { countEndedSession, updateSessionState } from './sessionSlice';
@@ -19,7 +19,7 @@ export function endSession({ wasRefused = false, isSameParentContinuing = false 
     } finally {
       await Promise.all([
         sessionStore.removeSession(),
-        services.keyValueStorage.multiRemove([STORAGE_KEYS.selectedChild]),
+        services.keyValueStorage.multiRemove(SESSION_STORAGE_KEYS),
         dispatch(clearCachedData()),
       ]);
     }

@@ -73,8 +73,12 @@ it('does not take an HTML page for an acknowledgement', async () => {
   await expect(gateway.sendBooking('booking-1', BOOKING)).rejects.toThrow('OPERATOR_UNAVAILABLE');
 });
 
-it.each([404, 409, 422])('reports status %i as a refused booking', async (status) => {
+it.for([
+  [404, 'refused'],
+  [409, 'conflict'],
+  [422, 'refused'],
+])('reports status %i of a booking as %s', async ([status, expectedAnswer]) => {
   const { gateway } = await connectGateway({ status });
 
-  expect(await gateway.sendBooking('booking-1', BOOKING)).toBe('refused');
+  expect(await gateway.sendBooking('booking-1', BOOKING)).toBe(expectedAnswer);
 });

@@ -12,6 +12,8 @@ import {
 import { request } from 'undici';
 import { ApiError, OPERATOR_UNAVAILABLE } from '../http/errors.ts';
 
+type BookingAnswer = 'accepted' | 'refused' | 'conflict';
+
 /**
  * Every method rejects with `OPERATOR_UNAVAILABLE` after a network error, a timeout, or an
  * unexpected status or body. Never call one inside a database transaction.
@@ -22,7 +24,7 @@ export interface OperatorGateway {
   createPayment: (topUpId: string, payment: PaymentRequest) => Promise<CreatedPayment>;
   getPayment: (topUpId: string) => Promise<PaymentState>;
   sendBans: (childId: string, banList: BanList) => Promise<void>;
-  sendBooking: (bookingId: string, booking: BookingRequest) => Promise<'accepted' | 'refused'>;
+  sendBooking: (bookingId: string, booking: BookingRequest) => Promise<BookingAnswer>;
 }
 
 interface OperatorCall<Result> {
@@ -97,7 +99,7 @@ export function createOperatorGateway(
         parseBody: assertEmptyBody,
       }),
     sendBooking: (bookingId, booking) =>
-      callOperator<'accepted' | 'refused'>({
+      callOperator<BookingAnswer>({
         method: 'PUT',
         path: `/bookings/${encodeURIComponent(bookingId)}`,
         body: booking,
@@ -105,7 +107,7 @@ export function createOperatorGateway(
           assertEmptyBody(text);
           return 'accepted';
         },
-        resultsByStatus: { 404: 'refused', 409: 'refused', 422: 'refused' },
+        resultsByStatus: { 404: 'refused', 409: 'conflict', 422: 'refused' },
       }),
   };
 }

@@ -7,8 +7,12 @@ import type { OutboxConsumer } from './worker.ts';
 
 type OperatorChannel = Tables['operatorOutbox']['channel'];
 
-/** Resolves with `retry` when the operator answered but the call has to be made again. */
-export type OperatorCall = (context: ServerContext, subjectId: string) => Promise<'done' | 'retry'>;
+/** To be made again, a call resolves with the time of its next attempt, or with `retry` for a backoff. */
+export type OperatorCall = (
+  context: ServerContext,
+  subjectId: string,
+  attemptCount: number,
+) => Promise<'done' | 'retry' | Date>;
 
 const MAX_CONCURRENT_CALL_COUNT = 20;
 const BACKOFF: BackoffPolicy = { initialDelayMs: 2000, maxDelayMs: 120_000 };
@@ -34,7 +38,9 @@ export function createOperatorConsumer(
     attemptCount: number,
   ): Promise<Date | null> {
     try {
-      if ((await callOperator(context, subjectId)) === 'done') return null;
+      const result = await callOperator(context, subjectId, attemptCount);
+      if (result === 'done') return null;
+      if (result !== 'retry') return result;
     } catch (error) {
       context.logger.warn(
         { err: error, channel, subjectId, attemptCount },

@@ -22,7 +22,7 @@ export const sendBooking: OperatorCall = async (
   const { slotId, childId, status } = booking;
   try {
     const result = await operatorGateway.sendBooking(bookingId, { slotId, childId, status });
-    if (result === 'refused') {
+    if (result !== 'accepted') {
       await changeBookingStatus(database, bookingId, ['requested'], 'rejected');
     }
     return 'done';
