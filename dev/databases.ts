@@ -57,7 +57,7 @@ export async function openDatabase(
   );
   const database = connectDatabase(databaseUrl);
   await checkBeforeMigration?.(database);
-  await migrateDatabase(database);
+  await migrateDatabase(databaseUrl);
   return database;
 }
 

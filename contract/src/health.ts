@@ -6,7 +6,7 @@ export const getHealthRoute = {
   url: '/health',
   config: { access: 'public' },
   schema: {
-    summary: 'Check that MySQL answers',
+    summary: 'Check that MySQL answers and is migrated',
     response: { 200: z.object({ status: z.literal('ok') }) },
   },
 } satisfies Route;

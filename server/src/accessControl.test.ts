@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { buildPurchaseRecord, CHILD, MENU_ITEM, TODAY } from '../../tests/support/records.ts';
 import { it } from '../../tests/support/server/fixtures.ts';
-import { OTHER_PHONE, PHONE } from '../../tests/support/server/testServer.ts';
+import { FEED_TOKEN, OTHER_PHONE, PHONE } from '../../tests/support/server/testServer.ts';
 
 const DATE_RANGE = { from: TODAY, to: TODAY };
 const PARAMS = { id: CHILD.id, transactionId: 't1', menuItemId: MENU_ITEM.id };
@@ -75,4 +75,14 @@ it("answers a linked parent on the same routes with the contract's status", asyn
     ...Object.fromEntries(expectedStatuses),
     'PUT /children/:id/bans/:menuItemId': 204,
   });
+});
+
+it.for([
+  [FEED_TOKEN, 200],
+  ['previous-token', 200],
+  ['another-token', 401],
+])('answers the feed token %s with %d during a rotation', async ([token, expected], { server }) => {
+  const client = server.createInstance({ previousFeedToken: 'previous-token' }).createClient(token);
+
+  expect((await client.post('/feed/attendance', [])).status).toBe(expected);
 });

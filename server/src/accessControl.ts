@@ -1,4 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
+import { compact } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from './infrastructure/context.ts';
 import { hashText } from './infrastructure/hash.ts';
@@ -15,7 +16,8 @@ function getBearerToken(request: FastifyRequest): string {
 
 /** Makes every route authenticated by default, and guards every route under `/children/:id`. */
 export function registerAccessControl(app: HttpApp, context: ServerContext): void {
-  const feedTokenHash = hashText(context.settings.feedToken);
+  const { feedToken, previousFeedToken } = context.settings;
+  const feedTokenHashes = compact([feedToken, previousFeedToken]).map(hashText);
   app.decorateRequest('session');
   app.decorateRequest('child');
 
@@ -25,8 +27,9 @@ export function registerAccessControl(app: HttpApp, context: ServerContext): voi
 
     const token = getBearerToken(request);
     if (access === 'operator') {
-      if (!timingSafeEqual(hashText(token), feedTokenHash)) throw new ApiError(UNAUTHORIZED);
-      return;
+      const tokenHash = hashText(token);
+      if (feedTokenHashes.some((hash) => timingSafeEqual(hash, tokenHash))) return;
+      throw new ApiError(UNAUTHORIZED);
     }
     request.session = await authenticateSession(context, token);
   });

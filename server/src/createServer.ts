@@ -4,6 +4,7 @@ import { FEATURES, FEED_STREAMS } from './features.ts';
 import type { ServerContext, ServerDependencies } from './infrastructure/context.ts';
 import { registerFeedRoutes } from './infrastructure/feed/routes.ts';
 import { createHttpApp, type HttpApp } from './infrastructure/http/app.ts';
+import { registerAppVersionCheck } from './infrastructure/http/appVersion.ts';
 import { registerParentRateLimit } from './infrastructure/http/rateLimit.ts';
 
 export interface Server {
@@ -19,7 +20,10 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
 /** Builds the API without listening or starting background tasks. */
 export function createServer(dependencies: ServerDependencies): Server {
   const context: ServerContext = { ...dependencies, events: new EventEmitter() };
-  const app = createHttpApp(context.logger, context.settings.trustProxy);
+  const { trustProxy, minAppVersion } = context.settings;
+  const app = createHttpApp(context.logger, trustProxy);
+  // Precedes authentication, so that an outdated app with an expired token keeps its session.
+  if (minAppVersion) registerAppVersionCheck(app, minAppVersion);
   registerAccessControl(app, context);
   registerParentRateLimit(app);
 

@@ -23,11 +23,21 @@ it('names an invalid variable without printing its value', async () => {
   expect(stderr).not.toContain('short-secret');
 });
 
-it.each(['TRUST_PROXY', 'APNS_PRIVATE_KEY', 'FCM_PRIVATE_KEY', 'DATABASE_URL'])(
-  'names a malformed %s',
-  async (name) => {
-    const { stderr } = await startServer({ [name]: 'true' });
+it.each([
+  'TRUST_PROXY',
+  'APNS_PRIVATE_KEY',
+  'FCM_PRIVATE_KEY',
+  'DATABASE_URL',
+  'MIN_APP_VERSION',
+  'PREVIOUS_FEED_TOKEN',
+])('names a malformed %s', async (name) => {
+  const { stderr } = await startServer({ [name]: 'true' });
 
-    expect(stderr).toContain(`Environment variable ${name} must`);
-  },
-);
+  expect(stderr).toContain(`Environment variable ${name} must`);
+});
+
+it('reads an empty optional variable as absent', async () => {
+  const { stderr } = await startServer({ PREVIOUS_FEED_TOKEN: '' });
+
+  expect(stderr).not.toMatch(/PREVIOUS_FEED_TOKEN|MIN_APP_VERSION/);
+});

@@ -28,7 +28,9 @@ export async function runServer(
       publicUrl: environment.PUBLIC_URL,
       authCodeSecret: environment.AUTH_CODE_SECRET,
       feedToken: environment.FEED_TOKEN,
+      previousFeedToken: environment.PREVIOUS_FEED_TOKEN,
       trustProxy: environment.TRUST_PROXY,
+      minAppVersion: environment.MIN_APP_VERSION,
     },
   });
 

@@ -13,7 +13,10 @@ interface ServerSettings {
   publicUrl: string;
   authCodeSecret: string;
   feedToken: string;
+  /** Accepted beside `feedToken` while the operator changes to that one. */
+  previousFeedToken?: string;
   trustProxy: string;
+  minAppVersion?: string;
 }
 
 /** Everything that an entry point hands to `createServer`. */

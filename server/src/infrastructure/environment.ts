@@ -1,11 +1,14 @@
 import { createPrivateKey } from 'node:crypto';
 import { urlSchema } from '@balam/contract/primitives';
+import { validateStrict } from 'compare-versions';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { validateInput } from './validation.ts';
 
 const MIN_SECRET_LENGTH = 32;
 const secretSchema = z.string().min(MIN_SECRET_LENGTH);
+const portSchema = z.coerce.number().int().min(1).max(65_535);
+const versionSchema = z.string().trim().refine(validateStrict, 'must be a version such as 1.1.0');
 
 const proxySchema = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
@@ -20,6 +23,11 @@ const proxyListSchema = z
     (list) => list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
     'must list IP addresses, CIDR ranges or loopback',
   );
+
+/** Reads an empty value as an absent one, as a deployment template leaves it. */
+function createOptionalSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
+  return z.preprocess((value) => value || undefined, schema.optional()).optional();
+}
 
 /** Accepts `\n` for a line break, as a service account file and most secret stores write it. */
 export function createPrivateKeySchema(keyType: 'ec' | 'rsa'): z.ZodString {
@@ -44,14 +52,16 @@ export const databaseEnvironmentSchema = z.object({
 
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
   PUBLIC_URL: urlSchema,
   AUTH_CODE_SECRET: secretSchema,
   FEED_TOKEN: secretSchema,
+  PREVIOUS_FEED_TOKEN: createOptionalSchema(secretSchema),
   OPERATOR_URL: urlSchema,
   OPERATOR_TOKEN: z.string().min(1),
   SMS_GATEWAY_URL: urlSchema,
   TRUST_PROXY: proxyListSchema.default('loopback'),
+  MIN_APP_VERSION: createOptionalSchema(versionSchema),
 });
 
 /** Parses `process.env`, or exits naming each invalid variable. Values are secret and not printed. */

@@ -7,6 +7,10 @@ import { createTestServer, OTHER_PHONE, PHONE } from './testServer.ts';
 
 export const CHILD_URL = `/children/${CHILD.id}`;
 
+export function getWorkerDatabaseUrl() {
+  return `${inject('databaseUrlPrefix')}_${process.env.VITEST_POOL_ID}`;
+}
+
 async function deleteAllRows(database) {
   const { rows } = await sql`SELECT table_name AS name FROM information_schema.tables
     WHERE table_schema = DATABASE() AND table_name NOT LIKE 'kysely%'`.execute(database);
@@ -25,9 +29,7 @@ async function deleteAllRows(database) {
 export const it = test
   // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructured first parameter.
   .extend('database', { scope: 'worker' }, async ({}, { onCleanup }) => {
-    const database = await openDatabase(
-      `${inject('databaseUrlPrefix')}_${process.env.VITEST_POOL_ID}`,
-    );
+    const database = await openDatabase(getWorkerDatabaseUrl());
     onCleanup(() => database.destroy());
     return database;
   })

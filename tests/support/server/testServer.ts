@@ -76,7 +76,7 @@ function createClient(app, token) {
 }
 
 /** The real server on `database`, with a fake clock and fake gateways and no background tasks. */
-export function createTestServer(database) {
+export function createTestServer(database, settings) {
   const logLines = [];
   const sendPush = vi.fn(async () => ({ status: 'sent' }));
   const dependencies = {
@@ -91,6 +91,7 @@ export function createTestServer(database) {
       authCodeSecret: 's'.repeat(32),
       feedToken: FEED_TOKEN,
       trustProxy: 'loopback',
+      ...settings,
     },
   };
   const { app, context } = createServer(dependencies);
@@ -157,7 +158,7 @@ export function createTestServer(database) {
     },
     createClient: (token) => createClient(app, token),
     /** Another server instance on the same database. */
-    createInstance: () => createTestServer(database),
+    createInstance: (instanceSettings) => createTestServer(database, instanceSettings),
     runJob: (name) => JOBS.find((job) => job.name === name).run(context),
     /** Returns the rows of `table`, without those about the control group. */
     listRows: async (table) => {

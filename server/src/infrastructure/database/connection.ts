@@ -1,12 +1,26 @@
-import { CompiledQuery, Kysely, MysqlDialect } from 'kysely';
+import { CompiledQuery, Kysely, MysqlDialect, type MysqlPool } from 'kysely';
 import { createPool, type ConnectionOptions } from 'mysql2';
+import { addDeadlines } from './deadlinePool.ts';
 import type { Tables } from './tables/index.ts';
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
 
-const POOL_SIZE = 40;
+export const POOL_SIZE = 40;
+export const MAX_POOL_QUEUE_LENGTH = 2000;
+const CONNECT_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 5000;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+const DEFAULT_TIMEOUTS = {
+  /** For a query's result, and for a free connection. */
+  queryMs: 8000,
+  lockWaitSeconds: 5,
+  /** Shorter than `idleSessionSeconds`, so that the pool closes an idle connection before MySQL does. */
+  idleConnectionMs: 10_000,
+  /** MySQL then ends the session, which releases the locks of a frozen instance. */
+  idleSessionSeconds: 15,
+};
 
 const SESSION_STATEMENTS = [
   // Writers lock rows and then read; under REPEATABLE READ they would read a stale snapshot.
@@ -22,20 +36,57 @@ export function buildConnectionOptions(databaseUrl: string): ConnectionOptions {
     timezone: 'Z',
     dateStrings: ['DATE'],
     decimalNumbers: true,
+    connectTimeout: CONNECT_TIMEOUT_MS,
+    keepAliveInitialDelay: KEEP_ALIVE_DELAY_MS,
     // A password login without TLS needs the server's RSA key, which is safe to fetch on loopback.
     allowPublicKeyRetrieval: LOOPBACK_HOSTS.includes(new URL(databaseUrl).hostname),
   };
 }
 
-export function connectDatabase(databaseUrl: string): Database {
+/** `openPool` runs at the first query, because `destroy` ends only a pool that was used. */
+function createDatabase(openPool: () => MysqlPool, sessionStatements: string[]): Database {
   return new Kysely<Tables>({
     dialect: new MysqlDialect({
-      pool: createPool({ ...buildConnectionOptions(databaseUrl), connectionLimit: POOL_SIZE }),
+      pool: () => Promise.resolve(openPool()),
       onCreateConnection: async (connection) => {
-        for (const statement of SESSION_STATEMENTS) {
+        for (const statement of sessionStatements) {
           await connection.executeQuery(CompiledQuery.raw(statement));
         }
       },
     }),
   });
+}
+
+/** Creates the server's pool, in which every wait has a deadline. */
+export function connectDatabase(
+  databaseUrl: string,
+  timeoutOverrides?: Partial<typeof DEFAULT_TIMEOUTS>,
+): Database {
+  const { queryMs, lockWaitSeconds, idleConnectionMs, idleSessionSeconds } = {
+    ...DEFAULT_TIMEOUTS,
+    ...timeoutOverrides,
+  };
+  const poolOptions = {
+    ...buildConnectionOptions(databaseUrl),
+    connectionLimit: POOL_SIZE,
+    queueLimit: MAX_POOL_QUEUE_LENGTH,
+    // mysql2 applies `idleTimeout` only when `maxIdle` is below `connectionLimit`.
+    maxIdle: POOL_SIZE - 1,
+    idleTimeout: idleConnectionMs,
+  };
+  return createDatabase(
+    () => addDeadlines(createPool(poolOptions), queryMs),
+    [
+      ...SESSION_STATEMENTS,
+      // MariaDB has no `max_execution_time`, and skips the version comment.
+      `SET SESSION innodb_lock_wait_timeout = ${lockWaitSeconds}, lock_wait_timeout = ${lockWaitSeconds},
+      wait_timeout = ${idleSessionSeconds}, net_read_timeout = ${idleSessionSeconds},
+      net_write_timeout = ${idleSessionSeconds} /*!80000 , max_execution_time = ${queryMs} */`,
+    ],
+  );
+}
+
+/** Creates a pool for migrations, whose statements can run for hours. */
+export function connectWithoutDeadlines(databaseUrl: string): Database {
+  return createDatabase(() => createPool(buildConnectionOptions(databaseUrl)), SESSION_STATEMENTS);
 }

@@ -1,32 +1,15 @@
-import getPort from 'get-port';
 import { expect } from 'vitest';
 import { buildPurchaseRecord, CHILD } from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
-import {
-  createTestServer,
-  FEED_TOKEN,
-  PHONE,
-} from '../../../../tests/support/server/testServer.ts';
-import { connectDatabase } from '../database/connection.ts';
+import { FEED_TOKEN, PHONE } from '../../../../tests/support/server/testServer.ts';
 
-async function createServerWithoutDatabase() {
-  return createTestServer(connectDatabase(`mysql://root@127.0.0.1:${await getPort()}/balam`));
-}
+it('reveals nothing in a 500', async ({ server }) => {
+  const { app, anonymous } = server.createInstance();
+  app.get('/failure', { config: { access: 'public' } }, () =>
+    server.database.selectFrom('missingTable').selectAll().execute(),
+  );
 
-it('answers /health with 200 when MySQL answers', async ({ server }) => {
-  expect((await server.anonymous.get('/health')).status).toBe(200);
-});
-
-it('answers /health with 503 when MySQL is unreachable', async () => {
-  const server = await createServerWithoutDatabase();
-
-  expect((await server.anonymous.get('/health')).status).toBe(503);
-});
-
-it('reveals nothing in a 500', async () => {
-  const server = await createServerWithoutDatabase();
-
-  const response = await server.anonymous.post('/auth/code', { phone: PHONE });
+  const response = await anonymous.get('/failure');
 
   expect(response).toMatchObject({
     status: 500,

@@ -1,12 +1,17 @@
 import type { ErrorResponse } from '@balam/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailableError } from '../database/errors.ts';
 import { ApiError } from './errors.ts';
 import { getRequestLanguage } from './language.ts';
+import { createUnavailableError } from './unavailable.ts';
 
 function buildErrorResponse(
-  error: FastifyError,
+  error: FastifyError | ApiError,
   request: FastifyRequest,
 ): ErrorResponse & { statusCode: number } {
+  if (error instanceof DatabaseUnavailableError) {
+    return buildErrorResponse(createUnavailableError(error), request);
+  }
   if (error instanceof ApiError) {
     const { statusCode, code, message } = error.definition;
     return { statusCode, code, message: message[getRequestLanguage(request)], ...error.details };

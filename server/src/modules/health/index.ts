@@ -1,20 +1,16 @@
 import { getHealthRoute } from '@balam/contract/health';
-import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import { listPendingMigrations } from '../../infrastructure/database/migrator.ts';
 import type { Feature } from '../../infrastructure/feature.ts';
-import { ApiError, type ErrorDefinition } from '../../infrastructure/http/errors.ts';
+import { createUnavailableError } from '../../infrastructure/http/unavailable.ts';
 
 const DATABASE_TIMEOUT_MS = 2000;
 
-const DATABASE_UNAVAILABLE: ErrorDefinition = {
-  statusCode: 503,
-  code: 'DATABASE_UNAVAILABLE',
-  message: {
-    ru: 'Сервис временно недоступен',
-    tt: 'Сервис вакытлыча эшләми',
-    en: 'The service is temporarily unavailable',
-  },
-};
+async function assertMigrated(database: Database): Promise<void> {
+  const pendingNames = await listPendingMigrations(database);
+  if (pendingNames.length > 0) throw new Error(`Pending migrations: ${pendingNames.join(', ')}`);
+}
 
 export const healthFeature: Feature = {
   registerRoutes(app, { database }) {
@@ -22,9 +18,9 @@ export const healthFeature: Feature = {
       ...getHealthRoute,
       handler: async () => {
         try {
-          await pTimeout(sql`SELECT 1`.execute(database), { milliseconds: DATABASE_TIMEOUT_MS });
-        } catch (cause) {
-          throw new ApiError(DATABASE_UNAVAILABLE, { cause });
+          await pTimeout(assertMigrated(database), { milliseconds: DATABASE_TIMEOUT_MS });
+        } catch (error) {
+          throw createUnavailableError(error);
         }
         return { status: 'ok' as const };
       },
