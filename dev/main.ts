@@ -1,17 +1,17 @@
 import type { Database } from '@balam/server/infrastructure/database/connection';
 import { readEnvironment } from '@balam/server/infrastructure/environment';
 import closeWithGrace from 'close-with-grace';
-import { execa } from 'execa';
+import { renderUnicodeCompact } from 'uqr';
 import { z } from 'zod';
 import { getDatabaseUrl, openDatabase } from './databases.ts';
-import { HEADLESS_EXPO_ENVIRONMENT, OFFLINE_EXPO_ENVIRONMENT } from './expo.ts';
+import { startExpo, waitForBundler } from './expo.ts';
 import { LOOPBACK_HOST } from './httpApps.ts';
 import { assertPortsFree, findLanAddress } from './network.ts';
 import { startHeartbeats } from './operator/schoolFeed.ts';
 import { SAMPLE_PHONE, SAMPLE_CHILDREN, SAMPLE_SCHOOL } from './sample-data/children.ts';
 import { sendSampleData } from './sample-data/sendSampleData.ts';
 import { exitOnSetupError, SetupError } from './setupError.ts';
-import { startStack } from './stack.ts';
+import { startStack, type Stack } from './stack.ts';
 
 const portSchema = z.coerce.number().int().min(1024).max(65_535);
 const devEnvironmentSchema = z.object({
@@ -40,6 +40,22 @@ async function assertSampleDatabase(database: Database): Promise<void> {
   }
 }
 
+function printInstructions({ urls, context }: Stack, phoneUrl: string, previewPort: number): void {
+  const [{ cardNumber, birthDate }] = SAMPLE_CHILDREN;
+  console.log(`
+${renderUnicodeCompact(phoneUrl)}
+
+  Phone (Expo Go)     ${phoneUrl}
+  Browser preview     http://localhost:${previewPort}
+  Operator simulator  ${urls.simulator}
+  API                 ${urls.api}
+  Feed token          ${context.settings.feedToken}
+
+  Sign in with ${SAMPLE_PHONE}; the code appears here.
+  Add the card ${cardNumber} with the birth date ${birthDate}.
+`);
+}
+
 async function startDevelopment(): Promise<void> {
   const databaseUrl = getDatabaseUrl();
   const { DEV_HOST, ...ports } = readEnvironment(devEnvironmentSchema);
@@ -60,17 +76,6 @@ async function startDevelopment(): Promise<void> {
   await sendSampleData(stack.simulator);
   startHeartbeats(stack.simulator);
 
-  const [{ cardNumber, birthDate }] = SAMPLE_CHILDREN;
-  console.log(`
-  Browser preview     http://localhost:${ports.PREVIEW_PORT}
-  Phone (Expo Go)     exp://${DEV_HOST}:${ports.METRO_PORT}
-  Operator simulator  ${stack.urls.simulator}
-  API                 ${stack.urls.api}
-
-  Sign in with ${SAMPLE_PHONE}; the code appears here.
-  Add the card ${cardNumber} with the birth date ${birthDate}.
-`);
-
   function buildAddresses(host: string): Record<string, string> {
     return {
       EXPO_PUBLIC_API_URL: `http://${host}:${ports.API_PORT}`,
@@ -79,16 +84,8 @@ async function startDevelopment(): Promise<void> {
     };
   }
   const expoProcesses = [
-    execa('expo', ['start', 'dev/phone', '--go', '--port', String(ports.METRO_PORT)], {
-      env: { ...OFFLINE_EXPO_ENVIRONMENT, ...buildAddresses(DEV_HOST) },
-      stdio: 'inherit',
-      reject: false,
-    }),
-    execa('expo', ['start', 'dev/preview', '--localhost', '--port', String(ports.PREVIEW_PORT)], {
-      env: { ...HEADLESS_EXPO_ENVIRONMENT, ...buildAddresses(LOOPBACK_HOST) },
-      stdio: ['ignore', 'ignore', 'inherit'],
-      reject: false,
-    }),
+    startExpo(['dev/phone', '--go'], ports.METRO_PORT, buildAddresses(DEV_HOST)),
+    startExpo(['dev/preview', '--localhost'], ports.PREVIEW_PORT, buildAddresses(LOOPBACK_HOST)),
   ];
 
   const { close } = closeWithGrace(async ({ err }) => {
@@ -97,9 +94,10 @@ async function startDevelopment(): Promise<void> {
     await Promise.all([...expoProcesses, stack.stop()]);
     await database.destroy();
   });
-  // Expo's terminal interface consumes Ctrl-C and exits, which ends everything else.
-  await Promise.race(expoProcesses);
-  close();
+  void Promise.race(expoProcesses).then(close);
+
+  await Promise.all([ports.METRO_PORT, ports.PREVIEW_PORT].map(waitForBundler));
+  printInstructions(stack, `exp://${DEV_HOST}:${ports.METRO_PORT}`, ports.PREVIEW_PORT);
 }
 
 await startDevelopment().catch(exitOnSetupError);
