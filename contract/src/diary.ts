@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createDateRangeSchema } from './dateRange.ts';
 import { allowDeletion, optionalTextSchema } from './feed.ts';
+import { foldLetterCase } from './letterCase.ts';
 import { MAX_LESSON_INDEX, MAX_MARK_LENGTH, MAX_RANGE_DAY_COUNT } from './limits.ts';
 import {
   dateSchema,
@@ -27,12 +28,24 @@ const gradeSchema = z.object({
   id: identifierSchema,
   childId: identifierSchema,
   subject: nameSchema,
-  /** In a response, a number is a grade and a string is a non-numeric mark. */
+  /** In a response, a plain grade is a number, and any other mark, such as `5-` or `н`, a string. */
   value: z.union([z.number(), textSchema], MARK_REQUIREMENT).refine(isValidMark, MARK_REQUIREMENT),
   date: dateSchema,
   workType: shortTextSchema,
 });
 export type Grade = z.infer<typeof gradeSchema>;
+
+/** Groups `grades` under the first spelling of each subject, whose letter case is ignored. */
+export function groupGradesBySubject(grades: Grade[]): Map<string, Grade[]> {
+  const groups = new Map<string, [subject: string, grades: Grade[]]>();
+  for (const grade of grades) {
+    const key = foldLetterCase(grade.subject);
+    const [, subjectGrades] = groups.get(key) ?? [];
+    if (subjectGrades) subjectGrades.push(grade);
+    else groups.set(key, [grade.subject, [grade]]);
+  }
+  return new Map(groups.values());
+}
 
 const lessonSchema = z.object({
   childId: identifierSchema,

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { omit, partition } from 'es-toolkit';
+import { foldLetterCase } from '@balam/contract/letterCase';
+import { groupBy, omit } from 'es-toolkit';
 import type { Insertable, Updateable } from 'kysely';
 import type { z } from 'zod';
 import { upsertRows } from '../database/bulkWrite.ts';
@@ -17,6 +18,11 @@ interface UpsertStreamOptions<FeedRecord, Table extends keyof Tables> {
   recordSchema: z.ZodType<FeedRecord>;
   table: Table;
   keyColumns: (keyof Tables[Table] & string)[];
+  /**
+   * The one of `keyColumns` whose letter case is ignored. The table can hold a key in several
+   * spellings, and a record replaces them all.
+   */
+  caseInsensitiveColumn?: keyof Tables[Table] & string;
   /** A column that must hold the `id` of a row in another table. */
   reference?: { column: keyof Tables[Table] & string; table: keyof Tables };
   buildRow: (record: Exclude<FeedRecord, { deleted: true }>) => Insertable<Tables[Table]>;
@@ -24,6 +30,8 @@ interface UpsertStreamOptions<FeedRecord, Table extends keyof Tables> {
   deletion?: 'removeRow' | { setColumns: Updateable<Tables[Table]> };
   /** Runs after the rows are written, when the batch has deleted any. */
   onDeleted?: (records: FeedRecord[], batch: FeedBatch) => Promise<void>;
+  /** Runs last, when the batch has changed any row. */
+  onChanged?: (batch: FeedBatch) => Promise<void>;
 }
 
 const ABSENT_ROW: Row = { deleted: true };
@@ -48,11 +56,16 @@ function isAlreadyApplied(row: Row, currentRow: Row): boolean {
 export function createUpsertStream<FeedRecord extends Row, Table extends keyof Tables>(
   options: UpsertStreamOptions<FeedRecord, Table>,
 ): FeedStream<FeedRecord> {
-  const { name, recordSchema, table, keyColumns, reference, buildRow, deletion, onDeleted } =
-    options;
+  const { name, recordSchema, table, keyColumns, caseInsensitiveColumn, reference } = options;
+  const { buildRow, deletion, onDeleted, onChanged } = options;
+  const exactKeyColumns = keyColumns.filter((column) => column !== caseInsensitiveColumn);
 
   function serializeKey(row: Row): string {
-    return JSON.stringify(keyColumns.map((column) => row[column]));
+    return JSON.stringify(
+      keyColumns.map((column) =>
+        column === caseInsensitiveColumn ? foldLetterCase(String(row[column])) : row[column],
+      ),
+    );
   }
 
   function convertRecord(record: FeedRecord): Row {
@@ -65,6 +78,26 @@ export function createUpsertStream<FeedRecord extends Row, Table extends keyof T
     return keepsRow ? { ...currentRow, ...deletion.setColumns } : row;
   }
 
+  async function writeChanges(
+    { transaction }: FeedBatch,
+    storedRows: Row[],
+    changedRowsByKey: Map<string, Row>,
+  ): Promise<void> {
+    // An upsert does not overwrite a row whose key has another spelling.
+    const obsoleteRows = storedRows.filter((storedRow) => {
+      const row = changedRowsByKey.get(serializeKey(storedRow)) ?? storedRow;
+      return isDeletion(row) || keyColumns.some((column) => row[column] !== storedRow[column]);
+    });
+    // Writing in key order keeps concurrent batches from deadlocking.
+    const upserts = [...changedRowsByKey]
+      .sort(([left], [right]) => (left < right ? -1 : 1))
+      .map(([, row]) => row)
+      .filter((row) => !isDeletion(row));
+    const columns = Object.keys(upserts[0] ?? {}) as typeof keyColumns;
+    await deleteRowsByKey(transaction, table, keyColumns, obsoleteRows);
+    await upsertRows(transaction, table, upserts as Insertable<Tables[Table]>[], columns);
+  }
+
   async function ingestRecords(records: FeedRecord[], batch: FeedBatch): Promise<RecordOutcome[]> {
     const { transaction } = batch;
     const rows = records.map(convertRecord);
@@ -75,8 +108,8 @@ export function createUpsertStream<FeedRecord extends Row, Table extends keyof T
         reference.table,
         rows.map((row) => row[reference.column]),
       ));
-    const storedRows = await selectRowsByKey(transaction, table, keyColumns, rows);
-    const storedRowsByKey = new Map(storedRows.map((row) => [serializeKey(row), row]));
+    const storedRows = await selectRowsByKey(transaction, table, exactKeyColumns, rows);
+    const storedRowsByKey = groupBy(storedRows, serializeKey);
     const changedRowsByKey = new Map<string, Row>();
 
     const outcomes = rows.map((row): RecordOutcome => {
@@ -84,26 +117,23 @@ export function createUpsertStream<FeedRecord extends Row, Table extends keyof T
         return rejectUnknownReference(reference.column, String(row[reference.column]));
       }
       const key = serializeKey(row);
-      const currentRow = changedRowsByKey.get(key) ?? storedRowsByKey.get(key) ?? ABSENT_ROW;
+      const changedRow = changedRowsByKey.get(key);
+      const [currentRow = ABSENT_ROW, ...otherSpellings] = changedRow
+        ? [changedRow]
+        : (storedRowsByKey[key] ?? []);
       const nextRow = getNextRow(row, currentRow);
-      if (isAlreadyApplied(nextRow, currentRow)) return 'duplicate';
+      if (otherSpellings.length === 0 && isAlreadyApplied(nextRow, currentRow)) return 'duplicate';
       changedRowsByKey.set(key, nextRow);
       return 'accepted';
     });
 
-    // Writing in key order keeps concurrent batches from deadlocking.
-    const changedRows = [...changedRowsByKey]
-      .sort(([left], [right]) => (left < right ? -1 : 1))
-      .map(([, row]) => row);
-    const [deletions, upserts] = partition(changedRows, isDeletion);
-    const columns = Object.keys(upserts[0] ?? {}) as typeof keyColumns;
-    await deleteRowsByKey(transaction, table, keyColumns, deletions);
-    await upsertRows(transaction, table, upserts as Insertable<Tables[Table]>[], columns);
+    await writeChanges(batch, storedRows, changedRowsByKey);
 
     const deletedRecords = records.filter(
       (record, index) => isDeletion(record) && outcomes[index] === 'accepted',
     );
     if (deletedRecords.length > 0) await onDeleted?.(deletedRecords, batch);
+    if (changedRowsByKey.size > 0) await onChanged?.(batch);
     return outcomes;
   }
 

@@ -1,5 +1,9 @@
 import { bookingRecordSchema, type BookingRecord } from '@balam/contract/bookings';
-import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import {
+  runTransaction,
+  type DatabaseTransaction,
+} from '../../infrastructure/database/transaction.ts';
 import {
   rejectConflict,
   rejectUnknownReference,
@@ -11,6 +15,16 @@ import {
   type OperatorCall,
 } from '../../infrastructure/outbox/operatorOutbox.ts';
 import { ACTIVE_STATUSES, changeBookingStatus, findBooking } from './bookingQueries.ts';
+import { lockSlot } from './clubQueries.ts';
+
+/** Makes a cancelled booking confirmed, unless its slot has been deleted since. */
+function revertCancellation(database: Database, bookingId: string, slotId: string): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    if (await lockSlot(transaction, slotId)) {
+      await changeBookingStatus(transaction, bookingId, ['cancelled'], 'confirmed');
+    }
+  });
+}
 
 export const sendBooking: OperatorCall = async (
   { database, clock, operatorGateway },
@@ -22,7 +36,9 @@ export const sendBooking: OperatorCall = async (
   const { slotId, childId, status } = booking;
   try {
     const result = await operatorGateway.sendBooking(bookingId, { slotId, childId, status });
-    if (result !== 'accepted') {
+    if (status === 'cancelled' && result === 'conflict') {
+      await revertCancellation(database, bookingId, slotId);
+    } else if (result !== 'accepted') {
       await changeBookingStatus(database, bookingId, ['requested'], 'rejected');
     }
     return 'done';

@@ -8,6 +8,7 @@ import {
   SLOT,
 } from '../../../../tests/support/records.ts';
 import { it as baseIt } from '../../../../tests/support/server/fixtures.ts';
+import { runBehindRowLock } from '../../../../tests/support/server/rowLocks.ts';
 import { OTHER_PHONE } from '../../../../tests/support/server/testServer.ts';
 
 function postBooking(parent, child = CHILD) {
@@ -96,13 +97,65 @@ it('rejects a confirmation of a cancelled booking', async ({ server, parent, boo
   ).toMatchObject([{ code: 'CONFLICT' }]);
 });
 
-it('marks a booking that the operator refuses as rejected', async ({ server, parent }) => {
-  server.operatorGateway.sendBooking.mockResolvedValue('refused');
-  await postBooking(parent);
+it.for(['refused', 'conflict'])(
+  'rejects a request that the operator answers with %s',
+  async (answer, { server, parent }) => {
+    server.operatorGateway.sendBooking.mockResolvedValue(answer);
+    await postBooking(parent);
+
+    await server.deliverDueRows();
+
+    expect(await listStatuses(parent)).toEqual(['rejected']);
+  },
+);
+
+it.for([
+  ['confirmed', 'conflict'],
+  ['cancelled', 'refused'],
+  ['cancelled', 'accepted'],
+])(
+  'leaves a booking %s when the operator answers its cancellation with %s',
+  async ([expectedStatus, answer], { server, parent, booking }) => {
+    server.operatorGateway.sendBooking.mockResolvedValue(answer);
+    await parent.post(`/bookings/${booking.id}/cancel`);
+
+    await server.deliverDueRows();
+
+    expect(await listStatuses(parent)).toEqual([expectedStatus]);
+  },
+);
+
+it('does not confirm a booking that is cancelled while its request gets a conflict', async ({
+  server,
+  parent,
+  booking,
+}) => {
+  server.operatorGateway.sendBooking.mockImplementationOnce(async () => {
+    await parent.post(`/bookings/${booking.id}/cancel`);
+    return 'conflict';
+  });
 
   await server.deliverDueRows();
 
-  expect(await listStatuses(parent)).toEqual(['rejected']);
+  expect(await listStatuses(parent)).toEqual(['cancelled']);
+});
+
+it('does not confirm a cancelled booking whose slot is deleted concurrently', async ({
+  server,
+  parent,
+  booking,
+}) => {
+  server.operatorGateway.sendBooking.mockResolvedValue('conflict');
+  await parent.post(`/bookings/${booking.id}/cancel`);
+
+  await runBehindRowLock(server.database, server.deliverDueRows, {
+    table: 'clubSlots',
+    id: SLOT.id,
+    writeConcurrently: (transaction) =>
+      transaction.updateTable('clubSlots').set({ isDeleted: true }).execute(),
+  });
+
+  expect(await listStatuses(parent)).toEqual(['cancelled']);
 });
 
 it('sends a cancellation again when it arrived before the request', async ({

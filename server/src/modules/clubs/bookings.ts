@@ -19,6 +19,7 @@ import {
   ALREADY_BOOKED,
   BOOKING_NOT_CANCELLABLE,
   SLOT_FULL,
+  SLOT_NOT_FOUND,
   SLOT_STARTED,
 } from './errors.ts';
 
@@ -41,7 +42,7 @@ async function lockBookableSlot(
 ): Promise<void> {
   const slot = await lockSlot(transaction, slotId);
   const club = slot && (await findClub(transaction, slot.clubId));
-  if (!slot || !club) throw new ApiError(NOT_FOUND);
+  if (!slot || !club) throw new ApiError(SLOT_NOT_FOUND);
   if (slot.startsAt <= now) throw new ApiError(SLOT_STARTED);
 
   const age = differenceInYears(

@@ -1,30 +1,33 @@
-import type { Club, ClubFilter } from '@balam/contract/clubs';
+import { randomUUID } from 'node:crypto';
+import type { Club } from '@balam/contract/clubs';
 import type { Selectable } from 'kysely';
+import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 
-const SEARCHED_COLUMNS = ['name', 'category', 'address'] as const;
+const CATALOG_ROW_ID = 1;
 
-/** Every word of `search` must occur in a searched column. The collation ignores case and ё. */
-export function listClubs(
-  database: Database,
-  { search, category, age }: ClubFilter,
-): Promise<Club[]> {
-  let query = database
+export function listClubs(database: Database): Promise<Club[]> {
+  return database
     .selectFrom('clubs')
     .select(['id', 'name', 'category', 'ageMin', 'ageMax', 'address', 'lat', 'lon', 'description'])
-    .where('isDeleted', '=', 0);
-  for (const word of search?.match(/\S+/g) ?? []) {
-    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-    query = query.where((builder) =>
-      builder.or(SEARCHED_COLUMNS.map((column) => builder(column, 'like', pattern))),
-    );
-  }
-  if (category) query = query.where('category', '=', category);
-  if (age !== undefined) query = query.where('ageMin', '<=', age).where('ageMax', '>=', age);
-  return query.orderBy('name').orderBy('id').execute();
+    .where('isDeleted', '=', 0)
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+}
+
+/** Returns null until the first change to a club. */
+export async function findCatalogVersion(database: Database): Promise<string | null> {
+  const row = await database.selectFrom('clubCatalog').select('version').executeTakeFirst();
+  return row?.version ?? null;
+}
+
+export function changeCatalogVersion(transaction: DatabaseTransaction): Promise<void> {
+  const row = { id: CATALOG_ROW_ID, version: randomUUID() };
+  return upsertRows(transaction, 'clubCatalog', [row], ['version']);
 }
 
 export function findClub(

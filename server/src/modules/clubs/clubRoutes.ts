@@ -1,15 +1,21 @@
-import { getClubRoute, listClubsRoute } from '@balam/contract/clubs';
+import { getClubRoute, listClubsRoute, type ClubFilter } from '@balam/contract/clubs';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { HttpApp } from '../../infrastructure/http/app.ts';
 import { ApiError, NOT_FOUND } from '../../infrastructure/http/errors.ts';
 import { formatInstant } from '../../infrastructure/schoolTime.ts';
 import { listActiveBookings } from './bookingQueries.ts';
-import { findClub, listClubs, listUpcomingSlots } from './clubQueries.ts';
+import { ClubCatalog } from './catalog.ts';
+import { findClub, listUpcomingSlots } from './clubQueries.ts';
 
 export function registerClubRoutes(app: HttpApp, { database, clock }: ServerContext): void {
-  app.route({
+  const catalog = new ClubCatalog(database);
+
+  app.route<{ Querystring: ClubFilter; Reply: Buffer }>({
     ...listClubsRoute,
-    handler: async ({ query }) => ({ items: await listClubs(database, query) }),
+    handler: ({ query }, reply) => {
+      reply.type('application/json; charset=utf-8');
+      return catalog.getListBody(query);
+    },
   });
 
   app.route({

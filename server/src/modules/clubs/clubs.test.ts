@@ -7,12 +7,21 @@ it.for([
   [{ search: 'елка' }, ['Ёлка']],
   [{ search: ' спорт  ШАХ ' }, ['Шахматы']],
   [{ search: '%' }, []],
+  [{ search: 'футбол' }, ['Ёлка']],
   [{ category: 'Творчество' }, ['Акварель']],
+  [{ category: 'спорт' }, ['Ёлка', 'Шахматы']],
   [{ age: '13' }, ['Ёлка']],
 ])('filters by %j in name order', async ([filter, expectedNames], { server, parent }) => {
   await server.postFeed('clubs', [
     CLUB,
-    { ...CLUB, id: 'club-2', name: 'Ёлка', ageMax: 13 },
+    {
+      ...CLUB,
+      id: 'club-2',
+      name: 'Ёлка',
+      category: 'СПОРТ',
+      ageMax: 13,
+      description: 'Играем в футбол',
+    },
     { ...CLUB, id: 'club-3', name: 'Акварель', category: 'Творчество' },
   ]);
 

@@ -1,5 +1,15 @@
 import type { ErrorDefinition } from '../../infrastructure/http/errors.ts';
 
+export const SLOT_NOT_FOUND: ErrorDefinition = {
+  statusCode: 404,
+  code: 'NOT_FOUND',
+  message: {
+    ru: 'Этого занятия больше нет в расписании',
+    tt: 'Бу дәрес инде расписаниедә юк',
+    en: 'This lesson is no longer on the schedule',
+  },
+};
+
 export const SLOT_FULL: ErrorDefinition = {
   statusCode: 422,
   code: 'SLOT_FULL',

@@ -29,9 +29,10 @@ describe.for([
   it('makes the slot unbookable', async ({ server, parent }) => {
     await server.postFeed(stream, deletion);
 
-    expect((await parent.post('/bookings', { slotId: SLOT.id, childId: CHILD.id })).status).toBe(
-      404,
-    );
+    expect(await parent.post('/bookings', { slotId: SLOT.id, childId: CHILD.id })).toMatchObject({
+      status: 404,
+      body: { code: 'NOT_FOUND', message: 'This lesson is no longer on the schedule' },
+    });
   });
 
   it('leaves the club without the slot when the club is sent again', async ({ server, parent }) => {

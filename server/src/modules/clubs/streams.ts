@@ -1,7 +1,7 @@
 import { clubRecordSchema, slotRecordSchema } from '@balam/contract/clubs';
 import { createUpsertStream } from '../../infrastructure/feed/upsertStream.ts';
 import { rejectUpcomingBookings } from './bookingQueries.ts';
-import { markClubSlotsDeleted } from './clubQueries.ts';
+import { changeCatalogVersion, markClubSlotsDeleted } from './clubQueries.ts';
 
 const DEFAULT_CLUB_TIME_ZONE = 'Europe/Moscow';
 
@@ -21,6 +21,7 @@ export const clubsStream = createUpsertStream({
     await markClubSlotsDeleted(transaction, clubIds);
     await rejectUpcomingBookings(transaction, 'clubId', clubIds, now);
   },
+  onChanged: ({ transaction }) => changeCatalogVersion(transaction),
 });
 
 export const slotsStream = createUpsertStream({

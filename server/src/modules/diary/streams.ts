@@ -32,6 +32,7 @@ export const homeworkStream = createUpsertStream({
   })),
   table: 'homework',
   keyColumns: ['childId', 'date', 'lessonIndex', 'subject'],
+  caseInsensitiveColumn: 'subject',
   reference: CHILD_REFERENCE,
   deletion: 'removeRow',
   buildRow: (record) => record,

@@ -1,6 +1,13 @@
 import { expect } from 'vitest';
-import { buildInstant, LOAN, TODAY } from '../../../../tests/support/records.ts';
+import {
+  buildInstant,
+  CHILD,
+  LOAN,
+  OTHER_CHILD,
+  TODAY,
+} from '../../../../tests/support/records.ts';
 import { CHILD_URL, it, runConcurrently } from '../../../../tests/support/server/fixtures.ts';
+import { OTHER_PHONE } from '../../../../tests/support/server/testServer.ts';
 
 async function countRemindersAfterRun(server, time, date) {
   server.clock.setNow(buildInstant(time, date));
@@ -91,4 +98,36 @@ it('sends a missed advance notice at the next run', async ({ server, parent }) =
   await server.runJob('send-library-reminders');
 
   expect(await parent.listNotificationTexts('libraryDue')).toHaveLength(1);
+});
+
+it('sends a separate reminder for each child and due date', async ({ server }) => {
+  const parent = await server.signInParent(OTHER_PHONE, [CHILD, OTHER_CHILD]);
+  await server.postFeed('library-loans', [
+    LOAN,
+    { ...LOAN, id: 'loan-2', dueAt: '2025-03-06' },
+    { ...LOAN, id: 'loan-3', childId: OTHER_CHILD.id },
+  ]);
+
+  await server.runJob('send-library-reminders');
+
+  expect((await parent.listNotificationTexts('libraryDue')).sort()).toEqual([
+    'Алия: library reminder at 15:00. “Шүрәле” is due back on 6 March',
+    'Алия: library reminder at 15:00. “Шүрәле” is due back on 7 March',
+    'Тимур: library reminder at 15:00. “Шүрәле” is due back on 7 March',
+  ]);
+});
+
+it("keeps a child's books together and continues when they exceed a batch", async ({ server }) => {
+  const parent = await server.signInParent(OTHER_PHONE, [CHILD, OTHER_CHILD]);
+  await server.postFeed('library-loans', [
+    ...Array.from({ length: 501 }, (_, index) => ({ ...LOAN, id: `loan-${index}` })),
+    { ...LOAN, id: 'other-loan', childId: OTHER_CHILD.id },
+  ]);
+
+  await server.runJob('send-library-reminders');
+
+  expect((await parent.listNotificationTexts('libraryDue')).sort()).toEqual([
+    expect.stringMatching(/^Алия.* and 500 more /),
+    expect.stringMatching(/^Тимур/),
+  ]);
 });

@@ -18,6 +18,8 @@ import {
   type ReminderFilter,
 } from './queries.ts';
 
+type ReminderContext = Pick<ServerContext, 'database' | 'clock'>;
+
 const ADVANCE_NOTICE_DAY_COUNT = 3;
 const DAYTIME_START = '09:00';
 const DAYTIME_END = '20:00';
@@ -45,7 +47,7 @@ async function remindChildren(
 }
 
 async function sendReminders(
-  { database, clock }: ServerContext,
+  { database, clock }: ReminderContext,
   filter: ReminderFilter,
 ): Promise<void> {
   let lastChildId: string | undefined = '';
@@ -60,7 +62,7 @@ async function sendReminders(
 
 /** Sends the due date's reminders, and every advance notice that has not gone out yet. */
 export async function sendLibraryReminders(
-  context: ServerContext,
+  context: ReminderContext,
   timeZone: string,
 ): Promise<void> {
   const today = getLocalDate(context.clock.getNow(), timeZone);

@@ -5,6 +5,8 @@ import type { BooleanColumnWithDefault } from './columns.ts';
 export interface ClubTables {
   /** A deleted club or slot keeps its row, because bookings refer to it. */
   clubs: Club & { timeZone: string; isDeleted: BooleanColumnWithDefault };
+  /** One row, whose `version` changes in every transaction that changes `clubs`. */
+  clubCatalog: { id: number; version: string };
   clubSlots: {
     id: string;
     clubId: string;
