@@ -11,15 +11,22 @@ import { createApnsSender } from './apnsSender.ts';
 
 const certificate = createLoopbackCertificate();
 
-/** A null `response` leaves requests unanswered. */
+/**
+ * Like APNs, the server allows one stream until a request has authenticated. A null `response`
+ * leaves requests unanswered.
+ */
 async function connectSender(response, timeoutMs) {
   const requests = [];
   const sessions = [];
-  const server = createSecureServer(certificate, async (request, reply) => {
+  const options = { ...certificate, settings: { maxConcurrentStreams: 1 } };
+  const server = createSecureServer(options, async (request, reply) => {
     requests.push({ headers: request.headers, body: await json(request).catch(() => null) });
     if (response) reply.writeHead(response.status).end(JSON.stringify(response.body));
   });
-  server.on('session', (session) => sessions.push(session));
+  server.on('session', (session) => {
+    sessions.push(session);
+    session.once('stream', () => session.settings({ maxConcurrentStreams: 1000 }));
+  });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => {
     server.close();
@@ -62,7 +69,9 @@ it('addresses the device with a signed provider token', async () => {
 });
 
 it.each([
-  [400, 'BadDeviceToken', 'refused'],
+  [400, 'BadDeviceToken', 'tokenUnrecognized'],
+  [400, 'IdleTimeout', 'retry'],
+  [400, 'BadCollapseId', 'refused'],
   [403, 'InvalidProviderToken', 'unauthorized'],
   [403, 'ExpiredProviderToken', 'retry'],
   [429, 'TooManyRequests', 'retry'],
@@ -73,6 +82,14 @@ it.each([
 
   expect((await sender.sendPush(PUSH)).status).toBe(expectedStatus);
   expect(requests).toHaveLength(1);
+});
+
+it('delivers a burst on a new connection', async () => {
+  const { sender } = await connectSender({ status: 200 });
+
+  const results = await Promise.all(Array.from({ length: 50 }, () => sender.sendPush(PUSH)));
+
+  expect(results).toEqual(Array(50).fill({ status: 'sent' }));
 });
 
 it('reports since when a token is invalid', async () => {

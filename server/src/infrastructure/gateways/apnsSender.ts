@@ -1,3 +1,4 @@
+import type { SessionOptions } from 'node:http2';
 import apn, {
   type Notification,
   type ProviderOptions,
@@ -39,8 +40,15 @@ function classifyFailure({ status = 0, response, error }: ResponseFailure): Push
       invalidSince: response?.timestamp ? new Date(Number(response.timestamp)) : undefined,
     };
   }
+  if (response?.reason === 'BadDeviceToken') return { status: 'tokenUnrecognized' };
+
   // node-apn omits `response` for network errors, and for ExpiredProviderToken after re-signing.
-  const isTemporary = !response || status < 400 || status === 429 || status >= 500;
+  const isTemporary =
+    !response ||
+    response.reason === 'IdleTimeout' ||
+    status < 400 ||
+    status === 429 ||
+    status >= 500;
   const reason = `${status} ${response?.reason ?? error?.message}`;
   if (isTemporary) return { status: 'retry', reason };
   return { status: status === 403 ? 'unauthorized' : 'refused', reason };
@@ -54,12 +62,14 @@ export function createApnsSender({
 }: ApnsOptions): PushSender {
   const address = new URL(url).hostname;
   const port = Number(new URL(url).port || 443);
-  const providerOptions: ProviderOptions = {
+  const providerOptions: ProviderOptions & Pick<SessionOptions, 'peerMaxConcurrentStreams'> = {
     ...credentials,
     address,
     port,
     manageChannelsAddress: address,
     manageChannelsPort: port,
+    // APNs allows one stream until a request has authenticated; Node would assume 100.
+    peerMaxConcurrentStreams: 1,
     // Without this, node-apn retries a 429 or 500 at once.
     connectionRetryLimit: 0,
     // It does not cover connecting, so it only releases streams that our own timeout has abandoned.

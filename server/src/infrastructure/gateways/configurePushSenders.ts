@@ -1,9 +1,9 @@
 import { urlSchema } from '@balam/contract/primitives';
 import type { FastifyBaseLogger } from 'fastify';
-import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import { createPrivateKeySchema, readEnvironment } from '../environment.ts';
 import { createApnsSender } from './apnsSender.ts';
+import { createFcmAuthClient } from './fcmAuthClient.ts';
 import { createFcmSender } from './fcmSender.ts';
 import type { PushSender, PushSenders } from './pushSender.ts';
 
@@ -36,10 +36,9 @@ function configureApnsSender(): PushSender {
 
 function configureFcmSender(): PushSender {
   const environment = readEnvironment(fcmEnvironmentSchema);
-  const client = new JWT({
+  const client = createFcmAuthClient({
     email: environment.FCM_CLIENT_EMAIL,
     key: environment.FCM_PRIVATE_KEY,
-    scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
   });
   return createFcmSender({
     url: 'https://fcm.googleapis.com',

@@ -3,7 +3,12 @@ import { PUSH } from '../../../../tests/support/records.ts';
 import { startLoopbackServer } from '../../../../tests/support/server/loopbackServer.ts';
 import { createFcmSender } from './fcmSender.ts';
 
-const BAD_REQUEST_DETAIL = { '@type': 'type.googleapis.com/google.rpc.BadRequest' };
+function buildBadRequest(...fields) {
+  return {
+    '@type': 'type.googleapis.com/google.rpc.BadRequest',
+    fieldViolations: fields.map((field) => ({ field, description: 'Invalid value' })),
+  };
+}
 
 function buildErrorBody(errorCode, ...otherDetails) {
   return {
@@ -51,7 +56,13 @@ it('posts a notification message whose data.body is a JSON string', async () => 
 it.each([
   [404, 'tokenInvalid', buildErrorBody('UNREGISTERED')],
   [400, 'tokenInvalid', buildErrorBody('INVALID_ARGUMENT')],
-  [400, 'refused', buildErrorBody('INVALID_ARGUMENT', BAD_REQUEST_DETAIL)],
+  [400, 'tokenInvalid', buildErrorBody('INVALID_ARGUMENT', buildBadRequest('message.token'))],
+  [400, 'refused', buildErrorBody('INVALID_ARGUMENT', buildBadRequest())],
+  [
+    400,
+    'refused',
+    buildErrorBody('INVALID_ARGUMENT', buildBadRequest('message.token', 'message.data')),
+  ],
   [403, 'unauthorized', buildErrorBody('SENDER_ID_MISMATCH')],
   [503, 'retry', buildErrorBody('UNAVAILABLE')],
   [404, 'retry', '<html>'],

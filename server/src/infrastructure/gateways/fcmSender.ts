@@ -15,11 +15,12 @@ interface FcmOptions {
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 const MAX_CONNECTION_COUNT = 250;
 
-const errorBodySchema = z.object({
-  error: z.object({
-    details: z.array(z.object({ '@type': z.string(), errorCode: z.string().optional() })),
-  }),
+const errorDetailSchema = z.object({
+  '@type': z.string(),
+  errorCode: z.string().optional(),
+  fieldViolations: z.array(z.object({ field: z.string().optional() })).optional(),
 });
+const errorBodySchema = z.object({ error: z.object({ details: z.array(errorDetailSchema) }) });
 
 /** expo-notifications reads this shape in the foreground, in the background and when killed. */
 function buildMessage({ token, title, text, data, ttlSeconds }: Push): object {
@@ -36,10 +37,17 @@ function buildMessage({ token, title, text, data, ttlSeconds }: Push): object {
   };
 }
 
+/** `INVALID_ARGUMENT` covers both a token and a payload; the fields of a `BadRequest` tell which. */
+function isPayloadViolation(detail: z.infer<typeof errorDetailSchema>): boolean {
+  const fields = detail.fieldViolations?.map(({ field }) => field) ?? [];
+  const isAboutToken = fields.length > 0 && fields.every((field) => field === 'message.token');
+  return detail['@type'].endsWith('.BadRequest') && !isAboutToken;
+}
+
 function classifyFailure(statusCode: number, body: string, retryAfterHeader: unknown): PushResult {
   const [, details] = attempt(() => errorBodySchema.parse(JSON.parse(body)).error.details);
   const errorCode = details?.find((detail) => detail['@type'].endsWith('.FcmError'))?.errorCode;
-  const isPayloadInvalid = details?.some((detail) => detail['@type'].endsWith('.BadRequest'));
+  const isPayloadInvalid = details?.some(isPayloadViolation);
   if (errorCode === 'UNREGISTERED' || (errorCode === 'INVALID_ARGUMENT' && !isPayloadInvalid)) {
     return { status: 'tokenInvalid' };
   }

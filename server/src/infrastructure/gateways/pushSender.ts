@@ -5,7 +5,7 @@ export interface Push {
   title: string;
   text: string;
   data: PushData;
-  /** How long the platform keeps the push for a device that is offline. */
+  /** How long the platform can delay the push. An offline device gets only its last push. */
   ttlSeconds: number;
 }
 
@@ -15,6 +15,8 @@ export type PushResult =
   | { status: 'refused'; reason: string }
   /** The platform refused the server's credentials, which can be corrected before the push expires. */
   | { status: 'unauthorized'; reason: string }
+  /** The token can belong to the other APNs environment, so it is not deleted. */
+  | { status: 'tokenUnrecognized' }
   | { status: 'tokenInvalid'; invalidSince?: Date };
 
 export interface PushSender {

@@ -185,3 +185,22 @@ it('does not retry a push whose payload is refused', async ({ server }) => {
 
   expect(await countAttemptsAfter(server, { hours: 1 })).toBe(1);
 });
+
+it('drops a push to an unrecognized token and keeps the token', async ({ server }) => {
+  server.sendPush.mockResolvedValue({ status: 'tokenUnrecognized' });
+
+  await server.deliverDueRows();
+
+  expect(await server.listRows('pushOutbox')).toEqual([]);
+  expect(await server.listRows('pushTokens')).toHaveLength(1);
+});
+
+it('logs an unrecognized token apart from a refusal', async ({ server }) => {
+  server.sendPush.mockResolvedValue({ status: 'tokenUnrecognized' });
+
+  await server.deliverDueRows();
+
+  expect(server.logLines.filter((line) => line.includes('"msg":"Push'))).toEqual([
+    expect.stringContaining('the device token is not recognized'),
+  ]);
+});

@@ -43,6 +43,9 @@ async function sendPush(
     case 'tokenInvalid':
       await deleteInvalidPushToken(database, token, result.invalidSince ?? startedAt);
       return null;
+    case 'tokenUnrecognized':
+      logger.warn({ notificationId: id }, 'Push dropped; the device token is not recognized');
+      return null;
     case 'refused':
       logger.error({ notificationId: id, reason: result.reason }, 'Push refused and dropped');
       return null;
