@@ -35,5 +35,7 @@ export const errorResponseSchema = z.object({
   message: z.string(),
   remainingAttempts: z.int().optional(),
   retryAfterSeconds: z.int().optional(),
+  /** With `RESEND_TOO_SOON`: the last code has signed in, so there is none to enter. */
+  isCodeUsed: z.boolean().optional(),
 });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -7,6 +7,11 @@ export function normalizePhone(text: string): string | null {
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 
+/** Whether an E.164 number has the calling code of a satellite or other global service. */
+export function isNonGeographicPhone(phone: string): boolean {
+  return parsePhoneNumberFromString(phone)?.isNonGeographic() ?? false;
+}
+
 /** Groups the digits of an E.164 number for display. */
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

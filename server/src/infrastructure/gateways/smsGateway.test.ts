@@ -10,7 +10,7 @@ it("adds the message to Kannel's sendsms URL", async () => {
     `${kannel.url}/cgi-bin/sendsms?username=u&password=p&from=Balam`,
   );
 
-  await gateway.sendSms(PHONE, 'Керү коды & 123456');
+  await gateway.sendSms(PHONE, 'Керү коды & 123456', 5);
 
   expect(Object.fromEntries(new URL(kannel.requests[0].url, kannel.url).searchParams)).toEqual({
     username: 'u',
@@ -20,13 +20,14 @@ it("adds the message to Kannel's sendsms URL", async () => {
     text: 'Керү коды & 123456',
     coding: '2',
     charset: 'UTF-8',
+    validity: '5',
   });
 });
 
 it('treats a queued message as sent', async () => {
   const kannel = await startLoopbackServer({ status: 202, body: '3: Queued for later delivery' });
 
-  await expect(createKannelGateway(kannel.url).sendSms(PHONE, 'text')).resolves.toBeUndefined();
+  await expect(createKannelGateway(kannel.url).sendSms(PHONE, 'text', 5)).resolves.toBeUndefined();
 });
 
 it.each([
@@ -35,7 +36,7 @@ it.each([
 ])('rejects on status $status with body $body', async (response) => {
   const kannel = await startLoopbackServer(response);
 
-  await expect(createKannelGateway(kannel.url).sendSms(PHONE, 'text')).rejects.toThrow(
+  await expect(createKannelGateway(kannel.url).sendSms(PHONE, 'text', 5)).rejects.toThrow(
     `status ${response.status}`,
   );
 });
@@ -43,7 +44,7 @@ it.each([
 it('rejects when Kannel does not answer in time', async () => {
   const kannel = await startLoopbackServer(null);
 
-  await expect(createKannelGateway(kannel.url, 50).sendSms(PHONE, 'text')).rejects.toThrow(
+  await expect(createKannelGateway(kannel.url, 50).sendSms(PHONE, 'text', 5)).rejects.toThrow(
     'timeout',
   );
 });

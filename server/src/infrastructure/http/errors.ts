@@ -1,6 +1,8 @@
 import type { ErrorCode, ErrorResponse } from '@balam/contract/errors';
+import { mapValues } from 'es-toolkit';
 import { describeViolations, type Violation } from '../validation.ts';
 import type { LocalizedText } from './language.ts';
+import { formatRetryAdvice } from './retryAdvice.ts';
 
 export interface ErrorDefinition {
   statusCode: number;
@@ -35,10 +37,19 @@ export class ValidationError extends Error {
   }
 }
 
-/** Creates a 429 error whose `Retry-After` is the time from `now` until `retryAt`. */
-export function createRetryError(definition: ErrorDefinition, retryAt: Date, now: Date): ApiError {
+/** Creates an error whose message and `Retry-After` state the time from `now` until `retryAt`. */
+export function createRetryError(
+  definition: ErrorDefinition,
+  retryAt: Date,
+  now: Date,
+  details?: ErrorDetails,
+): ApiError {
   const retryAfterSeconds = Math.ceil((retryAt.getTime() - now.getTime()) / 1000);
-  return new ApiError(definition, { retryAfterSeconds });
+  const message = mapValues(
+    definition.message,
+    (text, language) => `${text}. ${formatRetryAdvice(retryAfterSeconds, language)}`,
+  );
+  return new ApiError({ ...definition, message }, { ...details, retryAfterSeconds });
 }
 
 export const UNAUTHORIZED: ErrorDefinition = {
@@ -65,9 +76,9 @@ export const RATE_LIMITED: ErrorDefinition = {
   statusCode: 429,
   code: 'RATE_LIMITED',
   message: {
-    ru: 'Слишком много попыток. Попробуйте позже',
-    tt: 'Омтылышлар артык күп. Соңрак кабатлагыз',
-    en: 'Too many attempts. Try again later',
+    ru: 'Слишком много попыток',
+    tt: 'Омтылышлар артык күп',
+    en: 'Too many attempts',
   },
 };
 

@@ -1,81 +1,88 @@
-import { lockOrInsertRows, upsertRows } from '../database/bulkWrite.ts';
-import { buildInCondition } from '../database/conditions.ts';
 import type { Database } from '../database/connection.ts';
 import type { DatabaseTransaction } from '../database/transaction.ts';
 import { hashText } from '../hash.ts';
 import { createRetryError, RATE_LIMITED } from '../http/errors.ts';
+import {
+  listQuotaStates,
+  lockQuotaStates,
+  saveQuotaStates,
+  type Quota,
+  type QuotaState,
+  type Usage,
+} from './queries.ts';
 
-/** A sliding-window limit that holds across instances. Only the hash of `key` is stored. */
-export interface Quota {
-  key: string;
-  limit: number;
-  windowMs: number;
+export { deleteExpiredQuotas, type Quota } from './queries.ts';
+
+interface QuotaBalance {
+  /** How many more usages every quota allows. */
+  remainingCount: number;
+  /** When the next usage is allowed; null while `remainingCount` is above 0. */
+  retryAt: Date | null;
 }
 
-/** Locks the quotas' rows and replaces the epoch times of each one's usages within its window. */
-async function updateUsageTimes(
-  transaction: DatabaseTransaction,
-  quotas: Quota[],
-  now: Date,
-  getNewTimes: (usageTimes: number[], quota: Quota) => number[],
-): Promise<void> {
-  const keyHashes = quotas.map((quota) => hashText(quota.key));
-  await lockOrInsertRows(
-    transaction,
-    'quotas',
-    'keyHash',
-    keyHashes.map((keyHash) => ({ keyHash, usageTimesJson: '[]', expiresAt: now })),
-  );
-  const storedRows = await transaction
-    .selectFrom('quotas')
-    .selectAll()
-    .where(buildInCondition('keyHash', keyHashes))
-    .execute();
-
-  const rows = quotas.map((quota) => {
-    const keyHash = hashText(quota.key);
-    const storedJson =
-      storedRows.find((row) => row.keyHash.equals(keyHash))?.usageTimesJson ?? '[]';
-    const storedTimes = JSON.parse(storedJson) as number[];
-    const newTimes = getNewTimes(
-      storedTimes.filter((time) => time + quota.windowMs > now.getTime()),
-      quota,
-    );
-    return {
-      keyHash,
-      usageTimesJson: JSON.stringify(newTimes),
-      expiresAt: new Date(Math.max(0, ...newTimes) + quota.windowMs),
-    };
-  });
-  await upsertRows(transaction, 'quotas', rows, ['usageTimesJson', 'expiresAt']);
+function hashUsageKey({ usageKey }: Quota): string | undefined {
+  return usageKey && hashText(usageKey).toString('base64url');
 }
 
-/** Records one usage of each quota at `now`, or throws `RATE_LIMITED`. */
-export function reserveQuotas(
+function findKeyedUsage(state: QuotaState): Usage | undefined {
+  const keyHash = hashUsageKey(state);
+  return keyHash ? state.usages.find((usage) => usage.keyHash === keyHash) : undefined;
+}
+
+/** Returns when the last of the exhausted quotas allows a usage, or null when none is exhausted. */
+function calculateRetryTime(states: QuotaState[]): Date | null {
+  const retryTimes = states
+    .filter(({ usages, limit }) => usages.length >= limit)
+    .map(({ usages, windowMs }) => Math.min(...usages.map(({ time }) => time)) + windowMs);
+  return retryTimes.length > 0 ? new Date(Math.max(...retryTimes)) : null;
+}
+
+/** Records one reservation of each quota at `now`, or throws `RATE_LIMITED`. */
+export async function reserveQuotas(
   transaction: DatabaseTransaction,
   quotas: Quota[],
   now: Date,
 ): Promise<void> {
-  return updateUsageTimes(transaction, quotas, now, (usageTimes, { limit, windowMs }) => {
-    if (usageTimes.length >= limit) {
-      throw createRetryError(RATE_LIMITED, new Date(Math.min(...usageTimes) + windowMs), now);
+  const states = await lockQuotaStates(transaction, quotas, now);
+  const retryAt = calculateRetryTime(states.filter((state) => !findKeyedUsage(state)));
+  if (retryAt) throw createRetryError(RATE_LIMITED, retryAt, now);
+
+  for (const state of states) {
+    const usage = findKeyedUsage(state);
+    if (usage) {
+      usage.reservationCount++;
+    } else {
+      state.usages.push({ time: now.getTime(), reservationCount: 1, keyHash: hashUsageKey(state) });
     }
-    return [...usageTimes, now.getTime()];
-  });
+  }
+  await saveQuotaStates(transaction, states);
 }
 
-/** Removes the usages that `reserveQuotas` recorded at `reservedAt`. */
-export function releaseQuotas(
+/** Removes the reservations that `reserveQuotas` recorded at `reservedAt`. */
+export async function releaseQuotas(
   transaction: DatabaseTransaction,
   quotas: Quota[],
   reservedAt: Date,
 ): Promise<void> {
-  return updateUsageTimes(transaction, quotas, reservedAt, (usageTimes) => {
-    const releasedIndex = usageTimes.indexOf(reservedAt.getTime());
-    return usageTimes.filter((_, index) => index !== releasedIndex);
-  });
+  const states = await lockQuotaStates(transaction, quotas, reservedAt);
+  for (const state of states) {
+    const usage = state.usageKey
+      ? findKeyedUsage(state)
+      : state.usages.find(({ time }) => time === reservedAt.getTime());
+    if (usage) usage.reservationCount--;
+    state.usages = state.usages.filter(({ reservationCount }) => reservationCount > 0);
+  }
+  await saveQuotaStates(transaction, states);
 }
 
-export async function deleteExpiredQuotas(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('quotas').where('expiresAt', '<=', now).execute();
+export async function getQuotaBalance(
+  database: Database,
+  quotas: Quota[],
+  now: Date,
+): Promise<QuotaBalance> {
+  const states = await listQuotaStates(database, quotas, now);
+  return {
+    remainingCount: Math.min(...states.map(({ limit, usages }) => limit - usages.length)),
+    retryAt: calculateRetryTime(states),
+  };
 }

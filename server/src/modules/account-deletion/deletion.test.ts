@@ -78,7 +78,9 @@ it("keeps the deleted parent's bans", async ({ server, parent, otherParent }) =>
 });
 
 it('keeps the count of failed link attempts', async ({ server, parent }) => {
-  await runConcurrently(5, () => parent.post('/children', { ...CHILD, birthDate: '2015-01-01' }));
+  await runConcurrently(5, (index) =>
+    parent.post('/children', { ...CHILD, birthDate: `2014-01-0${index + 1}` }),
+  );
   await deleteAccount(server, parent);
 
   expect((await (await signInAgain(server)).post('/children', CHILD)).status).toBe(429);

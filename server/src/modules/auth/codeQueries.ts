@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import { deleteInBatches } from '../../infrastructure/database/batchedDeletion.ts';
 import { lockOrInsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
@@ -33,9 +34,11 @@ export async function updateSignInState(
     .execute();
 }
 
-export async function deleteSignInStatesBefore(database: Database, sentAt: Date): Promise<void> {
-  await database
-    .deleteFrom('signInCodes')
-    .where((builder) => builder('sentAt', 'is', null).or('sentAt', '<', sentAt))
-    .execute();
+export function deleteSignInStatesBefore(database: Database, sentAt: Date): Promise<void> {
+  return deleteInBatches(
+    database
+      .deleteFrom('signInCodes')
+      .where((builder) => builder('sentAt', 'is', null).or('sentAt', '<', sentAt))
+      .orderBy('sentAt'),
+  );
 }

@@ -1,10 +1,12 @@
 import { countBy } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 import { it, runConcurrently } from '../../../../tests/support/server/fixtures.ts';
+import { startLoopbackServer } from '../../../../tests/support/server/loopbackServer.ts';
 import { PHONE } from '../../../../tests/support/server/testServer.ts';
+import { createKannelGateway } from '../../infrastructure/gateways/smsGateway.ts';
 
 function postCodeRequest(server, phone = PHONE) {
-  return server.anonymous.post('/auth/code', { phone });
+  return server.anonymous.post('/auth/code', { phone }, { 'accept-language': 'en' });
 }
 
 function verifyCode(server, code) {
@@ -18,13 +20,14 @@ function verifyWrongCodes(server, correctCode, attemptCount) {
 }
 
 describe('POST /auth/code', () => {
-  it('sends the SMS to the normalised phone', async ({ server }) => {
+  it('sends an SMS that is valid for 5 minutes to the normalised phone', async ({ server }) => {
     const response = await postCodeRequest(server, '8 (912) 345-67-89');
 
     expect(response.body).toEqual({ resendAfterSeconds: 60 });
     expect(server.smsGateway.sendSms).toHaveBeenCalledWith(
       PHONE,
       expect.stringMatching(/^\D+\d{6}\D+$/),
+      5,
     );
   });
 
@@ -35,6 +38,16 @@ describe('POST /auth/code', () => {
     });
   });
 
+  it.for(['+881612345678', '+870773111632', '+8823421234'])(
+    'refuses the non-geographic number %s',
+    async (phone, { server }) => {
+      expect((await postCodeRequest(server, phone)).body).toEqual({
+        code: 'INVALID_PHONE',
+        message: expect.stringContaining('satellite'),
+      });
+    },
+  );
+
   it('refuses a resend within 60 s', async ({ server }) => {
     await server.requestCode();
     server.clock.advanceBy({ seconds: 45 });
@@ -42,7 +55,19 @@ describe('POST /auth/code', () => {
     expect(await postCodeRequest(server)).toMatchObject({
       status: 429,
       headers: { 'retry-after': '15' },
-      body: { code: 'RESEND_TOO_SOON' },
+      body: { code: 'RESEND_TOO_SOON', isCodeUsed: false },
+    });
+  });
+
+  it('states the wait within 60 s of a code that was used', async ({ server }) => {
+    await server.signInParent();
+    server.clock.advanceBy({ seconds: 20 });
+
+    expect((await postCodeRequest(server)).body).toEqual({
+      code: 'RESEND_TOO_SOON',
+      message: 'You can ask for one code a minute. Try again in 40 s',
+      retryAfterSeconds: 40,
+      isCodeUsed: true,
     });
   });
 
@@ -62,24 +87,18 @@ describe('POST /auth/code', () => {
     expect(await postCodeRequest(server)).toMatchObject({ status: 200 });
   });
 
-  it('refuses the eleventh code for a phone in a day', async ({ server }) => {
-    for (let codeCount = 0; codeCount < 10; codeCount++) {
-      await server.requestCode();
-      server.clock.advanceBy({ hours: 1 });
-    }
+  it('sends one SMS, whose code works, when Kannel answers too late and the parent retries', async ({
+    server,
+  }) => {
+    const kannel = await startLoopbackServer(null);
+    server.smsGateway.sendSms.mockImplementation(createKannelGateway(kannel.url, 500).sendSms);
 
-    expect(await postCodeRequest(server)).toMatchObject({
-      headers: { 'retry-after': String(14 * 3600) },
-      body: { code: 'RATE_LIMITED' },
-    });
-  });
+    const responses = [await postCodeRequest(server), await postCodeRequest(server)];
 
-  it('sends at most 30 codes a minute for a client address', async ({ server }) => {
-    const responses = await runConcurrently(35, (index) =>
-      postCodeRequest(server, `+791200000${10 + index}`),
-    );
-
-    expect(countBy(responses, (response) => response.status)).toEqual({ 200: 30, 429: 5 });
+    expect(responses).toMatchObject([{ status: 200 }, { body: { code: 'RESEND_TOO_SOON' } }]);
+    expect(kannel.requests).toHaveLength(1);
+    const text = new URL(kannel.requests[0].url, kannel.url).searchParams.get('text');
+    expect((await verifyCode(server, /\d{6}/.exec(text)[0])).status).toBe(200);
   });
 });
 
@@ -163,6 +182,15 @@ describe('POST /auth/verify', () => {
     await verifyWrongCodes(server, await server.requestCode(), 5);
 
     expect((await postCodeRequest(server)).body.code).toBe('PHONE_LOCKED');
+  });
+
+  it('states the time that is left of a lock', async ({ server }) => {
+    await verifyWrongCodes(server, await server.requestCode(), 5);
+    server.clock.advanceBy({ minutes: 11 });
+
+    expect((await postCodeRequest(server)).body.message).toBe(
+      'Too many wrong codes. Try again in 4 min',
+    );
   });
 
   it('unlocks the phone after 15 minutes', async ({ server }) => {

@@ -3,16 +3,17 @@ import type { SignInResult } from '@balam/contract/auth';
 import { SIGN_IN_CODE_LENGTH } from '@balam/contract/limits';
 import type { Language } from '@balam/contract/primitives';
 import { addMinutes, addSeconds } from 'date-fns';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import {
   runTransaction,
   type DatabaseTransaction,
 } from '../../infrastructure/database/transaction.ts';
+import { isSmsTimeout } from '../../infrastructure/gateways/smsGateway.ts';
 import { ApiError, createRetryError } from '../../infrastructure/http/errors.ts';
-import { releaseQuotas, reserveQuotas, type Quota } from '../../infrastructure/quotas/quotas.ts';
+import { releaseQuotas, reserveQuotas } from '../../infrastructure/quotas/quotas.ts';
 import { buildParent, findOrCreateParent } from '../profile/parents.ts';
 import { lockSignInState, updateSignInState, type SignInState } from './codeQueries.ts';
+import { buildNetworkQuota, listSmsQuotas } from './codeQuotas.ts';
 import {
   CODE_EXPIRED,
   PHONE_LOCKED,
@@ -26,8 +27,6 @@ export const RESEND_INTERVAL_SECONDS = 60;
 const CODE_LIFETIME_MINUTES = 5;
 const MAX_WRONG_ATTEMPT_COUNT = 5;
 const LOCK_DURATION_MINUTES = 15;
-const DAILY_CODE_LIMIT_PER_PHONE = 10;
-const MINUTE_CODE_LIMIT_PER_ADDRESS = 30;
 
 interface PhoneRequest {
   phone: string;
@@ -51,33 +50,26 @@ function assertUnlocked({ lockedUntil }: SignInState, now: Date): void {
   if (lockedUntil && lockedUntil > now) throw createRetryError(PHONE_LOCKED, lockedUntil, now);
 }
 
-function assertResendAllowed({ sentAt }: SignInState, now: Date): void {
+function assertResendAllowed({ sentAt, codeHash }: SignInState, now: Date): void {
   const resendAt = sentAt && addSeconds(sentAt, RESEND_INTERVAL_SECONDS);
-  if (resendAt && resendAt > now) throw createRetryError(RESEND_TOO_SOON, resendAt, now);
+  if (resendAt && resendAt > now) {
+    throw createRetryError(RESEND_TOO_SOON, resendAt, now, { isCodeUsed: codeHash === null });
+  }
 }
 
 export async function sendSignInCode(
   context: ServerContext,
-  { phone, language, clientAddress }: PhoneRequest & { clientAddress: string },
+  { phone, language, clientNetwork }: PhoneRequest & { clientNetwork: string },
 ): Promise<void> {
   const now = context.clock.getNow();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const phoneQuota: Quota = {
-    key: `code-phone:${phone}`,
-    limit: DAILY_CODE_LIMIT_PER_PHONE,
-    windowMs: millisecondsInDay,
-  };
-  const addressQuota: Quota = {
-    key: `code-address:${clientAddress}`,
-    limit: MINUTE_CODE_LIMIT_PER_ADDRESS,
-    windowMs: millisecondsInMinute,
-  };
+  const smsQuotas = listSmsQuotas(phone, clientNetwork);
 
   const previousState = await runTransaction(context.database, async (transaction) => {
     const state = await lockSignInState(transaction, phone);
     assertUnlocked(state, now);
     assertResendAllowed(state, now);
-    await reserveQuotas(transaction, [phoneQuota, addressQuota], now);
+    await reserveQuotas(transaction, [...smsQuotas, buildNetworkQuota(clientNetwork)], now);
     await updateSignInState(transaction, phone, {
       codeHash: hashCode(context, phone, code),
       sentAt: now,
@@ -86,13 +78,17 @@ export async function sendSignInCode(
   });
 
   try {
-    await context.smsGateway.sendSms(phone, buildSmsText(code, language));
+    await context.smsGateway.sendSms(phone, buildSmsText(code, language), CODE_LIFETIME_MINUTES);
   } catch (cause) {
+    if (isSmsTimeout(cause)) {
+      context.logger.warn('SMS request timed out and counts as sent');
+      return;
+    }
     // A failed SMS starts no resend timer, keeps the previous code and uses no daily quota.
     await runTransaction(context.database, async (transaction) => {
       const { codeHash, sentAt } = previousState;
       await updateSignInState(transaction, phone, { codeHash, sentAt });
-      await releaseQuotas(transaction, [phoneQuota], now);
+      await releaseQuotas(transaction, smsQuotas, now);
     });
     throw new ApiError(SMS_UNAVAILABLE, { cause });
   }

@@ -10,13 +10,22 @@ export const INVALID_PHONE: ErrorDefinition = {
   },
 };
 
+export const NON_GEOGRAPHIC_PHONE: ErrorDefinition = {
+  ...INVALID_PHONE,
+  message: {
+    ru: 'На спутниковые и сервисные номера код не отправляется. Введите номер мобильного телефона',
+    tt: 'Иярчен һәм хезмәт номерларына код җибәрелми. Кесә телефоны номерын кертегез',
+    en: 'Codes are not sent to satellite or service numbers. Enter a mobile phone number',
+  },
+};
+
 export const RESEND_TOO_SOON: ErrorDefinition = {
   statusCode: 429,
   code: 'RESEND_TOO_SOON',
   message: {
-    ru: 'Код уже отправлен. Новый можно запросить через минуту',
-    tt: 'Код җибәрелде инде. Яңасын бер минуттан сорап була',
-    en: 'A code was just sent. You can ask for another in a minute',
+    ru: 'Код можно запрашивать раз в минуту',
+    tt: 'Кодны минутына бер тапкыр сорап була',
+    en: 'You can ask for one code a minute',
   },
 };
 
@@ -24,9 +33,9 @@ export const PHONE_LOCKED: ErrorDefinition = {
   statusCode: 429,
   code: 'PHONE_LOCKED',
   message: {
-    ru: 'Слишком много неверных кодов. Вход закрыт на 15 минут',
-    tt: 'Ялгыш кодлар артык күп. Керү 15 минутка ябылды',
-    en: 'Too many wrong codes. Sign-in is locked for 15 minutes',
+    ru: 'Слишком много неверных кодов',
+    tt: 'Ялгыш кодлар артык күп',
+    en: 'Too many wrong codes',
   },
 };
 

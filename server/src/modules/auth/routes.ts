@@ -4,18 +4,20 @@ import {
   revokeSessionRoute,
   verifyCodeRoute,
 } from '@balam/contract/auth';
-import { normalizePhone } from '@balam/contract/phone';
+import { isNonGeographicPhone, normalizePhone } from '@balam/contract/phone';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { HttpApp } from '../../infrastructure/http/app.ts';
 import { ApiError } from '../../infrastructure/http/errors.ts';
 import { getRequestLanguage } from '../../infrastructure/http/language.ts';
+import { getClientNetwork } from '../../infrastructure/http/rateLimit.ts';
 import { RESEND_INTERVAL_SECONDS, sendSignInCode, verifySignInCode } from './codes.ts';
-import { INVALID_PHONE } from './errors.ts';
+import { INVALID_PHONE, NON_GEOGRAPHIC_PHONE } from './errors.ts';
 import { refreshSession, revokeSession } from './sessions.ts';
 
 function requireMobilePhone(text: string): string {
   const phone = normalizePhone(text);
   if (phone === null) throw new ApiError(INVALID_PHONE);
+  if (isNonGeographicPhone(phone)) throw new ApiError(NON_GEOGRAPHIC_PHONE);
   return phone;
 }
 
@@ -26,7 +28,7 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
       await sendSignInCode(context, {
         phone: requireMobilePhone(request.body.phone),
         language: getRequestLanguage(request),
-        clientAddress: request.ip,
+        clientNetwork: getClientNetwork(request),
       });
       return { resendAfterSeconds: RESEND_INTERVAL_SECONDS };
     },

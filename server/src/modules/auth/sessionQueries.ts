@@ -1,8 +1,11 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
+import { deleteInBatches } from '../../infrastructure/database/batchedDeletion.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import type { Session } from '../../infrastructure/http/session.ts';
+
+export type RefreshTokenRow = Selectable<Tables['refreshTokens']>;
 
 export function findSession(
   database: Database,
@@ -56,21 +59,25 @@ export async function deleteParentSessions(database: Database, parentId: number)
   await database.deleteFrom('sessions').where('parentId', '=', parentId).execute();
 }
 
-export async function deleteSessionsRefreshedBefore(
+export function deleteSessionsRefreshedBefore(
   database: Database,
   refreshedAt: Date,
 ): Promise<void> {
-  await database.deleteFrom('sessions').where('refreshedAt', '<', refreshedAt).execute();
+  return deleteInBatches(
+    database.deleteFrom('sessions').where('refreshedAt', '<', refreshedAt).orderBy('refreshedAt'),
+  );
 }
 
-export async function deleteExpiredRefreshTokens(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('refreshTokens').where('expiresAt', '<=', now).execute();
+export function deleteExpiredRefreshTokens(database: Database, now: Date): Promise<void> {
+  return deleteInBatches(
+    database.deleteFrom('refreshTokens').where('expiresAt', '<=', now).orderBy('expiresAt'),
+  );
 }
 
 export function findRefreshToken(
   database: Database,
   tokenHash: Buffer,
-): Promise<Selectable<Tables['refreshTokens']> | undefined> {
+): Promise<RefreshTokenRow | undefined> {
   return database
     .selectFrom('refreshTokens')
     .selectAll()
@@ -78,15 +85,16 @@ export function findRefreshToken(
     .executeTakeFirst();
 }
 
-export async function markRefreshTokensReplaced(
+/** Deletes the tokens that were issued after `rootToken`, except the one with `keptTokenHash`. */
+export async function deleteSuccessorTokens(
   database: Database,
-  sessionId: number,
-  generation: number,
+  rootToken: RefreshTokenRow,
+  keptTokenHash: Buffer,
 ): Promise<void> {
   await database
-    .updateTable('refreshTokens')
-    .set({ isReplaced: true })
-    .where('sessionId', '=', sessionId)
-    .where('generation', '=', generation)
+    .deleteFrom('refreshTokens')
+    .where('sessionId', '=', rootToken.sessionId)
+    .where('generation', '>', rootToken.generation)
+    .where('tokenHash', '<>', keptTokenHash)
     .execute();
 }

@@ -7,6 +7,13 @@ import { ApiError, OPERATOR_UNAVAILABLE } from '../../infrastructure/http/errors
 
 const WRONG_CREDENTIALS = { cardNumber: CHILD.cardNumber, birthDate: '2015-01-01' };
 
+/** Sends `attemptCount` parallel requests for CHILD's card, each with another wrong date in `year`. */
+function postWrongDates(parent, attemptCount, year = 2014) {
+  return runConcurrently(attemptCount, (index) =>
+    parent.post('/children', { ...CHILD, birthDate: `${year}-01-0${index + 1}` }),
+  );
+}
+
 it('links a child by a card number typed with spaces and hyphens', async ({ server }) => {
   const parent = await server.signInParent();
 
@@ -50,9 +57,9 @@ it('lists no children for a new parent', async ({ server }) => {
   expect(await parent.getBody('/children')).toEqual({ items: [] });
 });
 
-it('gives a wrong number and a wrong date the same answer', async ({ parent }) => {
+it('gives a wrong number and a wrong date the same answer', async ({ parent, otherParent }) => {
   const wrongDate = await parent.post('/children', WRONG_CREDENTIALS);
-  const wrongNumber = await parent.post('/children', { ...CHILD, cardNumber: '11112222' });
+  const wrongNumber = await otherParent.post('/children', { ...CHILD, cardNumber: '11112222' });
 
   expect(wrongDate).toMatchObject({ status: 404, body: { code: 'CARD_NOT_FOUND' } });
   expect(wrongNumber.body).toEqual(wrongDate.body);
@@ -95,23 +102,71 @@ it('returns 503 for a verified child that the feed has not sent', async ({ serve
 });
 
 it('allows a phone 5 failures, also in parallel', async ({ parent }) => {
-  const responses = await runConcurrently(9, () => parent.post('/children', WRONG_CREDENTIALS));
+  const responses = await postWrongDates(parent, 9);
 
   expect(countBy(responses, (response) => response.status)).toEqual({ 404: 5, 429: 4 });
 });
 
 it('refuses even correct credentials after 10 failures on a card', async ({ server }) => {
-  for (const phone of [PHONE, OTHER_PHONE]) {
-    const unlinkedParent = await server.signInParent(phone);
-    await runConcurrently(5, () => unlinkedParent.post('/children', WRONG_CREDENTIALS));
-  }
+  await postWrongDates(await server.signInParent(PHONE), 5, 2013);
+  await postWrongDates(await server.signInParent(OTHER_PHONE), 5, 2014);
   const parent = await server.signInParent('+79170000003');
 
   expect((await parent.post('/children', CHILD)).body.code).toBe('RATE_LIMITED');
 });
 
+it('counts the same wrong card and date as one failure, also in parallel', async ({ parent }) => {
+  const responses = await runConcurrently(12, () => parent.post('/children', WRONG_CREDENTIALS));
+
+  expect(countBy(responses, ({ body }) => body.remainingAttempts)).toEqual({ 4: 12 });
+});
+
+it('links a card after one mistyped digit was sent five times', async ({ parent }) => {
+  const cardNumber = OTHER_CHILD.cardNumber.replace(/^9/, '8');
+  for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+    await parent.post('/children', { ...OTHER_CHILD, cardNumber });
+  }
+
+  expect((await parent.post('/children', OTHER_CHILD)).status).toBe(201);
+});
+
+it('states the wait with the last allowed failure', async ({ server, parent }) => {
+  await postWrongDates(parent, 4);
+  server.clock.advanceBy({ minutes: 10 });
+
+  expect((await parent.post('/children', WRONG_CREDENTIALS)).body).toEqual({
+    code: 'CARD_NOT_FOUND',
+    message: 'Card not found. Check the number and the birth date. Try again in 23 h 50 min',
+    remainingAttempts: 0,
+    retryAfterSeconds: 86_400 - 600,
+  });
+});
+
+it("reports the card's remaining attempts when they are fewer than the phone's", async ({
+  server,
+  parent,
+  otherParent,
+}) => {
+  await postWrongDates(parent, 4, 2013);
+  await postWrongDates(otherParent, 4, 2014);
+  const thirdParent = await server.signInParent('+79170000003');
+
+  expect((await thirdParent.post('/children', WRONG_CREDENTIALS)).body.remainingAttempts).toBe(1);
+});
+
+it('links at the limit with counted credentials that the operator now knows', async ({
+  server,
+  parent,
+}) => {
+  server.operatorGateway.verifyCard.mockResolvedValueOnce(null);
+  await parent.post('/children', OTHER_CHILD);
+  await postWrongDates(parent, 4);
+
+  expect((await parent.post('/children', OTHER_CHILD)).status).toBe(201);
+});
+
 it('expires failures after 24 hours', async ({ server, parent }) => {
-  await runConcurrently(5, () => parent.post('/children', WRONG_CREDENTIALS));
+  await postWrongDates(parent, 5);
   server.clock.advanceBy({ hours: 24 });
   const newSession = await server.signInParent();
 

@@ -93,17 +93,3 @@ export async function deleteLink(
     .where('parentId', '=', parentId)
     .execute();
 }
-
-export async function isLinkRevoked(
-  database: Database,
-  childId: string,
-  phoneHash: Buffer,
-): Promise<boolean> {
-  const revocation = await database
-    .selectFrom('linkRevocations')
-    .select('childId')
-    .where('childId', '=', childId)
-    .where('phoneHash', '=', phoneHash)
-    .executeTakeFirst();
-  return revocation !== undefined;
-}

@@ -1,23 +1,20 @@
 import { linkRevocationRecordSchema, type LinkRevocationRecord } from '@balam/contract/children';
-import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import {
   rejectUnknownReference,
   type FeedStream,
   type RecordOutcome,
 } from '../../infrastructure/feed/stream.ts';
-import { hashText } from '../../infrastructure/hash.ts';
 import { lockChildren } from '../children/locking.ts';
-import { isLinkRevoked, listLinkedParents } from './queries.ts';
+import { listLinkedParents } from './queries.ts';
+import { deleteRevocation, insertRevocation } from './revocationQueries.ts';
 import { unlinkChildren } from './unlinking.ts';
 
 async function revokeLink(
   transaction: DatabaseTransaction,
   { childId, phone }: LinkRevocationRecord,
 ): Promise<RecordOutcome> {
-  const phoneHash = hashText(phone);
-  if (await isLinkRevoked(transaction, childId, phoneHash)) return 'duplicate';
-  await insertRows(transaction, 'linkRevocations', [{ childId, phoneHash }]);
+  if (!(await insertRevocation(transaction, { childId, phone }))) return 'duplicate';
 
   const linkedParents = await listLinkedParents(transaction, [childId]);
   const parent = linkedParents.find((linkedParent) => linkedParent.phone === phone);
@@ -25,16 +22,11 @@ async function revokeLink(
   return 'accepted';
 }
 
-async function deleteRevocation(
+async function cancelRevocation(
   transaction: DatabaseTransaction,
-  { childId, phone }: LinkRevocationRecord,
+  record: LinkRevocationRecord,
 ): Promise<RecordOutcome> {
-  const { numDeletedRows } = await transaction
-    .deleteFrom('linkRevocations')
-    .where('childId', '=', childId)
-    .where('phoneHash', '=', hashText(phone))
-    .executeTakeFirstOrThrow();
-  return numDeletedRows > 0 ? 'accepted' : 'duplicate';
+  return (await deleteRevocation(transaction, record)) ? 'accepted' : 'duplicate';
 }
 
 export const linkRevocationsStream: FeedStream<LinkRevocationRecord> = {
@@ -48,7 +40,7 @@ export const linkRevocationsStream: FeedStream<LinkRevocationRecord> = {
     );
     const outcomes: RecordOutcome[] = [];
     for (const record of records) {
-      const applyRecord = record.deleted ? deleteRevocation : revokeLink;
+      const applyRecord = record.deleted ? cancelRevocation : revokeLink;
       outcomes.push(
         knownChildIds.has(record.childId)
           ? await applyRecord(transaction, record)

@@ -1,4 +1,5 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
+import { deleteInBatches } from '../../infrastructure/database/batchedDeletion.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
@@ -46,6 +47,11 @@ export async function deleteParent(database: Database, parentId: number): Promis
   await database.deleteFrom('parents').where('id', '=', parentId).execute();
 }
 
-export async function deleteFlaggedParents(database: Database): Promise<void> {
-  await database.deleteFrom('parents').where('deletionRequestedAt', 'is not', null).execute();
+export function deleteFlaggedParents(database: Database): Promise<void> {
+  return deleteInBatches(
+    database
+      .deleteFrom('parents')
+      .where('deletionRequestedAt', 'is not', null)
+      .orderBy('deletionRequestedAt'),
+  );
 }

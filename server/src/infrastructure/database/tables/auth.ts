@@ -21,7 +21,7 @@ export interface AuthTables {
     tokenHash: Buffer;
     sessionId: number;
     generation: number;
-    /** A replaced token cannot refresh, but it can still revoke its session. */
+    /** Set only by version 1.0.0. Such a token cannot refresh, but it can revoke its session. */
     isReplaced: BooleanColumnWithDefault;
     expiresAt: Date;
   };
