@@ -14,10 +14,10 @@ export type FeedResult = z.infer<typeof feedResultSchema>;
 /** Reads null or an absent field as empty text. */
 export const optionalTextSchema = shortTextSchema.nullish().transform((text) => text ?? '');
 
-/** Returns the one of `options` that differs from `value` only in letter case, else `value`. */
+/** Returns the one of `options` that differs from `value` only in letter case or padding, else `value`. */
 export function normalizeLetterCase(value: unknown, options: readonly string[]): unknown {
   if (typeof value !== 'string') return value;
-  return options.find((option) => option.toLowerCase() === value.toLowerCase()) ?? value;
+  return options.find((option) => option.toLowerCase() === value.trim().toLowerCase()) ?? value;
 }
 
 export function ignoreLetterCase<Values extends Record<string, string>>(

@@ -20,7 +20,7 @@ it.for([
   ['attendance', { id: undefined, gate: undefined }, buildAttendanceRecord('in', '07:58')],
   ['transactions', { type: 'TRANSIT', accountKind: 'Wallet', place: null }, buildTransitRecord()],
   ['transactions', { type: 'REFUSEDPURCHASE', reason: 'insufficientfunds' }, buildPurchaseRecord()],
-  ['transactions', { refundedType: 'Purchase', deleted: false }, buildRefundRecord()],
+  ['transactions', { refundedType: 'Purchase ', deleted: false }, buildRefundRecord()],
   ['grades', { workType: null }, GRADE],
   ['lessons', { room: undefined }, LESSON],
 ])('accepts in %s the fields %j', async ([stream, fields, record], { server }) => {

@@ -5,7 +5,7 @@ import { expect, inject } from 'vitest';
 import * as records from '../../../../../tests/support/records.ts';
 import { CHILD_URL, it as baseIt } from '../../../../../tests/support/server/fixtures.ts';
 import { createTestServer } from '../../../../../tests/support/server/testServer.ts';
-import { connectDatabase } from '../connection.ts';
+import { connectWithoutDeadlines } from '../connection.ts';
 import { migrateDatabase } from '../migrator.ts';
 import { MIGRATIONS } from './index.ts';
 
@@ -15,30 +15,30 @@ const STORED_ACCESS_TOKEN = 'fowVitFLsmWrsIyAdefBYlklwpX3l-41Ay7aIX3NiIM';
 const STORED_REFRESH_TOKEN = 'TLYFSvpfKRDYKBq3DsiTS8krO7Myap8AVNrpxdZcxkI';
 
 /** Creates a database as 1.0.0 left it. The global teardown drops it. */
-async function createReleasedDatabase(otherDatabase, name) {
-  const url = `${inject('databaseUrlPrefix')}_${name}`;
+async function createReleasedDatabase(otherDatabase) {
+  const url = `${inject('databaseUrlPrefix')}_${crypto.randomUUID().slice(0, 8)}`;
   await sql`CREATE DATABASE ${sql.id(new URL(url).pathname.slice(1))}`.execute(otherDatabase);
 
-  const database = connectDatabase(url);
+  const database = connectWithoutDeadlines(url);
   const provider = { getMigrations: async () => MIGRATIONS };
   await new Migrator({ db: database, provider }).migrateTo(LAST_MIGRATION_OF_1_0_0);
   await database.connection().execute(async (connection) => {
     await sql`SET foreign_key_checks = 0`.execute(connection);
-    for (const statement of readFileSync(DUMP_URL, 'utf8').match(/^INSERT .*/gm))
+    for (const statement of readFileSync(DUMP_URL, 'utf8').match(/^INSERT .*/gm)) {
       await sql.raw(statement).execute(connection);
+    }
     await sql`SET foreign_key_checks = 1`.execute(connection);
   });
-  return database;
+  return { url, database };
 }
 
 /** Maps the name of each table to the rows of its `buildQuery`. */
 async function queryEachTable(database, buildQuery) {
-  const tables = await database.introspection.getTables();
-  const entries = tables.map(async ({ name }) => [
-    name,
-    (await buildQuery(sql.table(name)).execute(database)).rows,
-  ]);
-  return Object.fromEntries(await Promise.all(entries));
+  const rowsByTable = {};
+  for (const { name } of await database.introspection.getTables()) {
+    rowsByTable[name] = (await buildQuery(sql.table(name)).execute(database)).rows;
+  }
+  return rowsByTable;
 }
 
 function readRows(database) {
@@ -78,7 +78,7 @@ async function applyWithInterruptions(database, migration) {
 const it = baseIt.extend('upgrade', async ({ database }, { onCleanup }) => {
   const upgradedDatabase = await createReleasedDatabase(database, crypto.randomUUID().slice(0, 8));
   const storedRows = await readRows(upgradedDatabase);
-  await migrateDatabase(upgradedDatabase);
+  await migrateDatabase(url);
   const server = createTestServer(upgradedDatabase);
   onCleanup(async () => {
     await server.app.close();
@@ -132,8 +132,9 @@ it('lists every stored record', async ({ upgrade: { parent } }) => {
   };
 
   const counts = {};
-  for (const url of Object.keys(expectedCounts))
+  for (const url of Object.keys(expectedCounts)) {
     counts[url] = (await parent.getBody(url)).items.length;
+  }
 
   expect(counts).toEqual(expectedCounts);
 });
@@ -174,7 +175,7 @@ it('reaches the same database when each new migration is interrupted and run aga
   upgrade: { server },
   onTestFinished,
 }) => {
-  const database = await createReleasedDatabase(server.database, 'interrupted');
+  const { database } = await createReleasedDatabase(server.database);
   onTestFinished(() => database.destroy());
 
   for (const [name, migration] of Object.entries(MIGRATIONS)) {
