@@ -36,7 +36,7 @@ export async function startStallingProxy(databaseUrl: string): Promise<StallingP
     forwardData(client, upstream);
     forwardData(upstream, client);
   });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  await once(server.listen(0, LOOPBACK_HOST).unref(), 'listening');
   url.host = `${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
 
   return {

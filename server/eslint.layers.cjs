@@ -18,6 +18,7 @@ const IMPORT_ORDERS = {
   ],
   modules: [
     'health',
+    'metrics',
     'profile',
     'auth',
     'children',
@@ -38,6 +39,7 @@ const IMPORT_ORDERS = {
   infrastructure: [
     'hash.ts',
     'logger.ts',
+    'metrics.ts',
     'schoolTime.ts',
     'validation.ts',
     'environment.ts',

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import type { Route } from './route.ts';
 
+/** A school's data is delayed when its `syncedThrough` is older than this. */
+export const MAX_FEED_DELAY_MS = 10 * 60_000;
+
 export const getHealthRoute = {
   method: 'GET',
   url: '/health',

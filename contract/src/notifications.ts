@@ -51,7 +51,12 @@ const notificationSchema = pushDataSchema.extend({
 });
 export type InboxItem = z.infer<typeof notificationSchema>;
 
-const inboxPageSchema = createPageSchema(notificationSchema).extend({ unreadCount: z.int() });
+/** The count stops here, so that its cost does not grow with the inbox. */
+export const MAX_UNREAD_COUNT = 1000;
+
+const inboxPageSchema = createPageSchema(notificationSchema).extend({
+  unreadCount: z.int().max(MAX_UNREAD_COUNT),
+});
 export type InboxPage = z.infer<typeof inboxPageSchema>;
 
 export const pushPlatformSchema = z.enum(['ios', 'android']);

@@ -1,5 +1,8 @@
+import { attempt } from 'es-toolkit';
 import { execa } from 'execa';
-import { expect, it } from 'vitest';
+import getPort from 'get-port';
+import { expect, it, onTestFinished } from 'vitest';
+import { createTemporaryDatabaseUrl, dropDatabases, openDatabase } from '../../dev/databases.ts';
 
 function startServer(env) {
   return execa('node', ['--import', 'tsx', 'server/src/main.ts'], {
@@ -8,6 +11,59 @@ function startServer(env) {
     reject: false,
   });
 }
+
+async function getStatus(url) {
+  const response = await fetch(url).catch(() => ({ status: 'unreachable' }));
+  return response.status;
+}
+
+/** Runs `npm start` on an empty database, and resolves once both of its ports answer. */
+async function runStartScript() {
+  const databaseUrl = createTemporaryDatabaseUrl('start');
+  const [port, metricsPort] = [await getPort(), await getPort()];
+  const [apiUrl, metricsUrl] = [port, metricsPort].map((value) => `http://127.0.0.1:${value}`);
+  onTestFinished(() => dropDatabases(databaseUrl));
+  await (await openDatabase(databaseUrl)).destroy();
+
+  const npm = execa('npm', ['start', '--workspace', 'server'], {
+    env: {
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: port,
+      METRICS_PORT: metricsPort,
+      PUBLIC_URL: apiUrl,
+      OPERATOR_URL: apiUrl,
+      SMS_GATEWAY_URL: apiUrl,
+      OPERATOR_TOKEN: 'token',
+      AUTH_CODE_SECRET: 's'.repeat(32),
+      FEED_TOKEN: 'f'.repeat(32),
+    },
+    detached: true,
+    reject: false,
+    stdio: 'ignore',
+  });
+  // Ends the process group, in case the server has outlived npm.
+  onTestFinished(() => attempt(() => process.kill(-npm.pid, 'SIGKILL')));
+  await expect.poll(() => getStatus(`${metricsUrl}/metrics`), { timeout: 45_000 }).toBe(200);
+  return { npm, apiUrl, metricsUrl };
+}
+
+it('stops when SIGTERM goes to npm start alone', async () => {
+  const { npm, apiUrl } = await runStartScript();
+
+  process.kill(npm.pid, 'SIGTERM');
+
+  await expect.poll(() => getStatus(`${apiUrl}/health`)).toBe('unreachable');
+});
+
+it("serves metrics on METRICS_PORT and not on the API's port", async () => {
+  const { apiUrl, metricsUrl } = await runStartScript();
+
+  const response = await fetch(`${metricsUrl}/metrics`);
+
+  expect(await response.text()).toContain('process_resident_memory_bytes');
+  expect(await getStatus(`${apiUrl}/metrics`)).toBe(404);
+});
 
 it('exits with the name of a missing variable', async () => {
   const { exitCode, stderr } = await startServer({});
@@ -28,6 +84,7 @@ it.each([
   'APNS_PRIVATE_KEY',
   'FCM_PRIVATE_KEY',
   'DATABASE_URL',
+  'METRICS_PORT',
   'MIN_APP_VERSION',
   'PREVIOUS_FEED_TOKEN',
 ])('names a malformed %s', async (name) => {

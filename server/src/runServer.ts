@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import type { FastifyBaseLogger } from 'fastify';
+import { collectDefaultMetrics } from 'prom-client';
 import { startBackgroundTasks } from './backgroundTasks.ts';
 import { createServer } from './createServer.ts';
 import { connectDatabase } from './infrastructure/database/connection.ts';
@@ -7,6 +8,7 @@ import { readEnvironment, serverEnvironmentSchema } from './infrastructure/envir
 import { createOperatorGateway } from './infrastructure/gateways/operatorGateway.ts';
 import type { PushSenders } from './infrastructure/gateways/pushSender.ts';
 import { createKannelGateway } from './infrastructure/gateways/smsGateway.ts';
+import { createMetricsApp } from './modules/metrics/metricsApp.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -35,11 +37,16 @@ export async function runServer(
   });
 
   await app.listen({ host: environment.HOST, port: environment.PORT });
+  const metricsApp = createMetricsApp(context);
+  if (environment.METRICS_PORT) {
+    collectDefaultMetrics({ register: context.metrics.registry });
+    await metricsApp.listen({ host: environment.HOST, port: environment.METRICS_PORT });
+  }
   const backgroundTasks = startBackgroundTasks(context);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
     logger[err ? 'fatal' : 'info']({ signal, err }, 'Shutting down');
-    await Promise.all([app.close(), backgroundTasks.stop()]);
+    await Promise.all([app.close(), metricsApp.close(), backgroundTasks.stop()]);
     await database.destroy();
   });
 }

@@ -4,6 +4,7 @@ import type { Database } from './database/connection.ts';
 import type { OperatorGateway } from './gateways/operatorGateway.ts';
 import type { PushSenders } from './gateways/pushSender.ts';
 import type { SmsGateway } from './gateways/smsGateway.ts';
+import type { Metrics } from './metrics.ts';
 
 export interface Clock {
   getNow: () => Date;
@@ -33,4 +34,5 @@ export interface ServerDependencies {
 /** What routes, feed streams and jobs of one server instance share. */
 export interface ServerContext extends ServerDependencies {
   events: EventEmitter<{ feedBatchCommitted: [] }>;
+  metrics: Metrics;
 }

@@ -53,6 +53,7 @@ export const databaseEnvironmentSchema = z.object({
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: portSchema.default(3000),
+  METRICS_PORT: createOptionalSchema(portSchema),
   PUBLIC_URL: urlSchema,
   AUTH_CODE_SECRET: secretSchema,
   FEED_TOKEN: secretSchema,

@@ -42,6 +42,7 @@ export const it = test
     await createControlGroup(server);
     server.controlRows = await readControlRows(database);
     onCleanup(async () => {
+      server.app.server.closeAllConnections();
       await server.app.close();
       expect(await readControlRows(database)).toEqual(server.controlRows);
     });

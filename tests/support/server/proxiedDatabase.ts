@@ -9,7 +9,8 @@ export async function connectThroughProxy(timeoutOverrides) {
   const database = connectDatabase(proxy.databaseUrl, timeoutOverrides);
   onTestFinished(async () => {
     proxy.setStalled(false);
-    await database.destroy().finally(proxy.close);
+    await Promise.allSettled([database.destroy()]);
+    proxy.close();
   });
   return { proxy, database };
 }

@@ -1,13 +1,14 @@
+import { once } from 'es-toolkit';
 import { sql } from 'kysely';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { CHILD } from '../records.ts';
 
-async function isLockingReadRunning(database, table) {
+export async function countLockingReads(database, table = 'children') {
   const { rows } = await sql`SELECT id FROM information_schema.processlist
     WHERE db = DATABASE() AND id <> CONNECTION_ID() AND info LIKE ${`%${table}%FOR UPDATE`}`.execute(
     database,
   );
-  return rows.length > 0;
+  return rows.length;
 }
 
 /**
@@ -25,7 +26,7 @@ export async function runBehindRowLock(
     await database.transaction().execute(async (transaction) => {
       await transaction.selectFrom(table).select('id').where('id', '=', id).forUpdate().execute();
       request = sendRequest();
-      await vi.waitUntil(() => isLockingReadRunning(transaction, table), {
+      await vi.waitUntil(() => countLockingReads(transaction, table), {
         timeout: 5000,
         interval: 10,
       });
@@ -35,4 +36,18 @@ export async function runBehindRowLock(
     await request;
   }
   return request;
+}
+
+/** Holds CHILD's row lock until the returned function is called or the test ends. */
+export async function holdChildLock(database) {
+  const transaction = await database.startTransaction().execute();
+  const releaseLock = once(() => transaction.rollback().execute());
+  onTestFinished(releaseLock);
+  await transaction
+    .selectFrom('children')
+    .select('id')
+    .where('id', '=', CHILD.id)
+    .forUpdate()
+    .execute();
+  return releaseLock;
 }

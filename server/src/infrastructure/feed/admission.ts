@@ -1,50 +1,71 @@
-import { finished } from 'node:stream/promises';
-import type { onRequestHookHandler } from 'fastify';
-import pLimit from 'p-limit';
+import type { FastifyReply } from 'fastify';
+import { restartDeadline } from '../http/deadline.ts';
 import { ApiError, RATE_LIMITED } from '../http/errors.ts';
-import type { FeedStream } from './stream.ts';
-
-const MAX_SMALL_BODY_BYTES = 16 * 1024;
-// Together these leave parents a share of the connection pool and of the CPU.
-const MAX_CONCURRENT_SMALL_REQUEST_COUNT = 16;
-const MAX_CONCURRENT_LARGE_REQUEST_COUNT = 4;
-const MAX_CONCURRENT_SLOW_REQUEST_COUNT = 1;
-export const MAX_CONCURRENT_BATCH_COUNT =
-  MAX_CONCURRENT_SLOW_REQUEST_COUNT +
-  MAX_CONCURRENT_SMALL_REQUEST_COUNT +
-  MAX_CONCURRENT_LARGE_REQUEST_COUNT;
-// A queued request must start well within the server's request timeout.
-const MAX_WAITING_REQUEST_COUNTS = { small: 512, large: 128, slow: 256 };
 
 const FEED_QUEUE_FULL = {
   ...RATE_LIMITED,
   message: { ...RATE_LIMITED.message, en: 'The feed queue is full; retry the request' },
 };
 
-/**
- * Creates each stream's hook, which queues feed requests before their bodies are read, which bounds memory.
- * Small requests have their own queue, so a bulk import does not delay live events.
- */
-export function createAdmissionHooks(): (stream: FeedStream) => onRequestHookHandler {
-  const queues = {
-    small: pLimit(MAX_CONCURRENT_SMALL_REQUEST_COUNT),
-    large: pLimit(MAX_CONCURRENT_LARGE_REQUEST_COUNT),
-    slow: pLimit(MAX_CONCURRENT_SLOW_REQUEST_COUNT),
-  };
+export interface AdmissionLimits {
+  maxActiveCount: number;
+  maxWaitingCount: number;
+}
 
-  return (stream) => (request, reply, continueRequest) => {
-    const size =
-      Number(request.headers['content-length']) <= MAX_SMALL_BODY_BYTES ? 'small' : 'large';
-    const queueName = stream.isSlow ? 'slow' : size;
-    const limitRequests = queues[queueName];
-    if (limitRequests.pendingCount >= MAX_WAITING_REQUEST_COUNTS[queueName]) {
+/** Queues requests before their bodies are read, which bounds memory. */
+export class AdmissionQueue {
+  private readonly activeReplies = new Set<FastifyReply>();
+  private readonly workingReplies = new Set<FastifyReply>();
+  /** In arrival order. */
+  private readonly continuationsByReply = new Map<FastifyReply, () => void>();
+
+  constructor(private readonly limits: AdmissionLimits) {}
+
+  /** Calls `continueRequest` when a slot is free, unless the request is abandoned first. */
+  admitRequest(reply: FastifyReply, continueRequest: () => void): void {
+    const { maxActiveCount, maxWaitingCount } = this.limits;
+    const requestCount = this.activeReplies.size + this.continuationsByReply.size;
+    if (requestCount >= maxActiveCount + maxWaitingCount) {
       throw new ApiError(FEED_QUEUE_FULL, { retryAfterSeconds: 1 });
     }
 
-    void limitRequests(async () => {
-      continueRequest();
-      // A client that disconnects ends the response with an error, and also frees its slot.
-      await finished(reply.raw).catch(() => undefined);
+    reply.raw.on('close', () => {
+      this.continuationsByReply.delete(reply);
+      if (!this.workingReplies.has(reply)) this.releaseSlot(reply);
     });
-  };
+    this.continuationsByReply.set(reply, continueRequest);
+    this.startWaitingRequests();
+  }
+
+  /** Keeps the request's slot until `work` settles, also when its client disconnects. */
+  async holdSlot<Result>(reply: FastifyReply, work: Promise<Result>): Promise<Result> {
+    this.workingReplies.add(reply);
+    try {
+      const result = await work;
+      this.reportProgress();
+      return result;
+    } finally {
+      this.workingReplies.delete(reply);
+      this.releaseSlot(reply);
+    }
+  }
+
+  /** A waiting request times out only when the queue has stopped moving. */
+  reportProgress(): void {
+    for (const reply of this.continuationsByReply.keys()) restartDeadline(reply);
+  }
+
+  private releaseSlot(reply: FastifyReply): void {
+    this.activeReplies.delete(reply);
+    this.startWaitingRequests();
+  }
+
+  private startWaitingRequests(): void {
+    for (const [reply, continueRequest] of this.continuationsByReply) {
+      if (this.activeReplies.size >= this.limits.maxActiveCount) return;
+      this.continuationsByReply.delete(reply);
+      this.activeReplies.add(reply);
+      continueRequest();
+    }
+  }
 }

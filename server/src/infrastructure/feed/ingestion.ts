@@ -1,13 +1,10 @@
-import type { FeedResult } from '@balam/contract/feed';
-import { MAX_FEED_RECORD_COUNT } from '@balam/contract/limits';
-import { chunk } from 'es-toolkit';
+import { feedResultSchema, type FeedResult } from '@balam/contract/feed';
 import { z } from 'zod';
 import type { ServerContext } from '../context.ts';
-import { runTransaction } from '../database/transaction.ts';
+import type { Metrics } from '../metrics.ts';
 import { describeViolations, validateInput, type ValidationResult } from '../validation.ts';
+import { commitSubmissions } from './commit.ts';
 import type { FeedStream, RecordOutcome } from './stream.ts';
-
-const SLOW_RECORDS_PER_TRANSACTION = 4;
 
 const undeletedRecordSchema = z.object({
   deleted: z
@@ -23,32 +20,32 @@ function validateRecord(stream: FeedStream, input: unknown): ValidationResult<un
   return validateInput(stream.recordSchema, input, 'record');
 }
 
-async function commitRecords(
-  { database, clock, logger, events }: ServerContext,
-  stream: FeedStream,
-  records: unknown[],
-): Promise<RecordOutcome[]> {
-  const outcomes: RecordOutcome[] = [];
-  const chunkSize = stream.isSlow ? SLOW_RECORDS_PER_TRANSACTION : MAX_FEED_RECORD_COUNT;
-  for (const recordChunk of chunk(records, chunkSize)) {
-    const chunkOutcomes = await runTransaction(database, (transaction) =>
-      stream.ingestRecords(recordChunk, { transaction, logger, now: clock.getNow() }),
-    );
-    events.emit('feedBatchCommitted');
-    outcomes.push(...chunkOutcomes);
+/** Starts each series at 0, because Prometheus sees no increase in a series that starts at 1. */
+export function initializeRecordCounts({ feedRecords }: Metrics, streams: FeedStream[]): void {
+  const rejectionCodes = feedResultSchema.shape.rejections.element.shape.code.options;
+  for (const { name } of streams) {
+    for (const outcome of ['accepted', 'duplicate', ...rejectionCodes]) {
+      feedRecords.inc({ stream: name, outcome }, 0);
+    }
   }
-  return outcomes;
 }
 
-/** Validates each input alone and commits the valid ones. */
+function countRecords({ feedRecords }: Metrics, stream: string, result: FeedResult): void {
+  feedRecords.inc({ stream, outcome: 'accepted' }, result.acceptedCount);
+  feedRecords.inc({ stream, outcome: 'duplicate' }, result.duplicateCount);
+  for (const { code } of result.rejections) feedRecords.inc({ stream, outcome: code });
+}
+
+/** Validates each input alone and commits the valid ones, by default in their own transaction. */
 export async function ingestBatch(
   context: ServerContext,
   stream: FeedStream,
   inputs: unknown[],
+  commitRecords = (records: unknown[]) => commitSubmissions(context, stream, [{ records }]),
 ): Promise<FeedResult> {
   const validations = inputs.map((input) => validateRecord(stream, input));
   const records = validations.filter((validation) => validation.isValid).map(({ value }) => value);
-  const recordOutcomes = await commitRecords(context, stream, records);
+  const recordOutcomes = records.length > 0 ? await commitRecords(records) : [];
 
   const result: FeedResult = { acceptedCount: 0, duplicateCount: 0, rejections: [] };
   for (const [index, validation] of validations.entries()) {
@@ -73,5 +70,6 @@ export async function ingestBatch(
       );
     }
   }
+  countRecords(context.metrics, stream.name, result);
   return result;
 }

@@ -1,11 +1,11 @@
 import { feedResultSchema } from '@balam/contract/feed';
 import { MAX_FEED_BODY_BYTES, MAX_FEED_RECORD_COUNT } from '@balam/contract/limits';
-import pLimit from 'p-limit';
 import type { ServerContext } from '../context.ts';
 import type { HttpApp } from '../http/app.ts';
+import { isAbandoned } from '../http/deadline.ts';
 import { ValidationError } from '../http/errors.ts';
-import { createAdmissionHooks, MAX_CONCURRENT_BATCH_COUNT } from './admission.ts';
 import { ingestBatch } from './ingestion.ts';
+import { createFeedQueues, getQueueName } from './queues.ts';
 import type { FeedStream } from './stream.ts';
 
 function listInputs(body: unknown): unknown[] {
@@ -28,9 +28,7 @@ export function registerFeedRoutes(
   context: ServerContext,
   streams: FeedStream[],
 ): void {
-  const getAdmissionHook = createAdmissionHooks();
-  // A batch continues after its client disconnects and frees the admission slot.
-  const limitBatches = pLimit(MAX_CONCURRENT_BATCH_COUNT);
+  const queues = createFeedQueues(context);
 
   for (const stream of streams) {
     app.route({
@@ -39,8 +37,15 @@ export function registerFeedRoutes(
       config: { access: 'operator' },
       bodyLimit: MAX_FEED_BODY_BYTES,
       schema: { summary: `Ingest ${stream.name} records`, response: { 200: feedResultSchema } },
-      onRequest: getAdmissionHook(stream),
-      handler: ({ body }) => limitBatches(ingestBatch, context, stream, listInputs(body)),
+      onRequest: (request, reply, continueRequest) =>
+        queues[getQueueName(stream, request)].admission.admitRequest(reply, continueRequest),
+      handler: (request, reply) => {
+        const { admission, commitSubmission } = queues[getQueueName(stream, request)];
+        const result = ingestBatch(context, stream, listInputs(request.body), (records) =>
+          commitSubmission(stream, { records, isAbandoned: () => isAbandoned(reply) }, reply),
+        );
+        return admission.holdSlot(reply, result);
+      },
     });
   }
 }

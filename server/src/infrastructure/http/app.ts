@@ -4,13 +4,16 @@ import Fastify, {
   LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
+  type FastifyRequest,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import type { Metrics } from '../metrics.ts';
 import { validateInput } from '../validation.ts';
+import { registerDeadline } from './deadline.ts';
 import { handleError } from './errorHandler.ts';
 import { ApiError, NOT_FOUND, ValidationError } from './errors.ts';
 import { registerJsonParser } from './jsonBody.ts';
@@ -28,11 +31,22 @@ const REQUEST_TIMEOUT_MS = 30_000;
 // Far above any valid identifier, so that an overlong one fails validation instead of routing.
 const MAX_PARAMETER_LENGTH = 16 * 1024;
 
-/** Creates a Fastify instance with validation, error handling and logging, but no routes. */
-export function createHttpApp(logger: FastifyBaseLogger, trustProxy: string): HttpApp {
+class RouteLogController extends LogController {
+  /** Fastify's own message has the URL, which can contain personal data. */
+  override replyAlreadySent(_error: Error, { log, routeOptions }: FastifyRequest): void {
+    log.warn({ route: routeOptions.url }, 'Request finished after its deadline');
+  }
+}
+
+/** Creates a Fastify instance with validation, deadlines, error handling and logging, but no routes. */
+export function createHttpApp(
+  logger: FastifyBaseLogger,
+  metrics: Metrics,
+  trustProxy: string,
+): HttpApp {
   const app = Fastify({
     loggerInstance: logger,
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new RouteLogController({ disableRequestLogging: true }),
     exposeHeadRoutes: false,
     return503OnClosing: false,
     trustProxy,
@@ -43,6 +57,7 @@ export function createHttpApp(logger: FastifyBaseLogger, trustProxy: string): Ht
   }).withTypeProvider<ZodTypeProvider>();
 
   app.register(helmet);
+  registerDeadline(app);
   registerJsonParser(app);
   // The serializer writes only the fields that the contract names.
   app.setSerializerCompiler<z.ZodType>(({ schema }) =>
@@ -61,20 +76,27 @@ export function createHttpApp(logger: FastifyBaseLogger, trustProxy: string): Ht
     throw new ApiError(NOT_FOUND);
   });
 
-  app.addHook('onSend', async (_request, reply) => {
+  app.addHook('onSend', (_request, reply, _payload, continueReply) => {
     // Keeps a child's data out of the phone's HTTP cache, which sign-out does not clear.
     reply.header('Cache-Control', 'no-store');
     // A connection that stayed open after its last response would delay the shutdown.
     if (!app.server.listening) reply.header('Connection', 'close');
+    continueReply();
   });
 
-  // Logs the route pattern, because a URL can contain personal data.
-  app.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
-    const { method, routeOptions } = request;
+  // Records the route pattern, because a URL can contain personal data.
+  app.addHook('onResponse', (request, { statusCode, elapsedTime }, finishHook) => {
+    const { method } = request;
+    const route = request.routeOptions.url;
+    metrics.requestDuration.observe(
+      { method, route: route ?? 'unmatched', status: statusCode },
+      elapsedTime / 1000,
+    );
     request.log.info(
-      { method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) },
+      { method, route, statusCode, durationMs: Math.round(elapsedTime) },
       'Request completed',
     );
+    finishHook();
   });
   return app;
 }

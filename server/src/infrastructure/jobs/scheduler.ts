@@ -18,9 +18,12 @@ export interface BackgroundTask {
 
 /** Runs `job` on its schedule, and once immediately to catch up after downtime. */
 export function scheduleJob(job: Job, context: ServerContext): BackgroundTask {
+  const failureCounter = context.metrics.jobFailures.labels(job.name);
+  failureCounter.inc(0);
   let currentRun = Promise.resolve();
   const cron = new Cron(job.cronPattern, { protect: true, timezone: 'UTC' }, () => {
     currentRun = job.run(context).catch((error: unknown) => {
+      failureCounter.inc();
       context.logger.error({ err: error, job: job.name }, 'Job failed');
     });
     return currentRun;

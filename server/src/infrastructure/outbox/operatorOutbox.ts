@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context.ts';
 import { buildInCondition } from '../database/conditions.ts';
 import type { Database } from '../database/connection.ts';
@@ -14,8 +15,18 @@ export type OperatorCall = (
   attemptCount: number,
 ) => Promise<'done' | 'retry' | Date>;
 
-const MAX_CONCURRENT_CALL_COUNT = 20;
+const MAX_CONCURRENT_CALL_COUNT = 40;
+/** Keeps the failing or hanging calls of one family from taking the slots of the others. */
+export const MAX_CONCURRENT_CALLS_PER_CHILD = 4;
 const BACKOFF: BackoffPolicy = { initialDelayMs: 2000, maxDelayMs: 120_000 };
+
+const CHILD_ID_EXPRESSIONS: Record<OperatorChannel, RawBuilder<string>> = {
+  bans: sql`subjectId`,
+  payment: sql`COALESCE((SELECT childId FROM topUps WHERE topUps.id = subjectId), subjectId)`,
+  booking: sql`COALESCE((SELECT childId FROM bookings WHERE bookings.id = subjectId), subjectId)`,
+};
+
+export const OPERATOR_CHANNELS = Object.keys(CHILD_ID_EXPRESSIONS);
 
 /** Replaces the subject's queued call. The row gets a new id, so a call in flight cannot finish it. */
 export async function enqueueOperatorCall(
@@ -54,6 +65,10 @@ export function createOperatorConsumer(
     table: 'operatorOutbox',
     channel,
     maxConcurrency: MAX_CONCURRENT_CALL_COUNT,
+    partition: {
+      key: CHILD_ID_EXPRESSIONS[channel],
+      maxConcurrency: MAX_CONCURRENT_CALLS_PER_CHILD,
+    },
     wakesOnFeedCommit: false,
     async loadDeliveries(context, rowIds) {
       const rows = await context.database

@@ -3,7 +3,9 @@ import type { BackgroundTask } from '../jobs/scheduler.ts';
 import {
   claimOutboxRows,
   deleteOutboxRows,
+  LEASE_DURATION_MS,
   rescheduleOutboxRows,
+  type Lease,
   type OutboxQueue,
 } from './queries.ts';
 
@@ -22,15 +24,17 @@ export interface OutboxConsumer extends OutboxQueue {
 const POLL_INTERVAL_MS = 250;
 /** Deliveries that finish within this window are recorded with one statement. */
 const RESULT_BATCH_WINDOW_MS = 20;
+/** Longer than any delivery's timeout. */
+const MIN_REMAINING_LEASE_MS = LEASE_DURATION_MS / 2;
 
 /**
  * Delivers the rows of one outbox channel at least once. Deliveries run independently, so a slow
  * one delays no other.
  */
 export class OutboxWorker implements BackgroundTask {
-  private readonly activeDeliveries = new Set<Promise<void>>();
+  private readonly activeDeliveries = new Map<Lease, Promise<void>>();
   private finishedRowIds: number[] = [];
-  private retryTimesById = new Map<number, Date>();
+  private retryTimesByLease = new Map<Lease, Date>();
   private isWakeRequested = false;
   private isStopping = false;
   private resumeLoop?: () => void;
@@ -54,7 +58,7 @@ export class OutboxWorker implements BackgroundTask {
     this.isStopping = true;
     this.wakeLoop();
     await this.loop;
-    await Promise.all(this.activeDeliveries);
+    await Promise.all(this.activeDeliveries.values());
     await this.saveResults().catch(this.logError);
   }
 
@@ -89,37 +93,41 @@ export class OutboxWorker implements BackgroundTask {
     const capacity = consumer.maxConcurrency - this.activeDeliveries.size;
     if (capacity === 0) return;
 
-    const rowIds = await claimOutboxRows(
-      context.database,
-      consumer,
-      capacity,
-      context.clock.getNow(),
-    );
-    if (rowIds.length === 0) return;
+    const leases = await claimOutboxRows(context.database, consumer, {
+      limit: capacity,
+      now: context.clock.getNow(),
+      activeLeases: [...this.activeDeliveries.keys()],
+    });
+    if (leases.length === 0) return;
 
+    const rowIds = leases.map(({ id }) => id);
     const deliveries = await consumer.loadDeliveries(context, rowIds);
-    for (const rowId of rowIds) {
-      const promise = this.runDelivery(rowId, deliveries.get(rowId))
+    for (const lease of leases) {
+      const promise = this.runDelivery(lease, deliveries.get(lease.id))
         .catch(this.logError)
-        .finally(() => this.activeDeliveries.delete(promise));
-      this.activeDeliveries.add(promise);
+        .finally(() => this.activeDeliveries.delete(lease));
+      this.activeDeliveries.set(lease, promise);
     }
   }
 
-  private async runDelivery(rowId: number, delivery: Delivery | undefined): Promise<void> {
+  private async runDelivery(lease: Lease, delivery: Delivery | undefined): Promise<void> {
+    // After a stall, another instance can already have delivered this row and later ones.
+    const remainingLeaseMs = lease.dueAt.getTime() - this.context.clock.getNow().getTime();
+    if (remainingLeaseMs < MIN_REMAINING_LEASE_MS) return;
+
     const retryAt = await delivery?.();
-    const isFirstResult = this.finishedRowIds.length + this.retryTimesById.size === 0;
+    const isFirstResult = this.finishedRowIds.length + this.retryTimesByLease.size === 0;
     if (isFirstResult) setTimeout(this.wakeLoop, RESULT_BATCH_WINDOW_MS);
 
-    if (retryAt) this.retryTimesById.set(rowId, retryAt);
-    else this.finishedRowIds.push(rowId);
+    if (retryAt) this.retryTimesByLease.set(lease, retryAt);
+    else this.finishedRowIds.push(lease.id);
   }
 
   private async saveResults(): Promise<void> {
-    const { finishedRowIds, retryTimesById, consumer, context } = this;
+    const { finishedRowIds, retryTimesByLease, consumer, context } = this;
     this.finishedRowIds = [];
-    this.retryTimesById = new Map();
+    this.retryTimesByLease = new Map();
     await deleteOutboxRows(context.database, consumer.table, finishedRowIds);
-    await rescheduleOutboxRows(context.database, consumer.table, retryTimesById);
+    await rescheduleOutboxRows(context.database, consumer.table, retryTimesByLease);
   }
 }

@@ -5,10 +5,11 @@ import {
   markNotificationsReadRoute,
 } from '@balam/contract/notifications';
 import type { ServerContext } from '../../infrastructure/context.ts';
+import { runTransaction } from '../../infrastructure/database/transaction.ts';
 import type { HttpApp } from '../../infrastructure/http/app.ts';
 import { getRequestLanguage } from '../../infrastructure/http/language.ts';
 import { getInboxPage } from './inbox.ts';
-import { countUnreadNotifications, markNotificationsRead } from './inboxQueries.ts';
+import { countUnreadNotifications, markInboxRead, markNotificationsRead } from './inboxQueries.ts';
 
 export function registerNotificationRoutes(app: HttpApp, context: ServerContext): void {
   const { database } = context;
@@ -33,7 +34,10 @@ export function registerNotificationRoutes(app: HttpApp, context: ServerContext)
   app.route({
     ...markNotificationsReadRoute,
     handler: async ({ session, body }, reply) => {
-      await markNotificationsRead(database, session.parentId, body);
+      // This and read-all lock the two indexes in opposite orders, so either can lose a deadlock.
+      await runTransaction(database, (transaction) =>
+        markNotificationsRead(transaction, session.parentId, body.ids),
+      );
       reply.code(204);
     },
   });
@@ -41,7 +45,9 @@ export function registerNotificationRoutes(app: HttpApp, context: ServerContext)
   app.route({
     ...markInboxReadRoute,
     handler: async ({ session, body }, reply) => {
-      await markNotificationsRead(database, session.parentId, body);
+      await runTransaction(database, (transaction) =>
+        markInboxRead(transaction, session.parentId, body.newestId),
+      );
       reply.code(204);
     },
   });

@@ -1,14 +1,17 @@
 import { pushPlatformSchema } from '@balam/contract/notifications';
 import type { Feature } from '../../infrastructure/feature.ts';
 import { createPushConsumer, expiredPushCleanupJob } from './delivery.ts';
+import { instrumentSender } from './instrumentation.ts';
 import { registerPushRoutes } from './routes.ts';
 
 export const pushesFeature: Feature = {
   registerRoutes: registerPushRoutes,
   jobs: [expiredPushCleanupJob],
-  createOutboxConsumers: ({ pushSenders }) =>
+  createOutboxConsumers: (context) =>
     pushPlatformSchema.options.flatMap((platform) => {
-      const sender = pushSenders[platform];
-      return sender ? [createPushConsumer(platform, sender)] : [];
+      const sender = context.pushSenders[platform];
+      return sender
+        ? [createPushConsumer(platform, instrumentSender(context, platform, sender))]
+        : [];
     }),
 };

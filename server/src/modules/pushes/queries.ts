@@ -9,6 +9,9 @@ import { runTransaction } from '../../infrastructure/database/transaction.ts';
 import { lockSession } from '../auth/sessionQueries.ts';
 import type { NotificationSource } from '../notifications/rendering.ts';
 
+/** Keeps each statement well within the query deadline. */
+export const MAX_DELETED_ROW_COUNT = 5000;
+
 export interface QueuedPush extends NotificationSource {
   outboxRowId: number;
   attemptCount: number;
@@ -74,7 +77,7 @@ export async function findBlockedRowIds(
 
 /** Replaces the session's previous token, and takes the token from any other session. */
 export async function savePushToken(database: Database, row: Tables['pushTokens']): Promise<void> {
-  // Every cold start registers the same token again, which takes one statement.
+  // The app registers the same token again each day, which takes one statement.
   const { numUpdatedRows } = await database
     .updateTable('pushTokens')
     .set({ platform: row.platform, registeredAt: row.registeredAt })
@@ -105,9 +108,13 @@ export async function deleteInvalidPushToken(
 }
 
 export async function deletePushesDueBefore(database: Database, dueAt: Date): Promise<void> {
-  await database
-    .deleteFrom('pushOutbox')
-    .where(buildInCondition('channel', pushPlatformSchema.options))
-    .where('dueAt', '<', dueAt)
-    .execute();
+  for (;;) {
+    const { numDeletedRows } = await database
+      .deleteFrom('pushOutbox')
+      .where(buildInCondition('channel', pushPlatformSchema.options))
+      .where('dueAt', '<', dueAt)
+      .limit(MAX_DELETED_ROW_COUNT)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows < MAX_DELETED_ROW_COUNT) return;
+  }
 }
