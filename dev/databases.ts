@@ -3,7 +3,7 @@ import {
   connectDatabase,
   type Database,
 } from '@balam/server/infrastructure/database/connection';
-import { migrateDatabase } from '@balam/server/infrastructure/database/migrator';
+import { migrateWithoutDeadlines } from '@balam/server/infrastructure/database/migrator';
 import {
   databaseEnvironmentSchema,
   readEnvironment,
@@ -57,7 +57,7 @@ export async function openDatabase(
   );
   const database = connectDatabase(databaseUrl);
   await checkBeforeMigration?.(database);
-  await migrateDatabase(databaseUrl);
+  await migrateWithoutDeadlines(databaseUrl);
   return database;
 }
 

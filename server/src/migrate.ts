@@ -1,5 +1,7 @@
-import { migrateDatabase } from './infrastructure/database/migrator.ts';
+import { migrateWithoutDeadlines } from './infrastructure/database/migrator.ts';
 import { databaseEnvironmentSchema, readEnvironment } from './infrastructure/environment.ts';
 
-const appliedNames = await migrateDatabase(readEnvironment(databaseEnvironmentSchema).DATABASE_URL);
+const appliedNames = await migrateWithoutDeadlines(
+  readEnvironment(databaseEnvironmentSchema).DATABASE_URL,
+);
 console.log(`Applied migrations: ${appliedNames.join(', ') || 'none'}`);

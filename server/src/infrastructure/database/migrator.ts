@@ -5,12 +5,20 @@ import { MIGRATIONS } from './migrations/index.ts';
 const provider: MigrationProvider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
 
 /** Applies the pending migrations and returns their names. */
-export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
-  const database = connectWithoutDeadlines(databaseUrl);
+export async function migrateDatabase(database: Database): Promise<string[]> {
   const { error, results = [] } = await new Migrator({ db: database, provider }).migrateToLatest();
-  await database.destroy();
   if (error) throw new Error('Database migration failed', { cause: error });
   return results.map((result) => result.migrationName);
+}
+
+/** Migrates on a pool of its own, because the server's pool would cut a long statement off. */
+export async function migrateWithoutDeadlines(databaseUrl: string): Promise<string[]> {
+  const database = connectWithoutDeadlines(databaseUrl);
+  try {
+    return await migrateDatabase(database);
+  } finally {
+    await database.destroy();
+  }
 }
 
 /** Ignores the migrations of a newer version, so that this one keeps serving during an upgrade. */
