@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { attendanceDaySchema, syncedThroughSchema } from './attendance.ts';
 import { allowDeletion } from './feed.ts';
-import { MAX_AMOUNT_KOPECKS } from './limits.ts';
+import { signedKopecksSchema } from './money.ts';
 import { normalizePhone } from './phone.ts';
 import {
   cardNumberSchema,
@@ -44,6 +44,10 @@ const childSchema = z.object({
   otherParents: z.array(z.object({ maskedPhone: z.string(), linkedAt: instantSchema })),
 });
 export type Child = z.infer<typeof childSchema>;
+
+export function hasLeftSchool({ leftAt }: Pick<Child, 'leftAt'>, today: string): boolean {
+  return leftAt !== null && leftAt <= today;
+}
 
 export const cardCredentialsSchema = z.object({
   cardNumber: cardNumberSchema,
@@ -104,8 +108,6 @@ export const schoolRecordSchema = z.object({
 });
 export type SchoolRecord = z.infer<typeof schoolRecordSchema>;
 
-const openingBalanceSchema = z.int().min(-MAX_AMOUNT_KOPECKS).max(MAX_AMOUNT_KOPECKS);
-
 export const childRecordSchema = z.object({
   id: identifierSchema,
   cardNumber: cardNumberSchema,
@@ -114,7 +116,11 @@ export const childRecordSchema = z.object({
   birthDate: dateSchema,
   schoolId: identifierSchema,
   className: shortTextSchema,
-  openingBalances: z.object({ wallet: openingBalanceSchema, transport: openingBalanceSchema }),
+  openingBalances: z.object({ wallet: signedKopecksSchema, transport: signedKopecksSchema }),
+  /** A transaction before this instant is history, which `openingBalances` already include. */
+  openingBalancesAt: instantSchema.nullish(),
+  /** From when a `cardNumber` that another child had is this child's. */
+  cardIssuedAt: instantSchema.nullish(),
   leftAt: dateSchema.nullish(),
 });
 export type ChildRecord = z.infer<typeof childRecordSchema>;

@@ -21,15 +21,19 @@ export type MenuItemRecord = z.infer<typeof menuItemFieldsSchema>;
 
 const banSchema = z.object({
   isSynced: z.boolean(),
+  /** False when the child's current school does not have the dish. */
+  appliesAtSchool: z.boolean(),
   createdAt: instantSchema,
   isCreatedByCurrentParent: z.boolean(),
   lastRefusedAt: instantSchema.nullable(),
 });
 export type Ban = z.infer<typeof banSchema>;
 
-const menuItemSchema = menuItemFieldsSchema
-  .omit({ schoolId: true })
-  .extend({ ban: banSchema.nullable() });
+const menuItemSchema = menuItemFieldsSchema.omit({ schoolId: true }).extend({
+  ban: banSchema.nullable(),
+  /** A ban was removed, and the operator has not acknowledged that yet. */
+  isUnbanPending: z.boolean(),
+});
 export type MenuItem = z.infer<typeof menuItemSchema>;
 
 const banParamsSchema = idParamsSchema.extend({ menuItemId: identifierSchema });

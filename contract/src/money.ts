@@ -1,6 +1,10 @@
+import { z } from 'zod';
+import { MAX_AMOUNT_KOPECKS } from './limits.ts';
 import type { Language } from './primitives.ts';
 
 export const KOPECKS_PER_RUBLE = 100;
+
+export const signedKopecksSchema = z.int().min(-MAX_AMOUNT_KOPECKS).max(MAX_AMOUNT_KOPECKS);
 
 const NO_BREAK_SPACE = '\u00a0';
 export const NUMBER_SEPARATORS: Record<Language, { group: string; decimal: string }> = {
@@ -22,4 +26,9 @@ export function formatKopecks(amountKopecks: number, language: Language): string
   const integerPart = String(rubles).replace(/\B(?=(\d{3})+$)/g, group);
   const fractionPart = kopecks === 0 ? '' : decimal + String(kopecks).padStart(2, '0');
   return `${sign}${integerPart}${fractionPart}${NO_BREAK_SPACE}₽`;
+}
+
+/** Formats a change of a balance, with a plus sign for a credit. */
+export function formatSignedKopecks(amountKopecks: number, language: Language): string {
+  return (amountKopecks > 0 ? '+' : '') + formatKopecks(amountKopecks, language);
 }

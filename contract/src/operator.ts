@@ -32,9 +32,20 @@ const paymentResultSchema = z.object({
   occurredAt: instantSchema,
 });
 
-export const paymentRecordSchema = paymentResultSchema.extend({
-  status: ignoreLetterCase(paymentResultSchema.shape.status),
-});
+export const paymentRecordSchema = paymentResultSchema
+  .extend({
+    status: ignoreLetterCase(paymentResultSchema.shape.status),
+  })
+  .superRefine(({ status, amount }, context) => {
+    if (status === 'succeeded' && amount === 0) {
+      context.addIssue({
+        code: 'custom',
+        path: ['amount'],
+        message: 'must be at least 1 when status is succeeded',
+        input: amount,
+      });
+    }
+  });
 export type PaymentRecord = z.infer<typeof paymentRecordSchema>;
 
 export const paymentStateSchema = ignoreDiscriminatorCase(

@@ -2,6 +2,15 @@ import { z } from 'zod';
 import { dateSchema, monthSchema } from './primitives.ts';
 import { idParamsSchema, type Route } from './route.ts';
 
+const topItemSchema = z.object({
+  menuItemId: z.string(),
+  name: z.string(),
+  qty: z.number(),
+  /** At list price, before discounts. */
+  total: z.int(),
+});
+export type TopItem = z.infer<typeof topItemSchema>;
+
 /** Debits count as positive and refunds as negative. `days` has every date of the month, ascending. */
 const spendingSchema = z.object({
   month: monthSchema,
@@ -9,6 +18,7 @@ const spendingSchema = z.object({
   transportTotal: z.int(),
   topUpTotal: z.int(),
   days: z.array(z.object({ date: dateSchema, cafeteria: z.int(), transport: z.int() })),
+  topItems: z.array(topItemSchema),
 });
 export type Spending = z.infer<typeof spendingSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { accountKindSchema, identifierSchema, instantSchema, nameSchema } from './primitives.ts';
-import { idParamsSchema, type Route } from './route.ts';
+import { idParamsSchema, NO_CONTENT, type Route } from './route.ts';
 
 const topUpRequestSchema = z.object({
   childId: identifierSchema,
@@ -15,6 +15,14 @@ export const topUpSchema = topUpRequestSchema.extend({
   status: z.enum(['created', 'pending', 'succeeded', 'failed']),
   /** What the operator confirmed and the account received; null until then. */
   creditedAmount: z.int().nullable(),
+  creditedAt: instantSchema.nullable(),
+  /** The account's current balance; null until the top-up is credited. */
+  accountBalance: z.int().nullable(),
+  /** `declined` is the operator's answer; `expired` means that it gave none in 24 hours. */
+  failureReason: z.enum(['declined', 'expired']).nullable(),
+  isDismissed: z.boolean(),
+  /** Set when another parent created the top-up. */
+  payerMaskedPhone: z.string().nullable(),
   /** Null for anyone but the parent who created the top-up. */
   paymentUrl: z.string().nullable(),
   createdAt: instantSchema,
@@ -36,6 +44,16 @@ export const getTopUpRoute = {
   method: 'GET',
   url: '/topups/:id',
   schema: { summary: 'Read a top-up', params: idParamsSchema, response: { 200: topUpSchema } },
+} satisfies Route;
+
+export const dismissTopUpRoute = {
+  method: 'POST',
+  url: '/topups/:id/dismiss',
+  schema: {
+    summary: "Hide the caller's unfinished top-up",
+    params: idParamsSchema,
+    response: NO_CONTENT,
+  },
 } satisfies Route;
 
 export const paymentReturnRoute = {

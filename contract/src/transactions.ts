@@ -1,40 +1,41 @@
 import { z } from 'zod';
 import { ignoreDiscriminatorCase, ignoreLetterCase, optionalTextSchema } from './feed.ts';
-import { MAX_AMOUNT_KOPECKS, MAX_ITEM_QUANTITY, MAX_PURCHASE_ITEM_COUNT } from './limits.ts';
+import { MAX_AMOUNT_KOPECKS, MAX_PURCHASE_ITEM_COUNT } from './limits.ts';
+import { signedKopecksSchema } from './money.ts';
 import {
   accountKindSchema,
   cardNumberSchema,
   identifierSchema,
   instantSchema,
   monthSchema,
-  nameSchema,
   unsignedKopecksSchema,
 } from './primitives.ts';
+import { calculateItemsTotal, purchaseItemSchema } from './purchaseItems.ts';
 import { createPageSchema, cursorQuerySchema, idParamsSchema, type Route } from './route.ts';
 
-export const purchaseItemSchema = z.object({
-  menuItemId: identifierSchema,
-  name: nameSchema,
-  qty: z.int().min(1).max(MAX_ITEM_QUANTITY),
-  price: unsignedKopecksSchema,
-});
-export type PurchaseItem = z.infer<typeof purchaseItemSchema>;
+export { calculateItemsTotal };
 
-export function calculateItemsTotal(items: PurchaseItem[]): number {
-  return items.reduce((total, item) => total + item.qty * item.price, 0);
-}
-
-export const transactionTypeSchema = z.enum(['purchase', 'transit', 'topup', 'refund']);
+export const transactionTypeSchema = z.enum([
+  'purchase',
+  'transit',
+  'topup',
+  'refund',
+  'adjustment',
+]);
 
 const transactionSchema = z.object({
   id: z.string(),
   type: transactionTypeSchema,
   accountKind: accountKindSchema,
   amount: z.int(),
+  /** For an adjustment, its reason. */
   place: z.string(),
   occurredAt: instantSchema,
   items: z.array(purchaseItemSchema),
   fee: z.int().nullable(),
+  /** Set for a top-up that another parent made in the app. */
+  payerMaskedPhone: z.string().nullable(),
+  isPaidByCurrentParent: z.boolean(),
 });
 export type Transaction = z.infer<typeof transactionSchema>;
 export type TransactionType = Transaction['type'];
@@ -71,7 +72,6 @@ export const getTransactionRoute = {
 
 const purchaseItemsSchema = z
   .array(purchaseItemSchema)
-  .min(1)
   .max(MAX_PURCHASE_ITEM_COUNT)
   .superRefine((items, context) => {
     const total = calculateItemsTotal(items);
@@ -91,8 +91,27 @@ const cardRecordSchema = z.object({
   occurredAt: instantSchema,
 });
 
+const purchaseRecordSchema = cardRecordSchema
+  .extend({
+    type: z.literal('purchase'),
+    items: purchaseItemsSchema.nullish().transform((items) => items ?? []),
+    /** What was debited, after discounts and subsidies. The default is the total of `items`. */
+    amount: unsignedKopecksSchema.nullish(),
+    accountKind: ignoreLetterCase(accountKindSchema).nullish(),
+  })
+  .superRefine(({ items, amount }, context) => {
+    if (items.length === 0 && typeof amount !== 'number') {
+      context.addIssue({
+        code: 'custom',
+        path: ['items'],
+        message: 'must not be empty when amount is absent',
+        input: items,
+      });
+    }
+  });
+
 const recordUnionSchema = z.discriminatedUnion('type', [
-  cardRecordSchema.extend({ type: z.literal('purchase'), items: purchaseItemsSchema }),
+  purchaseRecordSchema,
   cardRecordSchema.extend({
     type: z.literal('transit'),
     amount: unsignedKopecksSchema,
@@ -110,8 +129,13 @@ const recordUnionSchema = z.discriminatedUnion('type', [
     refundedType: ignoreLetterCase(z.enum(['purchase', 'transit'])),
   }),
   cardRecordSchema.extend({
+    type: z.literal('adjustment'),
+    amount: signedKopecksSchema,
+    accountKind: ignoreLetterCase(accountKindSchema),
+  }),
+  cardRecordSchema.extend({
     type: z.literal('refusedPurchase'),
-    items: purchaseItemsSchema,
+    items: purchaseItemsSchema.min(1),
     reason: ignoreLetterCase(z.enum(['banned', 'insufficientFunds'])),
   }),
 ]);
@@ -123,3 +147,11 @@ export const transactionRecordSchema = ignoreDiscriminatorCase(
 );
 export type TransactionRecord = z.infer<typeof transactionRecordSchema>;
 export type RefusedPurchaseRecord = Extract<TransactionRecord, { type: 'refusedPurchase' }>;
+
+export const balanceRecordSchema = z.object({
+  childId: identifierSchema,
+  accountKind: ignoreLetterCase(accountKindSchema),
+  balance: z.int(),
+  asOf: instantSchema,
+});
+export type BalanceRecord = z.infer<typeof balanceRecordSchema>;

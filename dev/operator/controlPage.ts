@@ -4,6 +4,7 @@ import { getDatePart, getTimePart } from '@balam/contract/wallClock';
 import { formatInstant } from '@balam/server/infrastructure/schoolTime';
 import { SAMPLE_PHONE, SAMPLE_SCHOOL } from '../sample-data/children.ts';
 import { SAMPLE_MENU } from '../sample-data/menu.ts';
+import { ACTION_GROUPS } from './actionGroups.ts';
 import { buildHtml, type Html } from './html.ts';
 import type { Simulator } from './simulator.ts';
 
@@ -14,6 +15,12 @@ function renderChild(child: ChildRecord, now: string): Html {
     ({ id, name, price }) =>
       buildHtml`<option value="${id}">${name}, ${formatKopecks(price, 'en')}</option>`,
   );
+  const buttonRows = ACTION_GROUPS.map((group) => {
+    const buttons = Object.entries(group).map(
+      ([name, { label }]) => buildHtml`<button name="action" value="${name}">${label}</button>`,
+    );
+    return buildHtml`<p>${buttons}</p>`;
+  });
   return buildHtml`<section>
     <h2>${child.firstName} ${child.lastName}</h2>
     <p>Card <b>${child.cardNumber}</b>, born <b>${child.birthDate}</b></p>
@@ -21,14 +28,8 @@ function renderChild(child: ChildRecord, now: string): Html {
       <input type="hidden" name="childId" value="${child.id}">
       <input type="date" name="date" value="${getDatePart(now)}" aria-label="Date" required>
       <input type="time" name="time" value="${getTimePart(now)}" aria-label="School time" required>
-      <select name="menuItemId" aria-label="Item to buy">${menuOptions}</select><br>
-      <button name="action" value="entry">Entry</button>
-      <button name="action" value="exit">Exit</button>
-      <button name="action" value="deleteEvent">Delete the event</button>
-      <button name="action" value="withholdEntry">Withhold today's entry</button><br>
-      <button name="action" value="purchase">Purchase</button>
-      <button name="action" value="ride">Ride</button>
-      <button name="action" value="scriptedDay">Play a day</button>
+      <select name="menuItemId" aria-label="Item to buy">${menuOptions}</select>
+      ${buttonRows}
     </form>
   </section>`;
 }
@@ -52,6 +53,21 @@ function renderFeedSwitch({ heldRequests }: Simulator): Html {
   return buildHtml`<section><h2>The school's feed</h2>${form}</section>`;
 }
 
+function renderOperatorControls({ isApiDown }: Simulator): Html {
+  return buildHtml`<section>
+    <h2>The operator</h2>
+    <form method="post" action="/api-switch">
+      <button>${isApiDown ? 'Bring the API up' : 'Take the API down'}</button>
+    </form>
+    <form method="post" action="/payment-endings">
+      Unfinished payments:
+      <button name="ending" value="decline">Decline</button>
+      <button name="ending" value="succeedLate">Pay late</button>
+      <button name="ending" value="expire">Expire</button>
+    </form>
+  </section>`;
+}
+
 function renderBookings({ unansweredBookings }: Simulator): Html {
   const forms = [...unansweredBookings].map(
     ([id, { childId, slotId }]) => buildHtml`<form method="post" action="/booking-answers">
@@ -68,6 +84,7 @@ export function renderControlPage(simulator: Simulator): Html {
   const now = formatInstant(simulator.clock.getNow(), SAMPLE_SCHOOL.timeZone);
   return buildHtml`${renderSmsMessages(simulator)}
     ${renderFeedSwitch(simulator)}
+    ${renderOperatorControls(simulator)}
     ${simulator.children.map((child) => renderChild(child, now))}
     ${renderBookings(simulator)}`;
 }

@@ -1,7 +1,8 @@
 import getPort from 'get-port';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { buildInstant, TODAY } from '../../tests/support/records.ts';
 import { it as baseIt } from '../../tests/support/server/fixtures.ts';
+import { postTopUp } from '../../tests/support/server/topUps.ts';
 import { LOOPBACK_HOST } from '../httpApps.ts';
 import { SAMPLE_CHILDREN, SAMPLE_SCHOOL } from '../sample-data/children.ts';
 import { sendPastHeartbeats, sendSampleChild } from '../sample-data/sendSampleData.ts';
@@ -19,19 +20,27 @@ const it = baseIt.extend('stack', async ({ server: { database, clock } }, { onCl
   const stack = await startStack({ database, clock, ports, publicHost: LOOPBACK_HOST });
   onCleanup(stack.stop);
   await stack.simulator.postFeed('schools', [SAMPLE_SCHOOL]);
-  await sendSampleChild(stack.simulator, SAMPLE_CHILD, { weekCount: 1 });
+  await sendSampleChild(stack.simulator, { ...SAMPLE_CHILD }, { weekCount: 1 });
   return stack;
 });
 
-async function submitForm({ urls }, path, fields) {
+function postForm({ urls }, path, fields) {
   const body = new URLSearchParams({
     childId: SAMPLE_CHILD.id,
     date: TODAY,
     time: '14:59',
-    menuItemId: '',
+    menuItemId: 'm17',
     ...fields,
   });
-  expect((await fetch(urls.simulator + path, { method: 'POST', body })).status).toBe(200);
+  return fetch(urls.simulator + path, { method: 'POST', body });
+}
+
+async function submitForm(stack, path, fields) {
+  expect((await postForm(stack, path, fields)).status).toBe(200);
+}
+
+async function pressButtons(stack, actions) {
+  for (const action of actions) await submitForm(stack, '/events', { action });
 }
 
 async function linkSampleChild(server) {
@@ -95,4 +104,63 @@ it('has an early, a missed and a late day in the sample data', async ({ server, 
     { status: 'missed' },
     { lateMinutes: expect.any(Number) },
   ]);
+});
+
+it.for([
+  [['subsidisedPurchase', 'halfPortion', 'refund'], 0],
+  [['refusal', 'importHistory', 'importHistory', 'checkWallet'], 0],
+  [['doublePurchase', 'adjustWallet', 'checkWallet'], -9500],
+  [['reuseCard', 'purchase', 'restoreCard', 'changeSchool', 'purchase', 'removeDish'], -19_000],
+])('changes the wallet after %j by %i', async ([actions, expectedChange], { server, stack }) => {
+  const parent = await linkSampleChild(server);
+  const { wallet } = (await getListedChild(parent)).balances;
+
+  await pressButtons(stack, actions);
+
+  expect((await getListedChild(parent)).balances.wallet).toBe(wallet + expectedChange);
+});
+
+it('shows the conflict of a wallet that differs', async ({ stack }) => {
+  await pressButtons(stack, ['doublePurchase']);
+
+  const response = await postForm(stack, '/events', { action: 'checkWallet' });
+
+  expect(await response.text()).toContain('balance must equal');
+});
+
+it('rides down to a transport alert', async ({ server, stack }) => {
+  const parent = await linkSampleChild(server);
+
+  await pressButtons(stack, ['lowFareRide']);
+
+  expect(await parent.listNotificationTexts('lowBalance')).toEqual([
+    expect.stringContaining('60 ₽'),
+  ]);
+});
+
+it.for([
+  ['decline', { status: 'failed', failureReason: 'declined' }],
+  ['expire', { status: 'failed', failureReason: 'expired' }],
+  ['succeedLate', { status: 'succeeded' }],
+])('ends an unfinished payment with %s as %j', async ([ending, expected], { server, stack }) => {
+  const parent = await linkSampleChild(server);
+  server.operatorGateway.createPayment.mockImplementation(
+    stack.context.operatorGateway.createPayment,
+  );
+  const { body: topUp } = await postTopUp(parent, { childId: SAMPLE_CHILD.id });
+
+  await submitForm(stack, '/payment-endings', { ending });
+
+  await vi.waitFor(
+    async () => expect(await parent.getBody(`/topups/${topUp.id}`)).toMatchObject(expected),
+    { timeout: 10_000 },
+  );
+});
+
+it('fails calls while the API is down', async ({ stack }) => {
+  await submitForm(stack, '/api-switch');
+
+  await expect(stack.context.operatorGateway.getPayment('top-up-1')).rejects.toThrow(
+    'OPERATOR_UNAVAILABLE',
+  );
 });

@@ -4,29 +4,17 @@ import type { ServerContext } from '@balam/server/infrastructure/context';
 import type { HttpApp } from '@balam/server/infrastructure/http/app';
 import { z } from 'zod';
 import { buildSchoolInstant } from '../sample-data/calendar.ts';
+import { ACTION_GROUPS } from './actionGroups.ts';
 import { renderControlPage } from './controlPage.ts';
-import { sendPage } from './html.ts';
-import { withholdEntry } from './missedEntry.ts';
+import { buildHtml, sendPage } from './html.ts';
 import { resumeSchoolFeed, stopSchoolFeed } from './schoolFeed.ts';
-import { playScriptedDay } from './scriptedDay.ts';
 import type { Simulator } from './simulator.ts';
-import {
-  deleteAttendanceEvents,
-  sendAttendanceEvent,
-  sendPurchase,
-  sendRide,
-} from './terminals.ts';
+import { endUnfinishedPayments, paymentEndingSchema } from './unfinishedPayments.ts';
+
+const ACTIONS = new Map(ACTION_GROUPS.flatMap((group) => Object.entries(group)));
 
 const eventFormSchema = z.object({
-  action: z.enum([
-    'entry',
-    'exit',
-    'deleteEvent',
-    'withholdEntry',
-    'purchase',
-    'ride',
-    'scriptedDay',
-  ]),
+  action: z.string(),
   childId: z.string(),
   date: dateSchema,
   time: timeSchema,
@@ -47,19 +35,32 @@ export function registerControlRoutes(
     const child = simulator.children.find(({ id }) => id === body.childId);
     if (!child) return reply.code(404).send(`childId ${body.childId} is not a known child`);
 
+    const action = ACTIONS.get(body.action);
+    if (!action) return reply.code(404).send(`action ${body.action} is not a known action`);
+
     const tap = { child, instant: buildSchoolInstant(body.date, body.time) };
-    const actions: Record<typeof body.action, () => Promise<void>> = {
-      entry: () => sendAttendanceEvent(simulator, tap, 'in'),
-      exit: () => sendAttendanceEvent(simulator, tap, 'out'),
-      deleteEvent: () => deleteAttendanceEvents(simulator, tap),
-      withholdEntry: () => withholdEntry(simulator, context.database, child),
-      purchase: () => sendPurchase(simulator, tap, [body.menuItemId]),
-      ride: () => sendRide(simulator, tap),
-      scriptedDay: () => playScriptedDay(simulator, context, tap),
-    };
-    await actions[body.action]();
+    try {
+      await action.run({ simulator, context, tap, menuItemId: body.menuItemId });
+    } catch (error) {
+      const content = buildHtml`<p>${String(error)}</p><p><a href="/">Back</a></p>`;
+      return sendPage(reply.code(409), action.label, content);
+    }
     return reply.redirect('/', 303);
   });
+
+  app.post('/api-switch', (_request, reply) => {
+    simulator.isApiDown = !simulator.isApiDown;
+    return reply.redirect('/', 303);
+  });
+
+  app.post(
+    '/payment-endings',
+    { schema: { body: z.object({ ending: paymentEndingSchema }) } },
+    async ({ body }, reply) => {
+      await endUnfinishedPayments(simulator, context.database, body.ending);
+      return reply.redirect('/', 303);
+    },
+  );
 
   app.post('/feed/stop', async (_request, reply) => {
     await stopSchoolFeed(simulator, context.database);

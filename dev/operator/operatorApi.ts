@@ -9,6 +9,7 @@ import type { Simulator } from './simulator.ts';
 export function registerOperatorApi(app: HttpApp, simulator: Simulator, token: string): void {
   app.addHook('onRequest', async (request, reply) => {
     if (request.headers.authorization !== `Bearer ${token}`) await reply.code(401).send();
+    else if (simulator.isApiDown) await reply.code(503).send();
   });
 
   app.post('/cards/verify', { schema: { body: cardCredentialsSchema } }, ({ body }, reply) => {

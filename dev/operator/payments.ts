@@ -40,8 +40,10 @@ export function registerPaymentApi(app: HttpApp, simulator: Simulator): void {
     },
   );
 
-  app.get('/payments/:id', { schema: { params: idParamsSchema } }, ({ params }) =>
-    getPaymentState(simulator, params.id),
+  app.get('/payments/:id', { schema: { params: idParamsSchema } }, ({ params }, reply) =>
+    payments.get(params.id)?.isLost
+      ? reply.code(404).send()
+      : getPaymentState(simulator, params.id),
   );
 }
 

@@ -2,13 +2,19 @@ import type { LoanRecord } from '@balam/contract/library';
 import { getDatePart, shiftDate } from '@balam/contract/wallClock';
 import type { ServerContext } from '@balam/server/infrastructure/context';
 import { getLocalDate } from '@balam/server/infrastructure/schoolTime';
-import { getWalletBalance } from '@balam/server/modules/ledger/queries';
+import { getBalance } from '@balam/server/modules/ledger/accountQueries';
 import { sendLibraryReminders } from '@balam/server/modules/library/reminders';
 import { delay } from 'es-toolkit';
 import { SAMPLE_SCHOOL } from '../sample-data/children.ts';
 import { CANTEEN } from '../sample-data/schoolDays.ts';
 import type { Simulator } from './simulator.ts';
-import { sendAttendanceEvent, sendPurchase, type CardTap } from './terminals.ts';
+import {
+  listPurchaseItems,
+  sendAttendanceEvent,
+  sendPurchase,
+  sendTransaction,
+  type CardTap,
+} from './terminals.ts';
 
 const STEP_INTERVAL_MS = 2000;
 const LOW_BALANCE_KOPECKS = 5000;
@@ -19,20 +25,14 @@ export async function playScriptedDay(
   context: ServerContext,
   tap: CardTap,
 ): Promise<void> {
-  const { id: childId, cardNumber } = tap.child;
-
-  function postTransaction(fields: object): Promise<void> {
-    return simulator.postFeed('transactions', [
-      { id: crypto.randomUUID(), cardNumber, occurredAt: tap.instant, ...fields },
-    ]);
-  }
+  const childId = tap.child.id;
 
   async function spendToLowBalance(): Promise<void> {
     const price = Math.max(
-      (await getWalletBalance(context.database, childId)) - LOW_BALANCE_KOPECKS,
+      (await getBalance(context.database, childId, 'wallet')) - LOW_BALANCE_KOPECKS,
       0,
     );
-    await postTransaction({
+    await sendTransaction(simulator, tap, {
       type: 'purchase',
       place: CANTEEN,
       items: [{ menuItemId: 'breakfasts', name: 'Абонемент на завтраки', qty: 1, price }],
@@ -56,11 +56,11 @@ export async function playScriptedDay(
 
   const steps: (() => Promise<void>)[] = [
     () => sendAttendanceEvent(simulator, tap, 'in'),
-    () => sendPurchase(simulator, tap, ['m17', 'm21']),
+    () => sendPurchase(simulator, tap, listPurchaseItems(['m17', 'm21'])),
     spendToLowBalance,
     remindAboutBook,
     () =>
-      postTransaction({
+      sendTransaction(simulator, tap, {
         type: 'topup',
         place: 'Онлайн-банк',
         accountKind: 'wallet',

@@ -13,6 +13,13 @@ export interface SmsMessage {
   text: string;
 }
 
+interface Payment extends PaymentRequest {
+  expiresAt: Date;
+  result?: PaymentRecord;
+  /** While set, the operator answers 404 about it. */
+  isLost?: boolean;
+}
+
 /** The in-memory state of the simulated operator and SMS gateway. */
 export interface Simulator {
   clock: Clock;
@@ -23,8 +30,14 @@ export interface Simulator {
   smsMessages: SmsMessage[];
   /** The address of the payment page and the images, as a phone reaches it. */
   publicUrl: string;
-  payments: Map<string, PaymentRequest & { expiresAt: Date; result?: PaymentRecord }>;
+  payments: Map<string, Payment>;
   banLists: Map<string, BanList>;
+  /** While set, the operator's API answers 503. */
+  isApiDown: boolean;
+  /** Each child's previous card number. */
+  replacedCards: Map<string, string>;
+  /** The kopecks that each child's wallet lacks on the server, compared with the operator's books. */
+  walletDifferences: Map<string, number>;
   unansweredBookings: Map<string, BookingRequest>;
 }
 
@@ -38,6 +51,9 @@ export function createSimulator(
     smsMessages: [],
     payments: new Map(),
     banLists: new Map(),
+    isApiDown: false,
+    replacedCards: new Map(),
+    walletDifferences: new Map(),
     unansweredBookings: new Map(),
   };
 }

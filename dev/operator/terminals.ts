@@ -1,6 +1,6 @@
 import type { AttendanceRecord, Direction } from '@balam/contract/attendance';
 import type { ChildRecord } from '@balam/contract/children';
-import type { TransactionRecord } from '@balam/contract/transactions';
+import type { PurchaseItem } from '@balam/contract/purchaseItems';
 import { buildPurchaseItem, SAMPLE_MENU } from '../sample-data/menu.ts';
 import { BUS_RIDE, CANTEEN, MAIN_GATE } from '../sample-data/schoolDays.ts';
 import { postSchoolRecords } from './schoolFeed.ts';
@@ -41,37 +41,41 @@ export function deleteAttendanceEvents(
   return postSchoolRecords(simulator, 'attendance', records);
 }
 
-export async function sendRide(
-  { postFeed }: Simulator,
-  { child, instant }: CardTap,
-): Promise<void> {
-  const record: TransactionRecord = {
-    ...BUS_RIDE,
-    id: crypto.randomUUID(),
-    cardNumber: child.cardNumber,
-    occurredAt: instant,
-  };
-  await postFeed('transactions', [record]);
+export function buildTransactionRecord({ child, instant }: CardTap, fields: object): object {
+  return { id: crypto.randomUUID(), cardNumber: child.cardNumber, occurredAt: instant, ...fields };
 }
 
-export async function sendPurchase(
-  simulator: Simulator,
-  { child, instant }: CardTap,
-  menuItemIds: string[],
+export function listPurchaseItems(menuItemIds: string[]): PurchaseItem[] {
+  return SAMPLE_MENU.filter(({ id }) => menuItemIds.includes(id)).map(buildPurchaseItem);
+}
+
+export function sendTransaction(
+  { postFeed }: Simulator,
+  tap: CardTap,
+  fields: object,
 ): Promise<void> {
-  const items = SAMPLE_MENU.filter(({ id }) => menuItemIds.includes(id)).map(buildPurchaseItem);
-  const purchase = {
-    id: crypto.randomUUID(),
-    cardNumber: child.cardNumber,
-    place: CANTEEN,
-    occurredAt: instant,
-    items,
-  };
-  const hasBannedItem = simulator.banLists
-    .get(child.id)
-    ?.menuItemIds.some((id) => menuItemIds.includes(id));
-  const record: TransactionRecord = hasBannedItem
-    ? { ...purchase, type: 'refusedPurchase', reason: 'banned' }
-    : { ...purchase, type: 'purchase' };
-  await postSchoolRecords(simulator, 'transactions', [record]);
+  return postFeed('transactions', [buildTransactionRecord(tap, fields)]);
+}
+
+export function sendRide(simulator: Simulator, tap: CardTap): Promise<void> {
+  return sendTransaction(simulator, tap, BUS_RIDE);
+}
+
+export function sendTillRecord(simulator: Simulator, tap: CardTap, fields: object): Promise<void> {
+  const record = buildTransactionRecord(tap, { place: CANTEEN, ...fields });
+  return postSchoolRecords(simulator, 'transactions', [record]);
+}
+
+/** Sends a refusal instead when one of `items` is banned. */
+export function sendPurchase(
+  simulator: Simulator,
+  tap: CardTap,
+  items: PurchaseItem[],
+  amount?: number,
+): Promise<void> {
+  const bannedIds = simulator.banLists.get(tap.child.id)?.menuItemIds ?? [];
+  const fields = items.some(({ menuItemId }) => bannedIds.includes(menuItemId))
+    ? { type: 'refusedPurchase', reason: 'banned' }
+    : { type: 'purchase', amount };
+  return sendTillRecord(simulator, tap, { ...fields, items });
 }

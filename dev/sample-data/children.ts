@@ -8,6 +8,13 @@ export const SAMPLE_SCHOOL: SchoolRecord = {
   timeZone: 'Europe/Moscow',
 };
 
+/** The school to which the simulator transfers a child. */
+export const SECOND_SAMPLE_SCHOOL: SchoolRecord = {
+  ...SAMPLE_SCHOOL,
+  id: 'sample-school-2',
+  name: 'Лицей № 2',
+};
+
 const COMMON_FIELDS = {
   schoolId: SAMPLE_SCHOOL.id,
   openingBalances: { wallet: 30_000, transport: 25_000 },

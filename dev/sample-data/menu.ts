@@ -1,4 +1,5 @@
-import type { PurchaseItem } from '@balam/contract/transactions';
+import type { MenuItemRecord } from '@balam/contract/foodBans';
+import type { PurchaseItem } from '@balam/contract/purchaseItems';
 
 export interface SampleMenuItem {
   id: string;
@@ -23,4 +24,8 @@ export const SAMPLE_MENU: SampleMenuItem[] = [
 
 export function buildPurchaseItem({ id, name, price }: SampleMenuItem): PurchaseItem {
   return { menuItemId: id, name, qty: 1, price };
+}
+
+export function buildMenuRecord(item: SampleMenuItem, schoolId: string): MenuItemRecord {
+  return { ...item, schoolId, active: true };
 }

@@ -1,7 +1,8 @@
 import type { AttendanceRecord, Direction } from '@balam/contract/attendance';
 import type { ChildRecord } from '@balam/contract/children';
 import { accountKindSchema } from '@balam/contract/primitives';
-import { calculateItemsTotal, type TransactionRecord } from '@balam/contract/transactions';
+import { calculateItemsTotal } from '@balam/contract/purchaseItems';
+import type { TransactionRecord } from '@balam/contract/transactions';
 import { addMinutes, getISODay, getISOWeek, parseISO } from 'date-fns';
 import { sumBy } from 'es-toolkit';
 import { createRandom } from '../random.ts';

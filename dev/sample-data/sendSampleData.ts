@@ -7,7 +7,7 @@ import { SAMPLE_CHILDREN, SAMPLE_SCHOOL } from './children.ts';
 import { buildClassmateEntry, generateClassmates } from './classmates.ts';
 import { generateSlots, SAMPLE_CLUBS } from './clubs.ts';
 import { generateDiaryDay, generateLoans } from './diary.ts';
-import { SAMPLE_MENU } from './menu.ts';
+import { buildMenuRecord, SAMPLE_MENU } from './menu.ts';
 import { generateSchoolWeek } from './schoolDays.ts';
 import { generateStories } from './stories.ts';
 
@@ -73,11 +73,7 @@ export async function sendSampleData(simulator: Simulator): Promise<void> {
 
   await sendStreams(simulator, {
     schools: [SAMPLE_SCHOOL],
-    'menu-items': SAMPLE_MENU.map((item) => ({
-      ...item,
-      schoolId: SAMPLE_SCHOOL.id,
-      active: true,
-    })),
+    'menu-items': SAMPLE_MENU.map((item) => buildMenuRecord(item, SAMPLE_SCHOOL.id)),
     clubs: SAMPLE_CLUBS,
     'club-slots': generateSlots(today),
     stories: generateStories(simulator.publicUrl),

@@ -12,11 +12,12 @@ const JSON_HEADERS = { 'content-type': 'application/json' };
 
 const VALID_RECORDS = {
   schools: records.SCHOOL,
-  children: CHILD,
+  children: { ...CHILD, openingBalancesAt: NOW, cardIssuedAt: NOW, leftAt: TODAY },
   'link-revocations': { childId: CHILD.id, phone: OTHER_PHONE },
   heartbeats: records.buildHeartbeatRecord('14:00'),
   attendance: records.buildAttendanceRecord('in', '07:58'),
-  transactions: records.buildPurchaseRecord(),
+  transactions: records.buildPurchaseRecord({ amount: 4750, accountKind: 'wallet' }),
+  balances: records.buildBalanceRecord(50_000),
   payments: { topUpId: 'top-up-1', status: 'succeeded', amount: 1, occurredAt: NOW },
   'menu-items': records.MENU_ITEM,
   grades: { ...records.GRADE, deleted: false },

@@ -115,6 +115,28 @@ export function buildRefundRecord(overrides = {}) {
   });
 }
 
+export function buildAdjustmentRecord(overrides = {}) {
+  return buildTopUpRecord({
+    type: 'adjustment',
+    place: 'Debited twice',
+    occurredAt: buildInstant('14:00'),
+    amount: 9500,
+    ...overrides,
+  });
+}
+
+export function buildRefusalRecord(overrides = {}) {
+  return buildPurchaseRecord({
+    type: 'refusedPurchase',
+    reason: 'insufficientFunds',
+    ...overrides,
+  });
+}
+
+export function buildBalanceRecord(balance, overrides = {}) {
+  return { childId: CHILD.id, accountKind: 'wallet', balance, asOf: NOW, ...overrides };
+}
+
 export const PUSH = {
   token: 'token-1',
   title: 'Balam',

@@ -82,3 +82,9 @@ it.for([
 
   expect(await gateway.sendBooking('booking-1', BOOKING)).toBe(expectedAnswer);
 });
+
+it('resolves with null for a payment that the operator does not know', async () => {
+  const { gateway } = await connectGateway({ status: 404 });
+
+  expect(await gateway.getPayment('top-up-1')).toBeNull();
+});

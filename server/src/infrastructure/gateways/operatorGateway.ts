@@ -22,7 +22,8 @@ export interface OperatorGateway {
   /** Resolves with the child's id, or null when the card number or birth date is wrong. */
   verifyCard: (credentials: CardCredentials) => Promise<string | null>;
   createPayment: (topUpId: string, payment: PaymentRequest) => Promise<CreatedPayment>;
-  getPayment: (topUpId: string) => Promise<PaymentState>;
+  /** Resolves with null when the operator does not know the payment. */
+  getPayment: (topUpId: string) => Promise<PaymentState | null>;
   sendBans: (childId: string, banList: BanList) => Promise<void>;
   sendBooking: (bookingId: string, booking: BookingRequest) => Promise<BookingAnswer>;
 }
@@ -86,10 +87,11 @@ export function createOperatorGateway(
         parseBody: (text) => createdPaymentSchema.parse(JSON.parse(text)),
       }),
     getPayment: (topUpId) =>
-      callOperator({
+      callOperator<PaymentState | null>({
         method: 'GET',
         path: `/payments/${encodeURIComponent(topUpId)}`,
         parseBody: (text) => parsePaymentState(text, topUpId),
+        resultsByStatus: { 404: null },
       }),
     sendBans: (childId, banList) =>
       callOperator({

@@ -11,6 +11,7 @@ export interface LinkedChild {
   cardNumber: string;
   birthDate: string;
   schoolId: string;
+  leftAt: string | null;
   timeZone: string;
   syncedThrough: Date | null;
 }
@@ -32,7 +33,8 @@ export async function requireLinkedChild(
     .selectFrom('parentChildren')
     .innerJoin('children', 'children.id', 'parentChildren.childId')
     .innerJoin('schools', 'schools.id', 'children.schoolId')
-    .select(['children.id', 'cardNumber', 'birthDate', 'schoolId', 'timeZone', 'syncedThrough'])
+    .select(['children.id', 'cardNumber', 'birthDate', 'schoolId', 'leftAt'])
+    .select(['timeZone', 'syncedThrough'])
     .where('childId', '=', childId)
     .where('parentId', '=', parentId)
     .executeTakeFirst();

@@ -1,19 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
 import { childRecordSchema, type ChildRecord } from '@balam/contract/children';
-import { accountKindSchema } from '@balam/contract/primitives';
+import { sortBy } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 import { insertRows, upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import {
-  rejectConflict,
   rejectUnknownReference,
   type FeedBatch,
   type FeedStream,
   type RecordOutcome,
 } from '../../infrastructure/feed/stream.ts';
 import { findKnownIds } from '../../infrastructure/feed/upsertQueries.ts';
-import { findCardOwners } from './cardQueries.ts';
-import { lockChildren } from './locking.ts';
+import { buildCardAssignment, checkCardAssignment } from './cardAssignment.ts';
+import { lockCardHolders, type CardAssignment } from './cards.ts';
+import {
+  buildAccountRows,
+  checkOpeningBalancesAt,
+  findFirstTransactionTimes,
+} from './openingBalances.ts';
 import { findChildren, saveFormerTimeZones } from './queries.ts';
 
 const MUTABLE_COLUMNS = [
@@ -24,37 +28,33 @@ const MUTABLE_COLUMNS = [
   'schoolId',
   'className',
   'leftAt',
+  'openingBalancesAt',
 ] satisfies (keyof Tables['children'])[];
 
 function buildChildRow(
-  { openingBalances, leftAt = null, ...fields }: ChildRecord,
-  storedChild?: Tables['children'],
+  { openingBalances, openingBalancesAt, cardIssuedAt, leftAt = null, ...fields }: ChildRecord,
+  storedOpeningAt: Date | null,
 ): Tables['children'] {
-  return { ...fields, leftAt, openingBalancesAt: storedChild?.openingBalancesAt ?? null };
-}
-
-function buildAccountRows({ id, openingBalances }: ChildRecord, now: Date): Tables['accounts'][] {
-  return accountKindSchema.options.map((kind) => ({
-    childId: id,
-    kind,
-    openingBalance: openingBalances[kind],
-    balance: openingBalances[kind],
-    updatedAt: now,
-  }));
+  return {
+    ...fields,
+    leftAt,
+    openingBalancesAt: openingBalancesAt ? new Date(openingBalancesAt) : storedOpeningAt,
+  };
 }
 
 async function ingestChildren(
   records: ChildRecord[],
   { transaction, now }: FeedBatch,
 ): Promise<RecordOutcome[]> {
-  const storedIds = await lockChildren(
-    transaction,
-    records.map((record) => record.id),
-  );
-  const children = await findChildren(transaction, [...storedIds]);
-  const cardOwners = await findCardOwners(
+  const { lockedChildIds, assignmentsByCard } = await lockCardHolders(
     transaction,
     records.map((record) => record.cardNumber),
+    records.map((record) => record.id),
+  );
+  const children = await findChildren(transaction, [...lockedChildIds]);
+  const firstTransactionTimes = await findFirstTransactionTimes(
+    transaction,
+    records.filter((record) => record.openingBalancesAt).map((record) => record.id),
   );
   const schoolIds = await findKnownIds(
     transaction,
@@ -65,30 +65,28 @@ async function ingestChildren(
   const newChildren: Tables['children'][] = [];
   const changedChildren: Tables['children'][] = [];
   const movedChildIds: string[] = [];
-  const newCards: Insertable<Tables['cards']>[] = [];
-  const newAccounts: Tables['accounts'][] = [];
+  const newAssignments: CardAssignment[] = [];
+  const newAccounts: Insertable<Tables['accounts']>[] = [];
 
   const outcomes = records.map((record): RecordOutcome => {
+    if (!schoolIds.has(record.schoolId)) return rejectUnknownReference('schoolId', record.schoolId);
+
     const storedChild = children.get(record.id);
-    const child = buildChildRow(record, storedChild);
-    if (!schoolIds.has(child.schoolId)) return rejectUnknownReference('schoolId', child.schoolId);
+    const storedOpeningAt = storedChild?.openingBalancesAt ?? null;
+    const assignments = assignmentsByCard.get(record.cardNumber) ?? [];
+    const rejection =
+      checkCardAssignment(record, assignments, children, now) ??
+      checkOpeningBalancesAt(record, storedOpeningAt, firstTransactionTimes.get(record.id), now);
+    if (rejection) return rejection;
 
-    const cardOwnerId = cardOwners.get(child.cardNumber);
-    if (cardOwnerId === undefined) {
-      cardOwners.set(child.cardNumber, child.id);
-      newCards.push({ cardNumber: child.cardNumber, childId: child.id });
-    } else if (cardOwnerId !== child.id) {
-      return rejectConflict({
-        field: 'cardNumber',
-        requirement: 'must not belong to another child',
-        value: child.cardNumber,
-      });
-    } else if (storedChild) {
-      // A replaced card never becomes current again.
-      child.cardNumber = storedChild.cardNumber;
+    const child = buildChildRow(record, storedOpeningAt);
+    const assignment = buildCardAssignment(record, assignments, now);
+    if (!assignment && isDeepStrictEqual(child, storedChild)) return 'duplicate';
+
+    if (assignment) {
+      newAssignments.push(assignment);
+      assignmentsByCard.set(child.cardNumber, sortBy([...assignments, assignment], ['issuedAt']));
     }
-    if (isDeepStrictEqual(child, storedChild)) return 'duplicate';
-
     children.set(child.id, child);
     if (storedChild) {
       changedChildren.push(child);
@@ -108,7 +106,7 @@ async function ingestChildren(
   );
   await saveFormerTimeZones(transaction, movedChildIds);
   await upsertRows(transaction, 'children', changedChildren, MUTABLE_COLUMNS);
-  await insertRows(transaction, 'cards', newCards);
+  await insertRows(transaction, 'cards', newAssignments);
   await insertRows(transaction, 'accounts', newAccounts);
   return outcomes;
 }

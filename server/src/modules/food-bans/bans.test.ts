@@ -5,7 +5,9 @@ import {
   CHILD,
   MENU_ITEM,
   NOW,
+  OTHER_CHILD,
   SCHOOL,
+  UNRELATED_SCHOOL,
 } from '../../../../tests/support/records.ts';
 import { CHILD_URL, it as baseIt } from '../../../../tests/support/server/fixtures.ts';
 
@@ -125,4 +127,83 @@ it('shows the latest refusal that the ban caused', async ({ server, parent }) =>
   );
 
   expect(await listMenu(parent)).toMatchObject([{ ban: { lastRefusedAt: buildInstant('12:30') } }]);
+});
+
+it('lists a dish of two schools once, at the price of the own school', async ({
+  server,
+  parent,
+}) => {
+  await parent.put(BAN_URL);
+
+  await server.postFeed('menu-items', { ...MENU_ITEM, schoolId: UNRELATED_SCHOOL.id, price: 1 });
+
+  expect(await listMenu(parent)).toMatchObject([{ price: 9500 }]);
+});
+
+it.for([
+  ['has', 'm17', { price: 1, active: true, ban: { appliesAtSchool: true } }],
+  ['lacks', 'm18', { name: MENU_ITEM.name, active: false, ban: { appliesAtSchool: false } }],
+])(
+  'says whether a ban applies at a new school that %s the dish',
+  async ([, id, expectedItem], { server, parent }) => {
+    await parent.put(BAN_URL);
+    await server.postFeed('schools', { ...SCHOOL, id: 'school-2' });
+    await server.postFeed('menu-items', [
+      { ...MENU_ITEM, schoolId: UNRELATED_SCHOOL.id },
+      { ...MENU_ITEM, schoolId: 'school-2', id, price: 1 },
+    ]);
+
+    await server.postFeed('children', { ...CHILD, schoolId: 'school-2' });
+
+    expect((await listMenu(parent)).filter(({ ban }) => ban)).toMatchObject([expectedItem]);
+  },
+);
+
+it.for([
+  ['is down', true, () => Promise.reject(new Error('Operator is down'))],
+  ['acknowledges it', false, async () => {}],
+])(
+  'reports an unban while the operator %s as pending: %s',
+  async ([, isUnbanPending, sendBans], { server, parent }) => {
+    server.operatorGateway.sendBans.mockImplementation(sendBans);
+    await parent.put(BAN_URL);
+
+    await parent.delete(BAN_URL);
+    await server.deliverDueRows();
+
+    expect(await listMenu(parent)).toMatchObject([{ ban: null, isUnbanPending }]);
+  },
+);
+
+it('keeps an unban pending when the operator acknowledges an earlier list', async ({
+  server,
+  parent,
+}) => {
+  await parent.put(BAN_URL);
+  server.operatorGateway.sendBans.mockImplementationOnce(() => parent.delete(BAN_URL));
+
+  await server.deliverDueRows();
+
+  expect(await listMenu(parent)).toMatchObject([{ isUnbanPending: true }]);
+});
+
+it('cancels the pending unban of only the child and dish that are banned again', async ({
+  server,
+  parent,
+}) => {
+  await server.postFeed('menu-items', { ...MENU_ITEM, id: 'm18', name: 'Soup' });
+  await parent.post('/children', OTHER_CHILD);
+  const otherChildUrl = `/children/${OTHER_CHILD.id}`;
+  for (const url of [BAN_URL, `${CHILD_URL}/bans/m18`, `${otherChildUrl}/bans/m17`]) {
+    await parent.put(url);
+    await parent.delete(url);
+  }
+
+  await parent.put(BAN_URL);
+
+  expect(await listMenu(parent)).toMatchObject([
+    { isUnbanPending: false },
+    { isUnbanPending: true },
+  ]);
+  expect((await parent.getBody(`${otherChildUrl}/menu`)).items[0].isUnbanPending).toBe(true);
 });

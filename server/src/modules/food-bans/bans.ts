@@ -1,25 +1,14 @@
-import type { Ban, MenuItem } from '@balam/contract/foodBans';
 import type { ServerContext } from '../../infrastructure/context.ts';
-import { insertRows, upsertRows } from '../../infrastructure/database/bulkWrite.ts';
-import type { Database } from '../../infrastructure/database/connection.ts';
+import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import { runTransaction } from '../../infrastructure/database/transaction.ts';
 import { ApiError, NOT_FOUND, type ErrorDefinition } from '../../infrastructure/http/errors.ts';
 import {
   enqueueOperatorCall,
   type OperatorCall,
 } from '../../infrastructure/outbox/operatorOutbox.ts';
-import { formatInstant } from '../../infrastructure/schoolTime.ts';
 import type { LinkedChild } from '../children/access.ts';
 import { lockChildren } from '../children/locking.ts';
-import {
-  deleteBan,
-  findMenuItem,
-  getBanList,
-  listBans,
-  listMenuItems,
-  markBanListSynced,
-  type BanRow,
-} from './queries.ts';
+import { findMenuItem, getBanList, insertBan, markBanListSynced, removeBan } from './queries.ts';
 
 const MENU_ITEM_INACTIVE: ErrorDefinition = {
   statusCode: 422,
@@ -36,38 +25,6 @@ interface BanChange {
   parentId: number;
   menuItemId: string;
   isBanned: boolean;
-}
-
-function buildBan(row: BanRow, parentId: number, timeZone: string): Ban {
-  return {
-    isSynced: row.listVersion <= row.syncedVersion,
-    isCreatedByCurrentParent: row.createdBy === parentId,
-    createdAt: formatInstant(row.createdAt, timeZone),
-    lastRefusedAt: row.lastRefusedAt && formatInstant(row.lastRefusedAt, timeZone),
-  };
-}
-
-export async function listMenu(
-  database: Database,
-  child: LinkedChild,
-  parentId: number,
-): Promise<MenuItem[]> {
-  const banRows = await listBans(database, child.id);
-  const items = await listMenuItems(
-    database,
-    child.schoolId,
-    banRows.map((row) => row.menuItemId),
-  );
-  const bansByItemId = new Map(
-    banRows.map((row) => [row.menuItemId, buildBan(row, parentId, child.timeZone)]),
-  );
-  return items
-    .map((item) => ({
-      ...item,
-      active: Boolean(item.active),
-      ban: bansByItemId.get(item.id) ?? null,
-    }))
-    .filter((item) => item.active || item.ban);
 }
 
 export function setBan(
@@ -90,11 +47,15 @@ export function setBan(
     await upsertRows(transaction, 'banLists', [{ childId, version }], ['version']);
     await enqueueOperatorCall(transaction, 'bans', childId, now);
     if (isBanned) {
-      await insertRows(transaction, 'foodBans', [
-        { childId, menuItemId, listVersion: version, createdBy: parentId, createdAt: now },
-      ]);
+      await insertBan(transaction, {
+        childId,
+        menuItemId,
+        listVersion: version,
+        createdBy: parentId,
+        createdAt: now,
+      });
     } else {
-      await deleteBan(transaction, childId, menuItemId);
+      await removeBan(transaction, { childId, menuItemId, listVersion: version });
     }
   });
 }

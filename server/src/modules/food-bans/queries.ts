@@ -1,25 +1,43 @@
 import type { BanList } from '@balam/contract/operator';
-import type { Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
+import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
-type MenuItemRow = Selectable<Tables['menuItems']>;
+export type MenuItemRow = Selectable<Tables['menuItems']>;
 export type BanRow = Tables['foodBans'] & { syncedVersion: number };
 
-/** A banned item of the child's previous school is listed too, so that its ban can be removed. */
-export function listMenuItems(
-  database: Database,
-  schoolId: string,
-  bannedItemIds: string[],
-): Promise<MenuItemRow[]> {
+export function listMenuItems(database: Database, schoolId: string): Promise<MenuItemRow[]> {
   return database
     .selectFrom('menuItems')
     .selectAll()
-    .where((builder) =>
-      builder.or([builder('schoolId', '=', schoolId), buildInCondition('id', bannedItemIds)]),
-    )
+    .where('schoolId', '=', schoolId)
     .orderBy('category')
+    .orderBy('name')
+    .execute();
+}
+
+/** Returns one row for each of `menuItemIds`, of any school, because an id means one dish everywhere. */
+export async function listDishes(
+  database: Database,
+  menuItemIds: string[],
+): Promise<MenuItemRow[]> {
+  if (menuItemIds.length === 0) return [];
+
+  const keys = database
+    .selectFrom('menuItems')
+    .select((builder) => ['id', builder.fn.min('schoolId').as('schoolId')])
+    .where(buildInCondition('id', menuItemIds))
+    .groupBy('id');
+  return database
+    .selectFrom('menuItems')
+    .innerJoin(keys.as('dishKeys'), (join) =>
+      join
+        .onRef('dishKeys.id', '=', 'menuItems.id')
+        .onRef('dishKeys.schoolId', '=', 'menuItems.schoolId'),
+    )
+    .selectAll('menuItems')
     .orderBy('name')
     .execute();
 }
@@ -62,15 +80,34 @@ export async function getBanList(database: Database, childId: string): Promise<B
   };
 }
 
-export async function deleteBan(
+/** Returns the ids of the dishes whose unban the operator has not acknowledged. */
+export async function findPendingUnbans(database: Database, childId: string): Promise<Set<string>> {
+  const rows = await database
+    .selectFrom('removedBans')
+    .select('menuItemId')
+    .where('childId', '=', childId)
+    .execute();
+  return new Set(rows.map((row) => row.menuItemId));
+}
+
+export async function insertBan(
   database: Database,
-  childId: string,
-  menuItemId: string,
+  ban: Insertable<Tables['foodBans']>,
 ): Promise<void> {
+  await insertRows(database, 'foodBans', [ban]);
+  await database
+    .deleteFrom('removedBans')
+    .where('childId', '=', ban.childId)
+    .where('menuItemId', '=', ban.menuItemId)
+    .execute();
+}
+
+export async function removeBan(database: Database, removal: Tables['removedBans']): Promise<void> {
+  await insertRows(database, 'removedBans', [removal]);
   await database
     .deleteFrom('foodBans')
-    .where('childId', '=', childId)
-    .where('menuItemId', '=', menuItemId)
+    .where('childId', '=', removal.childId)
+    .where('menuItemId', '=', removal.menuItemId)
     .execute();
 }
 
@@ -84,5 +121,10 @@ export async function markBanListSynced(
     .set({ syncedVersion: version })
     .where('childId', '=', childId)
     .where('syncedVersion', '<', version)
+    .execute();
+  await database
+    .deleteFrom('removedBans')
+    .where('childId', '=', childId)
+    .where('listVersion', '<=', version)
     .execute();
 }

@@ -1,7 +1,8 @@
 import { allowMenuItemRoute, banMenuItemRoute, getMenuRoute } from '@balam/contract/foodBans';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { HttpApp } from '../../infrastructure/http/app.ts';
-import { listMenu, setBan } from './bans.ts';
+import { setBan } from './bans.ts';
+import { listMenu } from './menu.ts';
 
 export function registerFoodBanRoutes(app: HttpApp, context: ServerContext): void {
   app.route({

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import {
   BUCKWHEAT,
+  buildAdjustmentRecord,
   buildInstant,
   buildPurchaseRecord,
   buildRefundRecord,
@@ -9,6 +10,7 @@ import {
   OTHER_CHILD,
 } from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
+import { buildPayment, postTopUp } from '../../../../tests/support/server/topUps.ts';
 
 const TRANSACTIONS_URL = `${CHILD_URL}/transactions`;
 
@@ -17,7 +19,7 @@ function listIds({ items }) {
 }
 
 it.for([
-  ['all', ['purchase-refund', 'purchase', 'top-up', 'ride-refund', 'ride']],
+  ['all', ['adjustment', 'purchase-refund', 'purchase', 'top-up', 'ride-refund', 'ride']],
   ['cafeteria', ['purchase-refund', 'purchase']],
   ['transport', ['ride-refund', 'ride']],
   ['topup', ['top-up']],
@@ -26,6 +28,7 @@ it.for([
     buildPurchaseRecord({ id: 'purchase' }),
     buildTransitRecord({ id: 'ride', accountKind: 'wallet' }),
     buildTopUpRecord({ id: 'top-up' }),
+    buildAdjustmentRecord({ id: 'adjustment' }),
     buildRefundRecord({ id: 'purchase-refund' }),
     buildRefundRecord({
       id: 'ride-refund',
@@ -82,6 +85,8 @@ it('returns a purchase with its items', async ({ server, parent }) => {
     occurredAt: buildInstant('12:10'),
     items: [BUCKWHEAT],
     fee: null,
+    payerMaskedPhone: null,
+    isPaidByCurrentParent: false,
   });
 });
 
@@ -133,3 +138,36 @@ it('gives a top-up a fee of 0', async ({ server, parent }) => {
 
   expect((await parent.getBody(TRANSACTIONS_URL)).items).toMatchObject([{ fee: 0 }]);
 });
+
+it('names the account and the payer of each top-up', async ({ server, parent, otherParent }) => {
+  const { body: ownTopUp } = await postTopUp(parent);
+  const { body: otherTopUp } = await postTopUp(otherParent, { accountKind: 'transport' });
+  await server.postFeed('payments', [buildPayment(ownTopUp), buildPayment(otherTopUp)]);
+  await server.postFeed('transactions', buildTopUpRecord());
+
+  expect((await parent.getBody(TRANSACTIONS_URL)).items).toMatchObject([
+    { accountKind: 'transport', payerMaskedPhone: '••• 0022', isPaidByCurrentParent: false },
+    { accountKind: 'wallet', payerMaskedPhone: null, isPaidByCurrentParent: true },
+    { place: 'Bank', payerMaskedPhone: null, isPaidByCurrentParent: false },
+  ]);
+});
+
+it.for([
+  ['••• 0022', null],
+  [null, new Date(0)],
+])(
+  'names the payer as %s when their deletionRequestedAt is %s',
+  async ([expectedPhone, deletionRequestedAt], { server, parent, otherParent }) => {
+    const { body: topUp } = await postTopUp(otherParent);
+    await server.postFeed('payments', buildPayment(topUp));
+    await server.database
+      .updateTable('parents')
+      .set({ deletionRequestedAt })
+      .where('id', '=', otherParent.parent.id)
+      .execute();
+
+    const transaction = await parent.getBody(`${TRANSACTIONS_URL}/top-up-${topUp.id}`);
+
+    expect(transaction.payerMaskedPhone).toBe(expectedPhone);
+  },
+);

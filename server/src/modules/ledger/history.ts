@@ -8,7 +8,8 @@ import { ApiError, NOT_FOUND } from '../../infrastructure/http/errors.ts';
 import { buildPage, decodeCursor } from '../../infrastructure/http/pagination.ts';
 import { formatInstant, getMonthRange } from '../../infrastructure/schoolTime.ts';
 import type { LinkedChild } from '../children/access.ts';
-import { parseItems } from './entries.ts';
+import { getTopUpId, isAppTopUp, parseItems } from './entries.ts';
+import { findPayers, type Payer } from './payers.ts';
 import { findEntry, listEntryPage, type LedgerEntry } from './queries.ts';
 
 const sortKeySchema = z.object({
@@ -16,7 +17,16 @@ const sortKeySchema = z.object({
   id: identifierSchema,
 });
 
-export function buildTransaction(entry: LedgerEntry, timeZone: string): Transaction {
+function listTopUpIds(entries: LedgerEntry[]): string[] {
+  return entries.filter(isAppTopUp).map(getTopUpId);
+}
+
+function buildTransaction(
+  entry: LedgerEntry,
+  payers: Map<string, Payer>,
+  timeZone: string,
+): Transaction {
+  const payer = isAppTopUp(entry) ? payers.get(getTopUpId(entry)) : undefined;
   return {
     id: entry.id,
     type: entry.type,
@@ -26,12 +36,15 @@ export function buildTransaction(entry: LedgerEntry, timeZone: string): Transact
     occurredAt: formatInstant(entry.occurredAt, timeZone),
     items: parseItems(entry),
     fee: entry.type === 'topup' ? TOP_UP_FEE_KOPECKS : null,
+    payerMaskedPhone: payer?.payerMaskedPhone ?? null,
+    isPaidByCurrentParent: payer?.isPaidByCurrentParent ?? false,
   };
 }
 
 export async function listTransactions(
   database: Database,
   child: LinkedChild,
+  parentId: number,
   { kind, month, cursor }: TransactionFilter,
 ): Promise<Page<Transaction>> {
   const entries = await listEntryPage(database, child.id, {
@@ -39,19 +52,22 @@ export async function listTransactions(
     range: month === undefined ? undefined : getMonthRange(month, child.timeZone),
     before: cursor === undefined ? undefined : decodeCursor(cursor, sortKeySchema),
   });
+  const payers = await findPayers(database, listTopUpIds(entries), parentId);
   return buildPage(
     entries,
     ({ occurredAt, id }) => ({ occurredAt, id }),
-    (entry) => buildTransaction(entry, child.timeZone),
+    (entry) => buildTransaction(entry, payers, child.timeZone),
   );
 }
 
 export async function getTransaction(
   database: Database,
   child: LinkedChild,
+  parentId: number,
   transactionId: string,
 ): Promise<Transaction> {
   const entry = await findEntry(database, child.id, transactionId);
   if (!entry) throw new ApiError(NOT_FOUND);
-  return buildTransaction(entry, child.timeZone);
+  const payers = await findPayers(database, listTopUpIds([entry]), parentId);
+  return buildTransaction(entry, payers, child.timeZone);
 }

@@ -1,8 +1,9 @@
 import type { Feature } from '../../infrastructure/feature.ts';
+import { balancesStream } from './balancesStream.ts';
 import { registerLedgerRoutes } from './routes.ts';
 import { transactionsStream } from './transactionsStream.ts';
 
 export const ledgerFeature: Feature = {
   registerRoutes: registerLedgerRoutes,
-  feedStreams: [transactionsStream],
+  feedStreams: [transactionsStream, balancesStream],
 };

@@ -1,12 +1,10 @@
-import type { AccountKind } from '@balam/contract/primitives';
-import { insertRows, upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
+import { isHistory } from '../children/openingBalances.ts';
+import { applyEntry, type AccountChange } from './accountChange.ts';
+import { findAccounts, getAccountKey, saveAccounts, type Account } from './accountQueries.ts';
 import { notifyAboutEntries, type AppliedEntry } from './ledgerNotifications.ts';
-import { listAccounts, type Account, type LedgerEntry } from './queries.ts';
-
-function getAccountKey(childId: string, kind: AccountKind): string {
-  return `${kind} ${childId}`;
-}
+import type { LedgerEntry } from './queries.ts';
 
 /**
  * The only writer of transactions and balances. Applies `entries` in array order and notifies the
@@ -19,24 +17,29 @@ export async function appendLedgerEntries(
 ): Promise<void> {
   if (entries.length === 0) return;
 
-  const childIds = entries.map((entry) => entry.childId);
-  const accounts = await listAccounts(transaction, childIds);
-  const accountsByKey = new Map(
-    accounts.map((account) => [getAccountKey(account.childId, account.kind), account]),
+  const accounts = await findAccounts(
+    transaction,
+    entries.map((entry) => entry.childId),
   );
-  const changedAccounts = new Set<Account>();
+  const changesByAccount = new Map<Account, AccountChange>();
   const appliedEntries: AppliedEntry[] = [];
 
   for (const entry of entries) {
-    const account = accountsByKey.get(getAccountKey(entry.childId, entry.accountKind));
+    const account = accounts.get(getAccountKey(entry.childId, entry.accountKind));
     if (!account) throw new Error(`Child ${entry.childId} has no ${entry.accountKind} account`);
-    account.balance += entry.amount;
-    account.updatedAt = now;
-    changedAccounts.add(account);
-    appliedEntries.push({ entry, balanceAfter: account.balance });
+    if (isHistory(entry.occurredAt, account.openingBalancesAt)) continue;
+
+    const change = changesByAccount.get(account) ?? {
+      account,
+      peakBalance: -Infinity,
+      latestOccurredAt: entry.occurredAt,
+    };
+    applyEntry(change, entry);
+    changesByAccount.set(account, change);
+    appliedEntries.push({ entry, account });
   }
 
   await insertRows(transaction, 'transactions', entries);
-  await upsertRows(transaction, 'accounts', [...changedAccounts], ['balance', 'updatedAt']);
-  await notifyAboutEntries(transaction, appliedEntries, now);
+  await saveAccounts(transaction, [...changesByAccount.keys()], now);
+  await notifyAboutEntries(transaction, appliedEntries, [...changesByAccount.values()], now);
 }

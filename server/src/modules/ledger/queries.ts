@@ -1,12 +1,10 @@
-import { buildInCondition, buildKeyCondition } from '../../infrastructure/database/conditions.ts';
+import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { PAGE_QUERY_LIMIT } from '../../infrastructure/http/pagination.ts';
 import type { InstantRange } from '../../infrastructure/schoolTime.ts';
-import type { LinkKey } from '../children/access.ts';
 
 export type LedgerEntry = Tables['transactions'];
-export type Account = Tables['accounts'];
 export type Movement = Pick<LedgerEntry, 'kind' | 'accountKind' | 'amount'>;
 export type DatedMovement = Movement & { occurredAt: Date };
 
@@ -38,8 +36,8 @@ export function listEntryPage(
     .execute();
 }
 
-/** Returns the purchases in `range`, oldest first. */
-export function listPurchases(
+/** Returns the entries in `range`, oldest first. */
+export function listEntries(
   database: Database,
   childId: string,
   range: InstantRange,
@@ -50,7 +48,6 @@ export function listPurchases(
     .where('childId', '=', childId)
     .where('occurredAt', '>=', range.start)
     .where('occurredAt', '<', range.end)
-    .where('type', '=', 'purchase')
     .orderBy('occurredAt')
     .execute();
 }
@@ -68,25 +65,17 @@ export function findEntry(
     .executeTakeFirst();
 }
 
-/** Maps each stored id among `entryIds` to its content hash. */
-export async function findContentHashes(
+/** Maps each stored id among `entryIds` to its entry, whichever child it belongs to. */
+export async function findEntriesById(
   database: Database,
   entryIds: string[],
-): Promise<Map<string, string>> {
-  const rows = await database
+): Promise<Map<string, LedgerEntry>> {
+  const entries = await database
     .selectFrom('transactions')
-    .select(['id', 'contentHash'])
+    .selectAll()
     .where(buildInCondition('id', entryIds))
     .execute();
-  return new Map(rows.map((row) => [row.id, row.contentHash]));
-}
-
-export function listAccounts(database: Database, childIds: string[]): Promise<Account[]> {
-  return database
-    .selectFrom('accounts')
-    .selectAll()
-    .where(buildInCondition('childId', childIds))
-    .execute();
+  return new Map(entries.map((entry) => [entry.id, entry]));
 }
 
 export function listMovements(
@@ -100,28 +89,5 @@ export function listMovements(
     .where('childId', '=', childId)
     .where('occurredAt', '>=', range.start)
     .where('occurredAt', '<', range.end)
-    .execute();
-}
-
-export async function getWalletBalance(database: Database, childId: string): Promise<number> {
-  const { balance } = await database
-    .selectFrom('accounts')
-    .select('balance')
-    .where('childId', '=', childId)
-    .where('kind', '=', 'wallet')
-    .executeTakeFirstOrThrow();
-  return balance;
-}
-
-export async function setLowBalanceAlerted(
-  database: Database,
-  links: LinkKey[],
-  isLowBalanceAlerted: boolean,
-): Promise<void> {
-  if (links.length === 0) return;
-  await database
-    .updateTable('parentChildren')
-    .set({ isLowBalanceAlerted })
-    .where(buildKeyCondition(['childId', 'parentId'], links))
     .execute();
 }

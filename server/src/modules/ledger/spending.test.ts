@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 import {
+  BUCKWHEAT,
+  buildAdjustmentRecord,
   buildInstant,
   buildPurchaseRecord,
   buildRefundRecord,
@@ -18,6 +20,7 @@ it("totals a month net of refunds, by the school's days", async ({ server, paren
     buildRefundRecord({ amount: 2000 }),
     buildTransitRecord({ occurredAt: '2025-03-03T21:30:00Z' }),
     buildTopUpRecord(),
+    buildAdjustmentRecord(),
   ]);
 
   const spending = await parent.getBody(`${CHILD_URL}/spending`);
@@ -60,6 +63,7 @@ function buildDailyPurchases() {
 
 it.for([
   ['a ride paid from transport', null, [buildTransitRecord(FIFTH_DAY)]],
+  ['a negative adjustment', null, [buildAdjustmentRecord({ ...FIFTH_DAY, amount: -3000 })]],
   ['a refunded purchase', null, [buildPurchaseRecord(FIFTH_DAY), buildRefundRecord(FIFTH_DAY)]],
   [
     'a purchase and a larger top-up',
@@ -88,4 +92,25 @@ it("estimates from the requested child's own wallet", async ({ server, parent })
   const summary = await parent.getBody(`/children/${OTHER_CHILD.id}/summary`);
 
   expect(summary.estimatedRemainingDayCount).toBe(11);
+});
+
+it('totals a dish at list price under its latest name', async ({ server, parent }) => {
+  await server.postFeed('transactions', [
+    buildPurchaseRecord({ items: [{ ...BUCKWHEAT, name: 'Buckwheat', qty: 0.2 }], amount: 0 }),
+    buildPurchaseRecord({ items: [{ ...BUCKWHEAT, qty: 0.1 }], occurredAt: buildInstant('09:00') }),
+    buildPurchaseRecord(FIFTH_DAY),
+  ]);
+
+  expect((await parent.getBody(`${CHILD_URL}/spending`)).topItems).toEqual([
+    { menuItemId: BUCKWHEAT.menuItemId, name: 'Buckwheat', qty: 0.3, total: 2850 },
+  ]);
+});
+
+it('lists the five largest items, largest first', async ({ server, parent }) => {
+  const items = [3, 1, 6, 2, 5, 4].map((price) => ({ ...BUCKWHEAT, menuItemId: price, price }));
+  await server.postFeed('transactions', buildPurchaseRecord({ items }));
+
+  const { topItems } = await parent.getBody(`${CHILD_URL}/spending`);
+
+  expect(topItems.map(({ total }) => total)).toEqual([6, 5, 4, 3, 2]);
 });

@@ -1,10 +1,17 @@
-import type { Spending } from '@balam/contract/spending';
-import { groupBy, sum } from 'es-toolkit';
+import {
+  calculateItemsTotal,
+  calculateTotalQuantity,
+  type PurchaseItem,
+} from '@balam/contract/purchaseItems';
+import type { Spending, TopItem } from '@balam/contract/spending';
+import { groupBy, orderBy, sum } from 'es-toolkit';
 import { getLocalDate, listMonthDates } from '../../infrastructure/schoolTime.ts';
-import type { DatedMovement } from './queries.ts';
+import { parseItems } from './entries.ts';
+import type { DatedMovement, LedgerEntry } from './queries.ts';
 
 export const ESTIMATE_WINDOW_DAY_COUNT = 30;
 const MIN_SPENDING_DAY_COUNT = 5;
+const TOP_ITEM_COUNT = 5;
 
 /** Debits count as positive and refunds as negative. */
 function sumSpending(movements: DatedMovement[], kind?: DatedMovement['kind']): number {
@@ -20,17 +27,32 @@ function groupByDate(
   return groupBy(movements, ({ occurredAt }) => getLocalDate(occurredAt, timeZone));
 }
 
-export function buildSpending(
-  month: string,
-  movements: DatedMovement[],
-  timeZone: string,
-): Spending {
-  const movementsByDate = groupByDate(movements, timeZone);
+/** `entries` are oldest first, so a renamed dish has its latest name. */
+function listTopItems(entries: LedgerEntry[]): TopItem[] {
+  const linesByDish = new Map<string, PurchaseItem[]>();
+  for (const line of entries.flatMap(parseItems)) {
+    const lines = linesByDish.get(line.menuItemId) ?? [];
+    lines.push(line);
+    linesByDish.set(line.menuItemId, lines);
+  }
+
+  const items = [...linesByDish].map(([menuItemId, lines]) => ({
+    menuItemId,
+    name: lines.at(-1)?.name ?? '',
+    qty: calculateTotalQuantity(lines),
+    total: calculateItemsTotal(lines),
+  }));
+  return orderBy(items, ['total'], ['desc']).slice(0, TOP_ITEM_COUNT);
+}
+
+export function buildSpending(month: string, entries: LedgerEntry[], timeZone: string): Spending {
+  const movementsByDate = groupByDate(entries, timeZone);
   return {
     month,
-    cafeteriaTotal: sumSpending(movements, 'cafeteria'),
-    transportTotal: sumSpending(movements, 'transport'),
-    topUpTotal: Math.abs(sumSpending(movements, 'topup')),
+    cafeteriaTotal: sumSpending(entries, 'cafeteria'),
+    transportTotal: sumSpending(entries, 'transport'),
+    topUpTotal: Math.abs(sumSpending(entries, 'topup')),
+    topItems: listTopItems(entries),
     days: listMonthDates(month).map((date) => ({
       date,
       cafeteria: sumSpending(movementsByDate[date] ?? [], 'cafeteria'),
@@ -46,7 +68,8 @@ export function estimateRemainingDayCount(
   timeZone: string,
 ): number | null {
   const walletMovements = movements.filter(
-    ({ accountKind, kind }) => accountKind === 'wallet' && kind !== 'topup',
+    ({ accountKind, kind }) =>
+      accountKind === 'wallet' && (kind === 'cafeteria' || kind === 'transport'),
   );
   const dailyTotals = Object.values(groupByDate(walletMovements, timeZone))
     .map((dayMovements) => sumSpending(dayMovements))

@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import {
   buildInstant,
   buildPurchaseRecord,
+  buildRefundRecord,
   buildTransitRecord,
 } from '../../../../tests/support/records.ts';
 import { CHILD_URL, it } from '../../../../tests/support/server/fixtures.ts';
@@ -53,4 +54,27 @@ it("ignores a purchase with tomorrow's date", async ({ server, parent }) => {
   );
 
   expect((await parent.getBody(`${CHILD_URL}/summary`)).lunch).toBeNull();
+});
+
+it('totals what was debited, and the discounts apart from a purchase without items', async ({
+  server,
+  parent,
+}) => {
+  await server.postFeed('transactions', [
+    buildPurchaseRecord({ amount: 4750 }),
+    buildPurchaseRecord({ amount: 10_000, items: [] }),
+  ]);
+
+  expect(await getLunch(parent)).toMatchObject({ total: 14_750, discountTotal: 4750 });
+});
+
+it('totals the cafeteria refunds since lunch was paid', async ({ server, parent }) => {
+  await server.postFeed('transactions', [
+    buildPurchaseRecord({ price: 20_600 }),
+    buildRefundRecord({ amount: 20_600 }),
+    buildRefundRecord({ amount: 1, occurredAt: buildInstant('12:09') }),
+    buildRefundRecord({ amount: 20, refundedType: 'transit' }),
+  ]);
+
+  expect(await getLunch(parent)).toMatchObject({ total: 20_600, refundedTotal: 20_600 });
 });

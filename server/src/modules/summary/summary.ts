@@ -4,12 +4,12 @@ import type { ServerContext } from '../../infrastructure/context.ts';
 import { formatInstant, getDayRange, getLocalDate } from '../../infrastructure/schoolTime.ts';
 import { loadAttendanceDays } from '../attendance/days.ts';
 import type { LinkedChild } from '../children/access.ts';
-import { buildTransaction } from '../ledger/history.ts';
-import { getWalletBalance, listMovements, listPurchases } from '../ledger/queries.ts';
+import { getBalance } from '../ledger/accountQueries.ts';
+import { listEntries, listMovements } from '../ledger/queries.ts';
+import { findRefusedPurchase } from '../ledger/refusedPurchases.ts';
 import { ESTIMATE_WINDOW_DAY_COUNT, estimateRemainingDayCount } from '../ledger/spending.ts';
-import { listPendingTopUps } from '../top-ups/queries.ts';
-import { buildTopUp } from '../top-ups/topUps.ts';
-import { buildLunch } from './lunch.ts';
+import { listPendingTopUps } from '../top-ups/topUps.ts';
+import { buildLunch, buildRefusedPurchase } from './lunch.ts';
 
 export async function getSummary(
   { database, clock }: ServerContext,
@@ -20,20 +20,23 @@ export async function getSummary(
   const date = getLocalDate(clock.getNow(), timeZone);
   const today = getDayRange(date, timeZone);
   const windowStart = getDayRange(shiftDate(date, -ESTIMATE_WINDOW_DAY_COUNT), timeZone).start;
-  const [getDay, purchases, recentMovements, walletBalance, pendingTopUps] = await Promise.all([
-    loadAttendanceDays(database, [child], { from: date, to: date }, clock.getNow()),
-    listPurchases(database, child.id, today),
-    listMovements(database, child.id, { start: windowStart, end: today.start }),
-    getWalletBalance(database, child.id),
-    listPendingTopUps(database, child.id),
-  ]);
+  const [getDay, dayEntries, refusal, recentMovements, walletBalance, pendingTopUps] =
+    await Promise.all([
+      loadAttendanceDays(database, [child], { from: date, to: date }, clock.getNow()),
+      listEntries(database, child.id, today),
+      findRefusedPurchase(database, child.id, date),
+      listMovements(database, child.id, { start: windowStart, end: today.start }),
+      getBalance(database, child.id, 'wallet'),
+      listPendingTopUps(database, child, parentId),
+    ]);
 
   return {
     date,
     syncedThrough: child.syncedThrough && formatInstant(child.syncedThrough, timeZone),
     attendance: getDay(child, date),
-    lunch: buildLunch(purchases.map((entry) => buildTransaction(entry, timeZone))),
-    pendingTopUps: pendingTopUps.map((row) => buildTopUp(row, parentId, timeZone)),
+    lunch: buildLunch(dayEntries, timeZone),
+    refusedPurchase: refusal ? buildRefusedPurchase(refusal, dayEntries, timeZone) : null,
+    pendingTopUps,
     estimatedRemainingDayCount: estimateRemainingDayCount(walletBalance, recentMovements, timeZone),
   };
 }

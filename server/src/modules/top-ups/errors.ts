@@ -26,3 +26,13 @@ export const IDEMPOTENCY_CONFLICT: ErrorDefinition = {
     en: 'This top-up was started with other details. Start a new one',
   },
 };
+
+export const CHILD_LEFT: ErrorDefinition = {
+  statusCode: 422,
+  code: 'CHILD_LEFT',
+  message: {
+    ru: 'Ребёнок больше не учится в этой школе, поэтому карту нельзя пополнить',
+    tt: 'Бала бу мәктәптә инде укымый, шуңа күрә картаны тулыландырып булмый',
+    en: 'The child has left the school, so the card cannot be topped up',
+  },
+};

@@ -51,15 +51,15 @@ it('credits a transport top-up to transport', async ({ server, parent }) => {
   });
 });
 
-it("sees a success that commits while it waits for the child's lock", async ({ server, topUp }) => {
+it("sees a failure that commits while it waits for the child's lock", async ({ server, topUp }) => {
   const result = await runBehindRowLock(
     server.database,
-    () => server.postFeed('payments', buildPayment(topUp)),
+    () => server.postFeed('payments', buildPayment(topUp, { status: 'failed' })),
     {
       writeConcurrently: (transaction) =>
         transaction
           .updateTable('topUps')
-          .set({ status: 'succeeded', creditedAmount: topUp.amount })
+          .set({ status: 'failed' })
           .where('id', '=', topUp.id)
           .execute(),
     },
@@ -95,3 +95,60 @@ it.for([
     );
   },
 );
+
+it.for([
+  ['amount must equal the credited 30000, received 500000', { amount: 500_000 }],
+  [
+    "status must stay succeeded after the credit of 2025-03-04T12:00:00.000Z, received 'failed'",
+    { status: 'failed', occurredAt: buildInstant('15:00:01') },
+  ],
+])(
+  'rejects a record after a success with "%s"',
+  async ([message, overrides], { server, topUp }) => {
+    await server.postFeed('payments', buildPayment(topUp));
+
+    const { rejections } = await server.postFeed('payments', buildPayment(topUp, overrides));
+
+    expect(rejections).toEqual([{ index: 0, code: 'CONFLICT', message }]);
+  },
+);
+
+it('counts a repeated success and an earlier failure as duplicates', async ({ server, topUp }) => {
+  const records = ['succeeded', 'succeeded', 'failed'].map((status) =>
+    buildPayment(topUp, { status }),
+  );
+
+  expect((await server.postFeed('payments', records)).duplicateCount).toBe(2);
+});
+
+it('rejects a success with an amount of 0', async ({ server, topUp }) => {
+  const { rejections } = await server.postFeed('payments', buildPayment(topUp, { amount: 0 }));
+
+  expect(rejections).toMatchObject([{ code: 'INVALID_RECORD' }]);
+});
+
+it('tells only its creator that a declined top-up credited nothing', async ({
+  server,
+  parent,
+  otherParent,
+  topUp,
+}) => {
+  await server.postFeed('payments', buildPayment(topUp, { status: 'failed', amount: 0 }));
+
+  expect(await parent.listNotificationTexts('topup')).toEqual([
+    'Алия: a payment of 300 ₽ did not go through at 15:00. Nothing was credited',
+  ]);
+  expect(await otherParent.listNotificationTexts('topup')).toEqual([]);
+});
+
+it('reports no failure that the same request overrides', async ({ server, parent, topUp }) => {
+  await server.postFeed('payments', [
+    buildPayment(topUp, { status: 'failed' }),
+    buildPayment(topUp),
+  ]);
+
+  expect(await parent.listNotificationTexts('topup')).toEqual([
+    expect.stringContaining('topped up'),
+  ]);
+  expect((await parent.getBody(`/topups/${topUp.id}`)).failureReason).toBeNull();
+});

@@ -1,7 +1,7 @@
 import { paymentRecordSchema, type PaymentRecord } from '@balam/contract/operator';
-import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import {
   isTooFarInFuture,
+  rejectConflict,
   rejectFutureInstant,
   rejectUnknownReference,
   type FeedBatch,
@@ -9,16 +9,18 @@ import {
   type RecordOutcome,
 } from '../../infrastructure/feed/stream.ts';
 import { lockChildren } from '../children/locking.ts';
+import { getCreditId } from '../ledger/entries.ts';
 import { appendLedgerEntries } from '../ledger/ledger.ts';
-import type { LedgerEntry } from '../ledger/queries.ts';
-import { listTopUps, type TopUpRow } from './queries.ts';
+import { findEntriesById, type LedgerEntry } from '../ledger/queries.ts';
+import { notifyAboutFailures } from './failureNotifications.ts';
+import { listTopUps, saveResults, type TopUpRow } from './queries.ts';
 
 function buildCredit(
   { id, childId, accountKind }: TopUpRow,
   { amount, occurredAt }: PaymentRecord,
 ): LedgerEntry {
   return {
-    id: `top-up-${id}`,
+    id: getCreditId(id),
     childId,
     accountKind,
     amount,
@@ -31,6 +33,28 @@ function buildCredit(
   };
 }
 
+/** A failure up to the time of the credit is an earlier attempt that arrived late. */
+function compareWithCredit(
+  { status, amount, occurredAt }: PaymentRecord,
+  credit: LedgerEntry,
+): RecordOutcome {
+  if (status === 'succeeded' && amount !== credit.amount) {
+    return rejectConflict({
+      field: 'amount',
+      requirement: `must equal the credited ${credit.amount}`,
+      value: amount,
+    });
+  }
+  if (status === 'failed' && new Date(occurredAt) > credit.occurredAt) {
+    return rejectConflict({
+      field: 'status',
+      requirement: `must stay succeeded after the credit of ${credit.occurredAt.toISOString()}`,
+      value: status,
+    });
+  }
+  return 'duplicate';
+}
+
 async function ingestPayments(
   records: PaymentRecord[],
   { transaction, now, logger }: FeedBatch,
@@ -41,8 +65,10 @@ async function ingestPayments(
 
   // Read again, because a status can change until the lock is held.
   const topUpsById = new Map((await listTopUps(transaction, topUpIds)).map((row) => [row.id, row]));
+  const creditsById = await findEntriesById(transaction, topUpIds.map(getCreditId));
   const changedTopUps = new Set<TopUpRow>();
-  const credits: LedgerEntry[] = [];
+  const failedPendingTopUps: TopUpRow[] = [];
+  const newCredits: LedgerEntry[] = [];
 
   const outcomes = records.map((record): RecordOutcome => {
     if (isTooFarInFuture(record.occurredAt, now)) {
@@ -50,11 +76,18 @@ async function ingestPayments(
     }
     const topUp = topUpsById.get(record.topUpId);
     if (!topUp) return rejectUnknownReference('topUpId', record.topUpId);
-    if (topUp.status === 'succeeded' || topUp.status === record.status) return 'duplicate';
 
-    topUp.status = record.status;
+    const storedCredit = creditsById.get(getCreditId(topUp.id));
+    if (storedCredit) return compareWithCredit(record, storedCredit);
+    if (topUp.status === record.status) return 'duplicate';
+
     changedTopUps.add(topUp);
-    if (record.status === 'failed') return 'accepted';
+    if (record.status === 'failed') {
+      if (topUp.status === 'pending') failedPendingTopUps.push(topUp);
+      topUp.status = 'failed';
+      topUp.failureReason = 'declined';
+      return 'accepted';
+    }
 
     if (record.amount !== topUp.amount) {
       logger.warn(
@@ -62,13 +95,20 @@ async function ingestPayments(
         'Paid amount differs from the top-up',
       );
     }
+    topUp.status = 'succeeded';
+    topUp.failureReason = null;
     topUp.creditedAmount = record.amount;
-    credits.push(buildCredit(topUp, record));
+    const credit = buildCredit(topUp, record);
+    creditsById.set(credit.id, credit);
+    newCredits.push(credit);
     return 'accepted';
   });
 
-  await upsertRows(transaction, 'topUps', [...changedTopUps], ['status', 'creditedAmount']);
-  await appendLedgerEntries(transaction, credits, now);
+  await saveResults(transaction, [...changedTopUps]);
+  await appendLedgerEntries(transaction, newCredits, now);
+  // A later record of the request can have overridden a failure.
+  const failedTopUps = failedPendingTopUps.filter(({ status }) => status === 'failed');
+  await notifyAboutFailures(transaction, failedTopUps, now);
   return outcomes;
 }
 

@@ -1,8 +1,10 @@
+import type { Selectable, Updateable } from 'kysely';
+import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 
-export type TopUpRow = Tables['topUps'];
+export type TopUpRow = Selectable<Tables['topUps']>;
 
 export function listTopUps(database: Database, topUpIds: string[]): Promise<TopUpRow[]> {
   return database
@@ -25,12 +27,13 @@ export function findTopUpByKey(
     .executeTakeFirst();
 }
 
-export function listPendingTopUps(database: Database, childId: string): Promise<TopUpRow[]> {
+export function listPendingRows(database: Database, childId: string): Promise<TopUpRow[]> {
   return database
     .selectFrom('topUps')
     .selectAll()
     .where('childId', '=', childId)
     .where('status', '=', 'pending')
+    .where('isDismissed', '=', 0)
     .orderBy('createdAt', 'desc')
     .execute();
 }
@@ -38,7 +41,12 @@ export function listPendingTopUps(database: Database, childId: string): Promise<
 export async function updateTopUp(
   database: Database,
   topUpId: string,
-  changes: Partial<TopUpRow>,
+  changes: Updateable<Tables['topUps']>,
 ): Promise<void> {
   await database.updateTable('topUps').set(changes).where('id', '=', topUpId).execute();
+}
+
+export function saveResults(database: Database, topUps: TopUpRow[]): Promise<void> {
+  const rows = topUps.map(({ isDismissed, ...columns }) => columns);
+  return upsertRows(database, 'topUps', rows, ['status', 'creditedAmount', 'failureReason']);
 }

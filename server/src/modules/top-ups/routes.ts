@@ -1,7 +1,13 @@
-import { createTopUpRoute, getTopUpRoute, paymentReturnRoute } from '@balam/contract/topUps';
+import {
+  createTopUpRoute,
+  dismissTopUpRoute,
+  getTopUpRoute,
+  paymentReturnRoute,
+} from '@balam/contract/topUps';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { HttpApp } from '../../infrastructure/http/app.ts';
-import { createTopUp, getTopUp } from './topUps.ts';
+import { createTopUp } from './creation.ts';
+import { dismissTopUp, getTopUp } from './topUps.ts';
 
 const PAYMENT_RETURN_PAGE = `<!doctype html>
 <html lang="ru">
@@ -24,6 +30,14 @@ export function registerTopUpRoutes(app: HttpApp, context: ServerContext): void 
   app.route({
     ...getTopUpRoute,
     handler: ({ session, params }) => getTopUp(context.database, session.parentId, params.id),
+  });
+
+  app.route({
+    ...dismissTopUpRoute,
+    handler: async ({ session, params }, reply) => {
+      await dismissTopUp(context.database, session.parentId, params.id);
+      reply.code(204);
+    },
   });
 
   app.route({

@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { CHILD, OTHER_CHILD, SIBLING } from '../../../../tests/support/records.ts';
+import { CHILD, NOW, OTHER_CHILD, SIBLING, TODAY } from '../../../../tests/support/records.ts';
 import {
   CHILD_URL,
   it as baseIt,
@@ -123,6 +123,30 @@ describe('POST /topups', () => {
     expect(await server.listRows('topUps')).toMatchObject([{ status: 'pending' }]);
   });
 
+  it.for([
+    [TODAY, 'CHILD_LEFT'],
+    ['2025-03-05', undefined],
+  ])(
+    'answers for a child who leaves on %s with the code %s',
+    async ([leftAt, expectedCode], { server, parent }) => {
+      await server.postFeed('children', { ...CHILD, leftAt });
+
+      expect((await postTopUp(parent)).body.code).toBe(expectedCode);
+    },
+  );
+
+  it('limits each parent to 30 new top-ups an hour', async ({ parent, otherParent }) => {
+    for (let index = 0; index < 29; index++) await postTopUp(parent, {}, `key-${index}`);
+
+    expect((await postTopUp(parent, {}, 'key-29')).status).toBe(201);
+    expect((await postTopUp(parent, {}, 'key-30')).body).toMatchObject({
+      code: 'RATE_LIMITED',
+      retryAfterSeconds: 3600,
+    });
+    expect((await postTopUp(parent, {}, 'key-29')).status).toBe(201);
+    expect((await postTopUp(otherParent)).status).toBe(201);
+  });
+
   it('returns 404 for an unlinked child', async ({ parent }) => {
     expect((await postTopUp(parent, { childId: OTHER_CHILD.id })).status).toBe(404);
   });
@@ -133,6 +157,24 @@ describe('GET /topups/:id', () => {
     expect((await parent.get('/topups/unknown')).status).toBe(404);
   });
 
+  it("has the time of the credit and the account's balance", async ({ server, parent }) => {
+    const { body: topUp } = await postTopUp(parent, { accountKind: 'transport' });
+
+    await server.postFeed('payments', buildPayment(topUp));
+
+    expect(await parent.getBody(`/topups/${topUp.id}`)).toMatchObject({
+      creditedAt: NOW,
+      accountBalance: 72_000,
+    });
+  });
+
+  it('names the creator only to another parent', async ({ otherParent, topUp }) => {
+    expect(topUp.payerMaskedPhone).toBeNull();
+    expect((await otherParent.getBody(`${CHILD_URL}/summary`)).pendingTopUps).toMatchObject([
+      { payerMaskedPhone: '••• 6789', paymentUrl: null },
+    ]);
+  });
+
   it('hides the payment URL from another parent', async ({ otherParent, topUp }) => {
     expect((await otherParent.getBody(`/topups/${topUp.id}`)).paymentUrl).toBeNull();
   });
@@ -141,5 +183,34 @@ describe('GET /topups/:id', () => {
     const unlinkedParent = await server.signInParent(OTHER_PHONE);
 
     expect((await unlinkedParent.get(`/topups/${topUp.id}`)).status).toBe(404);
+  });
+});
+
+describe('POST /topups/:id/dismiss', () => {
+  it('removes only that top-up from the pending ones', async ({ parent, topUp }) => {
+    const { body: otherTopUp } = await postTopUp(parent, {}, 'key-2');
+
+    expect((await parent.post(`/topups/${topUp.id}/dismiss`)).status).toBe(204);
+    expect((await parent.getBody(`${CHILD_URL}/summary`)).pendingTopUps).toEqual([otherTopUp]);
+  });
+
+  it('returns 404 to a parent who did not create it', async ({ otherParent, topUp }) => {
+    expect((await otherParent.post(`/topups/${topUp.id}/dismiss`)).status).toBe(404);
+  });
+
+  it('still credits a later success', async ({ server, parent, topUp }) => {
+    await parent.post(`/topups/${topUp.id}/dismiss`);
+
+    await server.postFeed('payments', buildPayment(topUp));
+
+    expect(await getWalletBalance(parent)).toBe(80_000);
+  });
+
+  it('suppresses the notification of a later failure', async ({ server, parent, topUp }) => {
+    await parent.post(`/topups/${topUp.id}/dismiss`);
+
+    await server.postFeed('payments', buildPayment(topUp, { status: 'failed' }));
+
+    expect(await parent.listNotificationTexts('topup')).toEqual([]);
   });
 });

@@ -20,6 +20,13 @@ export interface FoodBanTables {
     createdAt: Date;
     lastRefusedAt: Date | null;
   };
+  /** Removals that the operator has not acknowledged. */
+  removedBans: {
+    childId: string;
+    menuItemId: string;
+    /** The first version of the child's list without this ban. */
+    listVersion: number;
+  };
   refusedItems: {
     childId: string;
     menuItemId: string;

@@ -1,4 +1,5 @@
 import type { TopUp, TopUpRequest } from '@balam/contract/topUps';
+import type { BooleanColumnWithDefault } from './columns.ts';
 
 export interface TopUpTables {
   topUps: TopUpRequest & {
@@ -8,6 +9,8 @@ export interface TopUpTables {
     idempotencyKey: string | null;
     creditedAmount: number | null;
     status: TopUp['status'];
+    failureReason: TopUp['failureReason'];
+    isDismissed: BooleanColumnWithDefault;
     providerRef: string | null;
     paymentUrl: string | null;
     createdAt: Date;

@@ -8,14 +8,9 @@ import {
 import type { NotificationKind } from './kind.ts';
 import { libraryDueKind, type LibraryDueDetails } from './library.ts';
 import { parentLinkedKind, type ParentLinkedDetails } from './links.ts';
-import {
-  lowBalanceKind,
-  spendKind,
-  topUpKind,
-  type LowBalanceDetails,
-  type SpendDetails,
-  type TopUpDetails,
-} from './money.ts';
+import { lowBalanceKind, type LowBalanceDetails } from './lowBalance.ts';
+import { spendKind, type SpendDetails } from './spend.ts';
+import { topUpKind, type TopUpDetails } from './topUp.ts';
 
 interface DetailsByType {
   entry: EventDetails;
