@@ -8,24 +8,29 @@ import { Touchable } from './Touchable';
 interface BannerProps {
   icon: IconName;
   text: string;
+  /** A second line, under which `text` is a title. */
+  detail?: string;
   tone?: Tone;
   onPress?: () => void;
 }
 
-export function Banner({ icon, text, tone = 'neutral', onPress }: BannerProps): ReactNode {
+export function Banner({ icon, text, detail, tone = 'neutral', onPress }: BannerProps): ReactNode {
   const colors = useColors();
   const color = TONES[tone].content;
   const style = [styles.banner, { backgroundColor: colors[TONES[tone].fill] }];
   const content = (
     <>
       <Icon name={icon} color={color} size="md" />
-      <Text
-        variant={tone === 'neutral' ? 'detail' : 'detailStrong'}
-        color={color}
-        style={styles.text}
-      >
-        {text}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant={tone === 'neutral' && !detail ? 'detail' : 'detailStrong'} color={color}>
+          {text}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color={color}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       {onPress && <Icon name="chevron-forward" color={color} size="sm" />}
     </>
   );
@@ -47,5 +52,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },
-  text: { flex: 1 },
+  texts: { flex: 1 },
 });

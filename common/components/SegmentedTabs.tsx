@@ -5,6 +5,9 @@ import type { ChoiceProps } from './ChipGroup';
 import { Text } from './Text';
 import { TAB_ROLE, Touchable } from './Touchable';
 
+/** More options than this fit a small phone only in smaller text. */
+const MAX_REGULAR_OPTION_COUNT = 3;
+
 export function SegmentedTabs<Value extends string>({
   label,
   options,
@@ -25,7 +28,7 @@ export function SegmentedTabs<Value extends string>({
             style={[styles.tab, isSelected && styles.selected]}
           >
             <Text
-              variant="detailStrong"
+              variant={options.length > MAX_REGULAR_OPTION_COUNT ? 'label' : 'detailStrong'}
               color={isSelected ? 'primary' : 'secondaryText'}
               numberOfLines={1}
               adjustsFontSizeToFit
@@ -51,7 +54,7 @@ const useStyles = createStylesHook((colors) => ({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
     borderRadius: RADII.control,
   },
   selected: {

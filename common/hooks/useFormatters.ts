@@ -1,4 +1,4 @@
-import { formatKopecks, NUMBER_SEPARATORS } from '@balam/contract/money';
+import { formatKopecks, formatSignedKopecks, NUMBER_SEPARATORS } from '@balam/contract/money';
 import { getDatePart, getTimePart, shiftDate } from '@balam/contract/wallClock';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,6 +8,9 @@ import { useLanguage } from './useLanguage';
 
 interface Formatters {
   formatMoney: (amountKopecks: number) => string;
+  /** Formats a change of a balance, with a plus sign for a credit. */
+  formatSignedMoney: (amountKopecks: number) => string;
+  formatQuantity: (quantity: number) => string;
   /** Formats a number with one decimal. */
   formatDecimal: (value: number) => string;
   /** Formats a `YYYY-MM-DD` date or a `YYYY-MM` month, the same in every time zone. */
@@ -21,6 +24,7 @@ interface Formatters {
 export function useFormatters(): Formatters {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { decimal } = NUMBER_SEPARATORS[language];
 
   function formatDate(date: string, style: DateStyle): string {
     const text = format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] });
@@ -35,8 +39,10 @@ export function useFormatters(): Formatters {
 
   return {
     formatMoney: (amountKopecks) => formatKopecks(amountKopecks, language),
+    formatSignedMoney: (amountKopecks) => formatSignedKopecks(amountKopecks, language),
+    formatQuantity: (quantity) => String(quantity).replace('.', decimal),
     formatDate,
-    formatDecimal: (value) => value.toFixed(1).replace('.', NUMBER_SEPARATORS[language].decimal),
+    formatDecimal: (value) => value.toFixed(1).replace('.', decimal),
     formatDateTime: (instant, style) =>
       `${formatDate(getDatePart(instant), style)}, ${getTimePart(instant)}`,
     formatRelativeDate,

@@ -13,6 +13,7 @@ const TYPE_BADGES: Record<TransactionType, Badge> = {
   transit: { icon: 'bus', tone: 'transport' },
   topup: { icon: 'add', tone: 'success' },
   refund: { icon: 'arrow-undo', tone: 'success' },
+  adjustment: { icon: 'swap-vertical', tone: 'neutral' },
 };
 
 export function getTransactionBadge(type: string): Badge {

@@ -11,7 +11,7 @@ it.each([
   ['300,', 30_000],
   ['1,000.50', 100_050],
 ])('reads "%s" as %i kopecks', (text, kopecks) => {
-  expect(parseTypedAmount(text)).toEqual({ kopecks });
+  expect(parseTypedAmount(text, 'ru')).toEqual({ kopecks });
 });
 
 it.each([
@@ -21,7 +21,17 @@ it.each([
   ['-300', 'format'],
   ['1.2.3', 'format'],
 ])('reports "%s" as %s', (text, errorCode) => {
-  expect(parseTypedAmount(text)).toEqual({ errorCode });
+  expect(parseTypedAmount(text, 'ru')).toEqual({ errorCode });
+});
+
+it.each([
+  ['1,000', { kopecks: 100_000 }],
+  ['15,001 ₽', { kopecks: 1_500_100 }],
+  ['100,50', { kopecks: 10_050 }],
+  ['0,500', { errorCode: 'precision' }],
+  ['1000,500', { errorCode: 'precision' }],
+])('reads "%s" in English as %j', (text, expected) => {
+  expect(parseTypedAmount(text, 'en')).toEqual(expected);
 });
 
 it.each([

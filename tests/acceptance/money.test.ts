@@ -1,23 +1,27 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openFromMoreTab, pressButton, pressControl, typeText } from '../support/app/interactions';
 import { createClient, createChild, postFeed } from '../support/backend/client';
-import { buildInstant, buildPurchaseRecord, TODAY } from '../support/records';
+import { buildInstant, buildPurchaseRecord, buildRefusalRecord, TODAY } from '../support/records';
 import { launchAsParentOf } from './phone';
+
+async function payOnPaymentPage() {
+  await pressButton('Pay 300 ₽');
+  const paymentUrl = (await screen.findByText(/\/pay\//)).props.children;
+  await createClient('phoneServices').post(paymentUrl, { outcome: 'succeed' });
+}
 
 it('check 3: a confirmed top-up of 300 ₽ gives a push, a balance of 800 ₽ and a row with a fee of 0', async () => {
   await launchAsParentOf([await createChild({ wallet: 50_000 })]);
   await pressButton('Top up');
-  await pressButton('Pay 300 ₽');
-  const paymentUrl = (await screen.findByText(/\/pay\//)).props.children;
 
-  await createClient('phoneServices').post(paymentUrl, { outcome: 'succeed' });
+  await payOnPaymentPage();
 
   expect(await screen.findByText(/Алия: wallet topped up by 300 ₽/)).toBeOnTheScreen();
-  await screen.findByText('Top-up complete');
+  await screen.findByText('Алия · wallet topped up');
   await pressButton('Done');
   expect(await screen.findByText('800 ₽')).toBeOnTheScreen();
   await pressControl('tab', 'Expenses');
-  expect(await screen.findByRole('button', { name: '+300 ₽' })).toHaveTextContent(/Fee 0 ₽/);
+  expect(await screen.findByRole('button', { name: '+300 ₽' })).toHaveTextContent(/fee 0 ₽/);
 });
 
 it('check 4: a top-up of 50 ₽ disables the button and names the minimum', async () => {
@@ -74,4 +78,20 @@ it('check 6: the terminal refuses a banned item, which shows under Banned and co
   await screen.findByText('Last refused: 4 March, 12:10');
   expect(screen.getByRole('switch')).toHaveTextContent(/Шоколадный батончик/);
   expect((await phone.client.get('/children')).data.items[0].balances.wallet).toBe(50_000);
+});
+
+it('alerts to a refused lunch, whose banner opens Top up and goes with the credit', async () => {
+  const child = await createChild({ wallet: 1900 });
+  await launchAsParentOf([child]);
+
+  await postFeed('transactions', buildRefusalRecord({ cardNumber: child.cardNumber }));
+  await screen.findByText(/^Алия: not enough money at 12:10/);
+  await pressButton('Not enough money at the cafeteria');
+  await payOnPaymentPage();
+  await pressButton('Done');
+
+  await screen.findByText('319 ₽');
+  await waitFor(() =>
+    expect(screen.queryByText('Not enough money at the cafeteria')).not.toBeOnTheScreen(),
+  );
 });

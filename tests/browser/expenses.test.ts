@@ -1,5 +1,10 @@
 import { describeScreens } from './describeScreens.ts';
-import { createLargeFamily, createOnlyChild, createSampleSiblings } from './families.ts';
+import {
+  createChildWithMoneyIncidents,
+  createLargeFamily,
+  createOnlyChild,
+  createSampleSiblings,
+} from './families.ts';
 import {
   chainSteps,
   findText,
@@ -14,7 +19,16 @@ const openExpenses = openTab('Expenses');
 
 describeScreens(createSampleSiblings, {
   expenses: openExpenses,
-  purchase: chainSteps(openExpenses, pressButton(/Столовая 2/)),
+  'food-bans-top-item': chainSteps(
+    openExpenses,
+    pressButton(/ × /),
+    findText('foodBans:explanation'),
+  ),
+});
+
+describeScreens(createChildWithMoneyIncidents, {
+  'expenses-incidents': openExpenses,
+  purchase: chainSteps(openExpenses, pressButton(/11:10/)),
 });
 
 describeScreens(createLargeFamily, {
@@ -24,5 +38,9 @@ describeScreens(createLargeFamily, {
 });
 
 describeScreens(createOnlyChild, {
-  'food-bans': chainSteps(openFromMoreTab('FoodBans'), pressControl('switch', /^Чак-чак/)),
+  'food-bans': chainSteps(
+    openFromMoreTab('FoodBans'),
+    pressControl('switch', /^Чак-чак/),
+    ({ page }) => page.getByRole('switch', { checked: true }).waitFor(),
+  ),
 });

@@ -1,5 +1,10 @@
 import { describeScreens } from './describeScreens.ts';
-import { createChildOfStoppedFeed, createLargeFamily, createSampleSiblings } from './families.ts';
+import {
+  createChildOfStoppedFeed,
+  createChildWithMoneyIncidents,
+  createLargeFamily,
+  createSampleSiblings,
+} from './families.ts';
 import { chainSteps, findText, pressControl, restartOffline, simulateAction } from './steps.ts';
 
 const openHome = findText('home:lunch.title');
@@ -24,6 +29,11 @@ describeScreens(createSampleSiblings, {
 
 describeScreens(createChildOfStoppedFeed, {
   'home-delayed': findText('attendance:status.delayed'),
+});
+
+describeScreens(createChildWithMoneyIncidents, {
+  'home-refused': findText('home:refusedPurchase'),
+  'home-refunded': ({ page }) => page.getByText(/^\+10\s₽/).scrollIntoViewIfNeeded(),
 });
 
 describeScreens(createLargeFamily, {

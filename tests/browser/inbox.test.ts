@@ -6,5 +6,10 @@ const openInbox = pressButton('navigation:screens.Inbox');
 
 describeScreens(createOnlyChild, {
   'inbox-empty': openInbox,
-  inbox: chainSteps(openInbox, simulateAction('scriptedDay'), findText(/500\s₽/)),
+  inbox: chainSteps(
+    openInbox,
+    simulateAction('lowFareRide'),
+    simulateAction('scriptedDay'),
+    findText(/500\s₽/),
+  ),
 });

@@ -14,6 +14,14 @@ describeScreens(createLargeFamily, {
   'top-up-invalid': chainSteps(openForm, typeText('topUps:amount', '50')),
   payment: chainSteps(openForm, submitForm, clickOnPaymentPage('No real money')),
   'top-up-pending': chainSteps(openForm, submitForm, pressButton('common:close')),
+  'top-up-unfinished-sheet': chainSteps(
+    openForm,
+    submitForm,
+    pressButton('common:close'),
+    ({ page }) => page.reload(),
+    pressButton('topUps:unfinished.one'),
+    findText('topUps:unfinished.hide'),
+  ),
   'top-up-failed': chainSteps(
     openForm,
     submitForm,
@@ -24,6 +32,6 @@ describeScreens(createLargeFamily, {
     openForm,
     submitForm,
     clickOnPaymentPage(/^Pay$/),
-    findText('topUps:succeeded.title'),
+    findText('topUps:succeeded.balance.wallet'),
   ),
 });

@@ -1,28 +1,41 @@
-import type { PurchaseItem } from '@balam/contract/transactions';
+import {
+  calculateItemsTotal,
+  calculateLineTotal,
+  type PurchaseItem,
+} from '@balam/contract/purchaseItems';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValueRow } from '@/common/components/ValueRow';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { joinDetails } from '@/common/utils/text';
 
-export function PurchaseItems({
-  items,
-  total,
-}: {
+interface PurchaseItemsProps {
   items: PurchaseItem[];
+  discount: number;
+  /** What was debited. */
   total: number;
-}): ReactNode {
+}
+
+/** The lines of a receipt. What `items` and `discount` leave of `total` gets its own, so they add up. */
+export function PurchaseItems({ items, discount, total }: PurchaseItemsProps): ReactNode {
   const { t } = useTranslation('expenses');
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatQuantity } = useFormatters();
+  const unlistedAmount = total - calculateItemsTotal(items) + discount;
+
   return (
     <>
-      {items.map(({ name, qty, price }, index) => (
+      {items.map((item, index) => (
         <ValueRow
           key={index}
-          label={joinDetails(name, qty > 1 && `${qty} × ${formatMoney(price)}`)}
-          value={formatMoney(qty * price)}
+          label={joinDetails(
+            item.name,
+            item.qty !== 1 && `${formatQuantity(item.qty)} × ${formatMoney(item.price)}`,
+          )}
+          value={formatMoney(calculateLineTotal(item))}
         />
       ))}
+      {unlistedAmount > 0 && <ValueRow label={t('unlisted')} value={formatMoney(unlistedAmount)} />}
+      {discount > 0 && <ValueRow label={t('discount')} value={formatMoney(-discount)} />}
       <ValueRow isTotal label={t('total')} value={formatMoney(total)} />
     </>
   );

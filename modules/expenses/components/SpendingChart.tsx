@@ -2,12 +2,13 @@ import type { Spending } from '@balam/contract/spending';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Rect, Svg } from 'react-native-svg';
+import { Line, Rect, Svg } from 'react-native-svg';
 import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { SPACING, useColors } from '@/common/theme';
+import { calculateScaleMaximum } from '../utils/chartScale';
 
-const CHART_HEIGHT = 80;
+const CHART_HEIGHT = 68;
 const BASELINE_HEIGHT = 3;
 const SEGMENT_GAP = 1;
 const BAR_WIDTH_RATIO = 0.7;
@@ -25,8 +26,10 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
     cafeteria: Math.max(day.cafeteria, 0),
     transport: Math.max(day.transport, 0),
   }));
-  const pointsPerKopeck =
-    (CHART_HEIGHT - SEGMENT_GAP) / Math.max(1, ...bars.map((bar) => bar.cafeteria + bar.transport));
+  const scaleMaximum = calculateScaleMaximum(
+    Math.max(1, ...bars.map((bar) => bar.cafeteria + bar.transport)),
+  );
+  const pointsPerKopeck = (CHART_HEIGHT - SEGMENT_GAP) / scaleMaximum;
   const dayWidth = width / days.length;
   const dayTotals = days
     .filter((day) => day.cafeteria + day.transport !== 0)
@@ -41,7 +44,11 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
       aria-label={[t('chart'), ...dayTotals].join('. ')}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
+      <Text variant="caption" color="secondaryText" style={styles.scaleLabel}>
+        {formatMoney(scaleMaximum)}
+      </Text>
       <Svg width={width} height={CHART_HEIGHT}>
+        <Line x2={width} y1={0.5} y2={0.5} stroke={colors.inputBorder} strokeDasharray="1 3" />
         {bars.map(({ date, cafeteria, transport }, index) => {
           const column = {
             x: (index + (1 - BAR_WIDTH_RATIO) / 2) * dayWidth,
@@ -95,6 +102,7 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  scaleLabel: { alignSelf: 'flex-end' },
   axis: { height: 16, marginTop: SPACING.xs },
   axisLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH },
 });

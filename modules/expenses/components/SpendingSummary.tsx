@@ -7,27 +7,31 @@ import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { SPACING } from '@/common/theme';
 import { SpendingChart } from './SpendingChart';
+import { TopItems } from './TopItems';
 
 export function SpendingSummary({ spending }: { spending: Spending }): ReactNode {
   const { t } = useTranslation('expenses');
   const { formatMoney } = useFormatters();
-  const { cafeteriaTotal, transportTotal, topUpTotal, days } = spending;
-  const totalText = formatMoney(cafeteriaTotal + transportTotal);
+  const { cafeteriaTotal, transportTotal, days, topItems } = spending;
   const legend = [
-    { kind: 'cafeteria', total: cafeteriaTotal, icon: 'ellipse', color: 'primary' },
-    { kind: 'transport', total: transportTotal, icon: 'ellipse', color: 'transport' },
-    { kind: 'topup', total: topUpTotal, icon: 'add', color: 'success' },
+    { kind: 'cafeteria', total: cafeteriaTotal, color: 'primary' },
+    { kind: 'transport', total: transportTotal, color: 'transport' },
   ] as const;
 
   return (
     <>
-      <Text aria-label={t('spent', { amount: totalText })} variant="amount">
-        {totalText}
-      </Text>
+      <View accessible>
+        <Text variant="detail" color="secondaryText">
+          {t('spent')}
+        </Text>
+        <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(cafeteriaTotal + transportTotal)}
+        </Text>
+      </View>
       <View style={styles.legend}>
-        {legend.map(({ kind, total, icon, color }) => (
+        {legend.map(({ kind, total, color }) => (
           <View key={kind} style={styles.legendItem}>
-            <Icon name={icon} color={color} size="xs" />
+            <Icon name="ellipse" color={color} size="xs" />
             <Text
               variant="detail"
               color="secondaryText"
@@ -36,6 +40,7 @@ export function SpendingSummary({ spending }: { spending: Spending }): ReactNode
         ))}
       </View>
       {days.some((day) => day.cafeteria > 0 || day.transport > 0) && <SpendingChart days={days} />}
+      {topItems.length > 0 && <TopItems items={topItems} />}
     </>
   );
 }
@@ -45,7 +50,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.md,
-    marginBottom: SPACING.md,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -7,12 +7,8 @@ import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { joinDetails } from '@/common/utils/text';
+import { useItemsDescriber } from '../hooks/useItemsDescriber';
 import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
-
-/** Names what was paid for; empty for a top-up or a refund. */
-function describePurchase({ type, items, place }: Transaction): string {
-  return type === 'transit' ? place : items.map((item) => item.name).join(', ');
-}
 
 export const TransactionRow = memo(function TransactionRow({
   childId,
@@ -25,17 +21,24 @@ export const TransactionRow = memo(function TransactionRow({
   const { formatMoney } = useFormatters();
   const navigation = useMainNavigation();
   const { icon, tone, typeName, amountText, amountColor } = useTransactionDisplay(transaction);
-  const { occurredAt, place, fee } = transaction;
-  const title = describePurchase(transaction) || typeName;
-  const detail = fee === null ? place : t('feeAmount', { amount: formatMoney(fee) });
+  const describeItems = useItemsDescriber();
+  const { type, items, occurredAt, place, fee, payerMaskedPhone, isPaidByCurrentParent } =
+    transaction;
+  const title = (type === 'transit' ? place : describeItems(items)) || typeName;
 
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={title}
-      maxLineCount={1}
-      subtitle={joinDetails(getTimePart(occurredAt), detail !== title && detail)}
+      isTitleStrong
+      maxLineCount={2}
+      subtitle={joinDetails(
+        getTimePart(occurredAt),
+        place !== title && place,
+        payerMaskedPhone && t('fromPhone', { phone: payerMaskedPhone }),
+        isPaidByCurrentParent && t('fromYou', { fee: formatMoney(fee ?? 0) }),
+      )}
       trailing={
         <Text variant="bodyStrong" color={amountColor} isTabular>
           {amountText}

@@ -13,14 +13,18 @@ interface TransactionDisplay {
   amountColor: ColorRole;
 }
 
-export function useTransactionDisplay({ type, amount }: Transaction): TransactionDisplay {
+export function useTransactionDisplay({
+  type,
+  accountKind,
+  amount,
+}: Transaction): TransactionDisplay {
   const { t } = useTranslation('expenses');
-  const { formatMoney } = useFormatters();
-  const isCredit = amount > 0;
+  const { formatSignedMoney } = useFormatters();
+  const namesAccount = type === 'topup' || type === 'adjustment';
   return {
     ...getTransactionBadge(type),
-    typeName: t([`types.${type}`, 'types.unknown']),
-    amountText: (isCredit ? '+' : '') + formatMoney(amount),
-    amountColor: isCredit ? 'success' : 'text',
+    typeName: t([namesAccount ? `types.${type}.${accountKind}` : `types.${type}`, 'types.unknown']),
+    amountText: formatSignedMoney(amount),
+    amountColor: amount > 0 ? 'success' : 'text',
   };
 }

@@ -3,18 +3,18 @@ import { transactionKindSchema, type TransactionKind } from '@balam/contract/tra
 import { getDatePart } from '@balam/contract/wallClock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
-import { ChipGroup } from '@/common/components/ChipGroup';
 import { PeriodNavigator } from '@/common/components/PeriodNavigator';
 import { QueryList } from '@/common/components/QueryList';
 import { QueryPlaceholder } from '@/common/components/QueryPlaceholder';
+import { SegmentedTabs } from '@/common/components/SegmentedTabs';
 import { StateMessage } from '@/common/components/StateMessage';
 import { TabScreen } from '@/common/components/TabScreen';
+import { ValueRow } from '@/common/components/ValueRow';
 import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useMonthSelection } from '@/common/hooks/useMonthSelection';
-import { SPACING } from '@/common/theme';
 import { groupIntoSections } from '@/common/utils/sections';
 import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { ChildScope } from '@/modules/children/components/ChildScope';
@@ -27,13 +27,14 @@ import { useGetSpendingQuery, useListTransactionsInfiniteQuery } from '../servic
 
 function ChildExpenses({ child }: { child: Child }): ReactNode {
   const { t } = useTranslation('expenses');
-  const { formatRelativeDate } = useFormatters();
+  const { formatMoney, formatRelativeDate } = useFormatters();
   const today = useSchoolToday(child);
   const { month, navigatorProps } = useMonthSelection(today);
   const [kind, setKind] = useState<TransactionKind>('all');
   const query = useListTransactionsInfiniteQuery({ childId: child.id, month, kind });
   const transactions = query.currentData?.pages.flatMap((page) => page.items) ?? [];
   const spendingQuery = useGetSpendingQuery({ childId: child.id, month });
+  const spending = spendingQuery.currentData;
   const summaryQuery = useGetSummaryQuery(child.id);
   useAutoRefresh(query.refetch);
   useAutoRefresh(spendingQuery.refetch);
@@ -52,17 +53,18 @@ function ChildExpenses({ child }: { child: Child }): ReactNode {
       renderItem={(transaction) => <TransactionRow childId={child.id} transaction={transaction} />}
       header={
         <>
-          <Card style={styles.monthCard}>
+          <View>
             <PeriodNavigator {...navigatorProps} />
-            {spendingQuery.currentData ? (
-              <SpendingSummary spending={spendingQuery.currentData} />
+            {spending ? (
+              <Card style={styles.monthCard}>
+                <SpendingSummary spending={spending} />
+              </Card>
             ) : (
               query.currentData && <QueryPlaceholder query={spendingQuery} cardCount={1} />
             )}
-          </Card>
+          </View>
           <PendingTopUps topUps={summaryQuery.currentData?.pendingTopUps} />
-          <ChipGroup
-            layout="scroll"
+          <SegmentedTabs
             label={t('filter')}
             options={transactionKindSchema.options.map((value) => ({
               value,
@@ -71,6 +73,9 @@ function ChildExpenses({ child }: { child: Child }): ReactNode {
             selectedValue={kind}
             onSelect={setKind}
           />
+          {kind === 'topup' && spending && (
+            <ValueRow isTotal label={t('toppedUp')} value={formatMoney(spending.topUpTotal)} />
+          )}
         </>
       }
       emptyMessage={
@@ -94,5 +99,5 @@ export function ExpensesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  monthCard: { gap: 0, paddingTop: SPACING.xs },
+  monthCard: { gap: 0 },
 });

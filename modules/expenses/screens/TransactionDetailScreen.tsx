@@ -1,3 +1,4 @@
+import { calculateDiscount } from '@balam/contract/purchaseItems';
 import type { Transaction } from '@balam/contract/transactions';
 import { getDatePart, getTimePart } from '@balam/contract/wallClock';
 import type { ReactNode } from 'react';
@@ -12,15 +13,27 @@ import { ValueRow } from '@/common/components/ValueRow';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
 import { SPACING } from '@/common/theme';
+import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
 import { PurchaseItems } from '../components/PurchaseItems';
+import { ReferenceCard } from '../components/ReferenceCard';
 import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
 import { useGetTransactionQuery } from '../services/expensesApi';
 
-function TransactionDetails({ transaction }: { transaction: Transaction }): ReactNode {
+function TransactionDetails({
+  childId,
+  transaction,
+}: {
+  childId: string;
+  transaction: Transaction;
+}): ReactNode {
   const { t } = useTranslation(['expenses', 'common']);
   const { formatDate, formatMoney } = useFormatters();
   const { icon, tone, typeName, amountText, amountColor } = useTransactionDisplay(transaction);
-  const { items, amount, place, occurredAt, accountKind, fee } = transaction;
+  const { linkedChildren, getChildName } = useChildSelection();
+  const { type, items, amount, place, occurredAt, accountKind, fee } = transaction;
+  const child = linkedChildren.find(({ id }) => id === childId);
+  const payer = transaction.isPaidByCurrentParent ? t('detail.you') : transaction.payerMaskedPhone;
+  const total = Math.abs(amount);
 
   return (
     <>
@@ -33,16 +46,24 @@ function TransactionDetails({ transaction }: { transaction: Transaction }): Reac
       </View>
       {items.length > 0 && (
         <Card>
-          <PurchaseItems items={items} total={Math.abs(amount)} />
+          <PurchaseItems items={items} discount={calculateDiscount(items, total)} total={total} />
         </Card>
       )}
       <Card>
-        {place !== '' && <ValueRow label={t('detail.place')} value={place} />}
+        {child && <ValueRow label={t('detail.child')} value={getChildName(child)} />}
+        {payer && <ValueRow label={t('detail.payer')} value={payer} />}
+        {place !== '' && (
+          <ValueRow
+            label={t(type === 'adjustment' ? 'detail.reason' : 'detail.place')}
+            value={place}
+          />
+        )}
         <ValueRow label={t('detail.date')} value={formatDate(getDatePart(occurredAt), 'full')} />
         <ValueRow label={t('detail.time')} value={getTimePart(occurredAt)} />
         <ValueRow label={t('detail.account')} value={t(`common:accounts.${accountKind}`)} />
         {fee !== null && <ValueRow label={t('common:fee')} value={formatMoney(fee)} />}
       </Card>
+      <ReferenceCard reference={transaction.id} />
     </>
   );
 }
@@ -51,7 +72,9 @@ function FetchedTransaction(transactionKey: { childId: string; transactionId: st
   const query = useGetTransactionQuery(transactionKey);
   return (
     <QueryView query={query}>
-      {(transaction) => <TransactionDetails transaction={transaction} />}
+      {(transaction) => (
+        <TransactionDetails childId={transactionKey.childId} transaction={transaction} />
+      )}
     </QueryView>
   );
 }
@@ -63,7 +86,7 @@ export function TransactionDetailScreen({
   return (
     <ScrollScreen>
       {transaction ? (
-        <TransactionDetails transaction={transaction} />
+        <TransactionDetails childId={transactionKey.childId} transaction={transaction} />
       ) : (
         <FetchedTransaction {...transactionKey} />
       )}

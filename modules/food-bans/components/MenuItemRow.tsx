@@ -1,44 +1,66 @@
 import type { MenuItem } from '@balam/contract/foodBans';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/common/components/ErrorBanner';
+import { View } from 'react-native';
 import { SwitchRow } from '@/common/components/SwitchRow';
-import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
-import { joinDetails } from '@/common/utils/text';
+import { useWrite } from '@/common/hooks/useWrite';
 import { useSetBanMutation } from '../services/foodBansApi';
+import { BanStatus } from './BanStatus';
 
-export function MenuItemRow({ childId, item }: { childId: string; item: MenuItem }): ReactNode {
+/** A response can arrive between the taps of a double tap, whose second tap would undo the first. */
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
+interface Tap {
+  time: number;
+  isBanned: boolean;
+  /** The row keeps at least this height, so the next one cannot move up under the finger. */
+  rowHeight: number;
+}
+
+interface MenuItemRowProps {
+  childId: string;
+  item: MenuItem;
+  onToggle: () => void;
+}
+
+export function MenuItemRow({ childId, item, onToggle }: MenuItemRowProps): ReactNode {
   const { t } = useTranslation('foodBans');
-  const { formatMoney, formatDateTime } = useFormatters();
+  const { formatMoney } = useFormatters();
   const isOffline = useIsOffline();
-  const [setBan, { error, isLoading }] = useSetBanMutation();
+  const [setBan] = useSetBanMutation();
+  const [lastTap, setLastTap] = useState<Tap>();
+  const heightRef = useRef(0);
   const { id, name, price, active, ban } = item;
+  const { sendWrite, isSending } = useWrite({ isApplied: lastTap?.isBanned === (ban !== null) });
+
+  async function toggleBan(isBanned: boolean): Promise<void> {
+    const time = Date.now();
+    if (lastTap && Math.abs(time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS) return;
+
+    setLastTap({ time, isBanned, rowHeight: heightRef.current });
+    onToggle();
+    await sendWrite(() => setBan({ childId, menuItemId: id, isBanned }).unwrap());
+  }
 
   return (
-    <SwitchRow
-      title={name}
-      subtitle={joinDetails(formatMoney(price), !active && t('inactive'))}
-      isOn={ban !== null}
-      isDisabled={isOffline}
-      isBusy={isLoading}
-      onChange={(isBanned) => setBan({ childId, menuItemId: id, isBanned })}
+    <View
+      style={{ minHeight: lastTap?.rowHeight }}
+      onLayout={({ nativeEvent }) => {
+        heightRef.current = nativeEvent.layout.height;
+      }}
     >
-      {ban && (
-        <Text variant="label" color={ban.isSynced ? 'error' : 'warning'}>
-          {joinDetails(
-            ban.isSynced ? t('synced') : t('notSynced'),
-            !ban.isCreatedByCurrentParent && t('byAnotherParent'),
-          )}
-        </Text>
-      )}
-      {ban?.lastRefusedAt && (
-        <Text variant="label" color="secondaryText">
-          {t('lastRefused', { time: formatDateTime(ban.lastRefusedAt, 'dayMonth') })}
-        </Text>
-      )}
-      <ErrorBanner error={error} />
-    </SwitchRow>
+      <SwitchRow
+        title={name}
+        subtitle={active ? formatMoney(price) : t('inactive')}
+        isOn={ban !== null}
+        isDisabled={isOffline || (!active && !ban)}
+        isBusy={isSending}
+        onChange={toggleBan}
+      >
+        <BanStatus item={item} />
+      </SwitchRow>
+    </View>
   );
 }

@@ -21,6 +21,7 @@ const menuApi = api.injectEndpoints({
 function buildNewBan(): Ban {
   return {
     isSynced: false,
+    appliesAtSchool: true,
     isCreatedByCurrentParent: true,
     createdAt: new Date().toISOString(),
     lastRefusedAt: null,
@@ -41,7 +42,9 @@ export const { useGetMenuQuery, useSetBanMutation } = menuApi.injectEndpoints({
         dispatch(
           menuApi.util.updateQueryData('getMenu', childId, ({ items }) => {
             const item = items.find(({ id }) => id === menuItemId);
-            if (item) item.ban = isBanned ? buildNewBan() : null;
+            if (!item) return;
+            item.ban = isBanned ? buildNewBan() : null;
+            item.isUnbanPending = !isBanned;
           }),
         );
       },

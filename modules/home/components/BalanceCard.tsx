@@ -12,10 +12,16 @@ import { RADII, SPACING } from '@/common/theme';
 interface BalanceCardProps {
   child: Child;
   remainingDayCount: number | null;
+  hasLeft: boolean;
   onTopUp: () => void;
 }
 
-export function BalanceCard({ child, remainingDayCount, onTopUp }: BalanceCardProps): ReactNode {
+export function BalanceCard({
+  child,
+  remainingDayCount,
+  hasLeft,
+  onTopUp,
+}: BalanceCardProps): ReactNode {
   const { t } = useTranslation(['home', 'common', 'topUps']);
   const isOffline = useIsOffline();
   const { formatMoney } = useFormatters();
@@ -57,11 +63,16 @@ export function BalanceCard({ child, remainingDayCount, onTopUp }: BalanceCardPr
             {formatMoney(balances.transport)}
           </Text>
         </View>
-        <Button variant="onBrand" label={t('topUp')} isDisabled={isOffline} onPress={onTopUp} />
+        <Button
+          variant="onBrand"
+          label={t('topUp')}
+          isDisabled={isOffline || hasLeft}
+          onPress={onTopUp}
+        />
       </View>
-      {isOffline && (
+      {(isOffline || hasLeft) && (
         <Text variant="detail" color="textOnBrand">
-          {t('topUps:offline')}
+          {hasLeft ? t('childLeft') : t('topUps:offline')}
         </Text>
       )}
     </BrandGradient>

@@ -1,4 +1,4 @@
-import type { Child } from '@balam/contract/children';
+import { hasLeftSchool, type Child } from '@balam/contract/children';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/common/components/Banner';
@@ -9,6 +9,7 @@ import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { PresenceCard } from '@/modules/attendance/components/PresenceCard';
+import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
 import { useListChildrenQuery } from '@/modules/children/services/childrenApi';
 import { useGetSummaryQuery } from '@/modules/children/services/summaryApi';
 import { PushPermissionPrompt } from '@/modules/notifications/components/PushPermissionPrompt';
@@ -18,6 +19,7 @@ import { isBalanceLow } from '../utils/isBalanceLow';
 import { BalanceCard } from './BalanceCard';
 import { FamilyTiles } from './FamilyTiles';
 import { LunchCard } from './LunchCard';
+import { RefusalBanner } from './RefusalBanner';
 
 export function ChildOverview({ child }: { child: Child }): ReactNode {
   const { t } = useTranslation('home');
@@ -30,6 +32,10 @@ export function ChildOverview({ child }: { child: Child }): ReactNode {
   useAutoRefresh(childrenQuery.refetch);
   useAutoRefresh(summaryQuery.refetch);
 
+  const today = useSchoolToday(child);
+  const hasLeft = hasLeftSchool(child, today);
+  const refusal = summary && summary.date >= today ? summary.refusedPurchase : null;
+
   function openTopUp(): void {
     navigation.navigate('TopUp', { childId: child.id });
   }
@@ -39,14 +45,16 @@ export function ChildOverview({ child }: { child: Child }): ReactNode {
       <FamilyTiles />
       <LastUpdatedBanner queries={[childrenQuery, summaryQuery]} />
       <PresenceCard child={child} />
+      {refusal && <RefusalBanner refusal={refusal} onPress={openTopUp} />}
       <PushPermissionPrompt />
       <BalanceCard
         child={child}
         remainingDayCount={summary?.estimatedRemainingDayCount ?? null}
+        hasLeft={hasLeft}
         onTopUp={openTopUp}
       />
       <PendingTopUps topUps={summary?.pendingTopUps} />
-      {isBalanceLow(child) && (
+      {isBalanceLow(child) && !refusal && !hasLeft && (
         <Banner
           icon="warning"
           tone="warning"

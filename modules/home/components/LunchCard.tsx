@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
 import { Text } from '@/common/components/Text';
+import { ValueRow } from '@/common/components/ValueRow';
+import { useFormatters } from '@/common/hooks/useFormatters';
 import { useFreshness } from '@/common/hooks/useFreshness';
 import { SPACING } from '@/common/theme';
 import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
@@ -19,6 +21,7 @@ interface LunchCardProps {
 
 export function LunchCard({ child, summary, fetchedAt }: LunchCardProps): ReactNode {
   const { t } = useTranslation('home');
+  const { formatSignedMoney } = useFormatters();
   const today = useSchoolToday(child);
   const { level, knownDate, knownTime } = useFreshness(
     { fetchedAt, syncedThrough: summary.syncedThrough },
@@ -44,7 +47,17 @@ export function LunchCard({ child, summary, fetchedAt }: LunchCardProps): ReactN
         )}
       </View>
       {lunch ? (
-        <PurchaseItems items={lunch.items} total={lunch.total} />
+        <>
+          <PurchaseItems items={lunch.items} discount={lunch.discountTotal} total={lunch.total} />
+          {lunch.refundedTotal > 0 && (
+            <ValueRow
+              isTotal
+              label={t('lunch.refunded')}
+              value={formatSignedMoney(lunch.refundedTotal)}
+              valueColor="success"
+            />
+          )}
+        </>
       ) : (
         <Text variant="detail" color="secondaryText">
           {describeMissingLunch()}

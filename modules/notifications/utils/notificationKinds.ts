@@ -37,19 +37,17 @@ function openTransaction(
   else navigation.navigate('Tabs', { screen: 'Expenses' }, { pop: true });
 }
 
+function openTopUp(navigation: Navigation, { childId, accountKind }: ReceivedPushData): void {
+  navigation.navigate('TopUp', { childId, accountKind: accountKind ?? 'wallet' });
+}
+
 const KINDS: Record<NotificationType, NotificationKind> = {
   entry: { icon: 'log-in-outline', tone: 'success', tag: 'Attendance', openScreen: openDay },
   exit: { icon: 'log-out-outline', tone: 'primary', tag: 'Attendance', openScreen: openDay },
   missedEntry: { icon: 'alert', tone: 'error', tag: 'Attendance', openScreen: openDay },
   spend: { icon: 'card-outline', tone: 'primary', tag: 'Money', openScreen: openTransaction },
   topup: { icon: 'add', tone: 'success', tag: 'Money', openScreen: openTransaction },
-  lowBalance: {
-    icon: 'warning',
-    tone: 'warning',
-    tag: 'Money',
-    openScreen: (navigation, { childId, accountKind }) =>
-      navigation.navigate('TopUp', { childId, accountKind: accountKind ?? 'wallet' }),
-  },
+  lowBalance: { icon: 'warning', tone: 'warning', tag: 'Money', openScreen: openTopUp },
   libraryDue: {
     icon: 'library-outline',
     tone: 'primary',
@@ -64,6 +62,13 @@ const KINDS: Record<NotificationType, NotificationKind> = {
   },
 };
 
+const FAILED_TOP_UP_KIND: NotificationKind = {
+  icon: 'close',
+  tone: 'error',
+  tag: 'Money',
+  openScreen: openTopUp,
+};
+
 const UNKNOWN_KIND: NotificationKind = {
   icon: 'notifications-outline',
   tone: 'neutral',
@@ -71,7 +76,14 @@ const UNKNOWN_KIND: NotificationKind = {
   openScreen: openHome,
 };
 
-export function getNotificationKind({ type, transactionType }: ReceivedPushData): NotificationKind {
+export function getNotificationKind({
+  type,
+  transactionType,
+  accountKind,
+}: ReceivedPushData): NotificationKind {
+  // A failed top-up has an account but no transaction.
+  if (type === 'topup' && accountKind && !transactionType) return FAILED_TOP_UP_KIND;
+
   const kind = getEnumEntry(KINDS, type, UNKNOWN_KIND);
   return transactionType ? { ...kind, ...getTransactionBadge(transactionType) } : kind;
 }

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Linking, Modal, Platform, View } from 'react-native';
+import { AppState, KeyboardAvoidingView, Linking, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/common/components/Banner';
 import { IconButton } from '@/common/components/IconButton';
@@ -10,18 +10,28 @@ import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import type { PaymentErrorCode } from '@/common/services/deviceServices';
 import { createStylesHook, SPACING } from '@/common/theme';
 
-export function PaymentSheet({
-  paymentUrl,
-  onClose,
-}: {
+interface PaymentSheetProps {
   paymentUrl: string;
+  /** The page has reached its end, which says nothing about the result. */
+  onReturn: () => void;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function PaymentSheet({ paymentUrl, onReturn, onClose }: PaymentSheetProps): ReactNode {
   const { t } = useTranslation(['topUps', 'common']);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { PaymentView } = useDeviceServices();
   const [errorCode, setErrorCode] = useState<PaymentErrorCode>();
+
+  // The app goes to the background when another bank's app does open.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background')
+        setErrorCode((code) => (code === 'bankAppMissing' ? undefined : code));
+    });
+    return () => subscription.remove();
+  }, []);
 
   // Some banks use a root certificate that a browser can have and the WebView does not.
   function openInBrowser(): void {
@@ -63,7 +73,7 @@ export function PaymentSheet({
           enabled={Platform.OS === 'android'}
           style={styles.fill}
         >
-          <PaymentView paymentUrl={paymentUrl} onReturn={onClose} onError={setErrorCode} />
+          <PaymentView paymentUrl={paymentUrl} onReturn={onReturn} onError={setErrorCode} />
         </KeyboardAvoidingView>
         <ToastHost edge="bottom" onOpen={onClose} />
       </View>

@@ -1,5 +1,7 @@
 import type { Child } from '@balam/contract/children';
 import { MAX_TOP_UP_KOPECKS, MIN_TOP_UP_KOPECKS, TOP_UP_FEE_KOPECKS } from '@balam/contract/limits';
+import type { AccountKind } from '@balam/contract/primitives';
+import type { TopUp } from '@balam/contract/topUps';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -18,7 +20,8 @@ import { useAmountSchema } from '@/common/forms/useAmountSchema';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
-import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { useMainNavigation } from '@/common/hooks/useMainNavigation';
+import { useWrite } from '@/common/hooks/useWrite';
 import { SPACING, TEXT_VARIANTS } from '@/common/theme';
 import { joinDetails, MISSING_VALUE } from '@/common/utils/text';
 import { formatTypedAmount } from '@/common/utils/typedAmount';
@@ -28,49 +31,64 @@ import { AccountPicker } from './AccountPicker';
 
 const PRESET_AMOUNTS = [30_000, 50_000, 100_000] as const;
 
+interface TopUpFormProps {
+  child: Child;
+  initialAccountKind: AccountKind;
+  initialAmount: number | null;
+  onCreated: (topUp: TopUp) => void;
+}
+
 export function TopUpForm({
   child,
-  navigation,
-  route: { params },
-}: MainScreenProps<'TopUp'> & { child: Child }): ReactNode {
+  initialAccountKind,
+  initialAmount,
+  onCreated,
+}: TopUpFormProps): ReactNode {
   const { t } = useTranslation(['topUps', 'common', 'navigation']);
   const { formatMoney } = useFormatters();
   const { getChildName } = useChildSelection();
+  const navigation = useMainNavigation();
   const isOffline = useIsOffline();
   const [formId] = useState(useDeviceServices().createUuid);
-  const [accountKind, setAccountKind] = useState(params.accountKind ?? 'wallet');
-  const [createTopUp, { error, isLoading }] = useCreateTopUpMutation();
+  const [accountKind, setAccountKind] = useState(initialAccountKind);
+  const [createTopUp] = useCreateTopUpMutation();
 
   const amountSchema = useAmountSchema(MIN_TOP_UP_KOPECKS, MAX_TOP_UP_KOPECKS);
   const { control, handleSubmit, setValue } = useForm({
     mode: 'onChange',
     resolver: zodResolver(z.object({ amount: amountSchema })),
-    defaultValues: { amount: formatTypedAmount(params.amount ?? PRESET_AMOUNTS[0]) },
+    defaultValues: { amount: formatTypedAmount(initialAmount ?? PRESET_AMOUNTS[0]) },
   });
   const validAmount = amountSchema.safeParse(useWatch({ control, name: 'amount' })).data;
+  const { sendWrite, isSending, error } = useWrite({
+    input: { accountKind, validAmount },
+    isErrorInline: true,
+  });
   const totalText =
     validAmount === undefined ? undefined : formatMoney(validAmount + TOP_UP_FEE_KOPECKS);
 
   const title = joinDetails(t('navigation:screens.TopUp'), getChildName(child));
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  const submitForm = handleSubmit(async ({ amount }) => {
-    // A double tap or a retry reuses the key, so it returns the same top-up.
+  async function submitTopUp({ amount }: { amount: number }): Promise<void> {
+    // A retry reuses the key, so it returns the same top-up.
     const idempotencyKey = `${formId}:${accountKind}:${amount}`;
-    const { data } = await createTopUp({ childId: child.id, accountKind, amount, idempotencyKey });
-    if (data && navigation.isFocused()) navigation.replace('Payment', { topUpId: data.id });
-  });
+    onCreated(
+      await createTopUp({ childId: child.id, accountKind, amount, idempotencyKey }).unwrap(),
+    );
+  }
 
   return (
     <FormScreen
+      isSending={isSending}
       footer={
         <>
           {isOffline ? <OfflineNotice text={t('offline')} /> : <ErrorBanner error={error} />}
           <Button
             label={t('pay', { amount: totalText ?? '' }).trim()}
             isDisabled={isOffline || validAmount === undefined}
-            isBusy={isLoading}
-            onPress={submitForm}
+            isBusy={isSending}
+            onPress={() => sendWrite(handleSubmit(submitTopUp))}
           />
         </>
       }

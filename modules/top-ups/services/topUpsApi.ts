@@ -1,5 +1,6 @@
 import {
   createTopUpRoute,
+  dismissTopUpRoute,
   getTopUpRoute,
   type TopUp,
   type TopUpRequest,
@@ -17,7 +18,11 @@ export const topUpsApi = api.injectEndpoints({
     getTopUp: builder.query<TopUp, string>({
       query: (id) => buildRequest(getTopUpRoute, { params: { id } }),
     }),
+    dismissTopUp: builder.mutation<void, string>({
+      query: (id) => buildRequest(dismissTopUpRoute, { params: { id } }),
+      invalidatesTags: ['Money'],
+    }),
   }),
 });
 
-export const { useCreateTopUpMutation, useGetTopUpQuery } = topUpsApi;
+export const { useCreateTopUpMutation, useDismissTopUpMutation, useGetTopUpQuery } = topUpsApi;

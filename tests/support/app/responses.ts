@@ -1,5 +1,5 @@
 // API responses for screen tests.
-import { BUCKWHEAT, buildInstant, TODAY } from '../records.ts';
+import { BUCKWHEAT, buildInstant, MENU_ITEM, TODAY } from '../records.ts';
 
 export const PARENT = { id: '1', phone: '+79123456789', language: 'en', biometricEnabled: false };
 export const TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
@@ -44,7 +44,28 @@ export const PURCHASE = {
   occurredAt: buildInstant('12:10'),
   items: [BUCKWHEAT],
   fee: null,
+  payerMaskedPhone: null,
+  isPaidByCurrentParent: false,
 };
+
+export const TOP_UP = {
+  id: 'top-up-1',
+  childId: ALIYA.id,
+  accountKind: 'wallet',
+  amount: 30_000,
+  fee: 0,
+  status: 'pending',
+  failureReason: null,
+  isDismissed: false,
+  creditedAmount: null,
+  creditedAt: null,
+  accountBalance: null,
+  payerMaskedPhone: null,
+  paymentUrl: 'https://pay.example/1',
+  createdAt: buildInstant('14:55'),
+};
+
+export const DISH = { ...MENU_ITEM, ban: null, isUnbanPending: false };
 
 export const SPENDING = {
   month: '2025-03',
@@ -52,9 +73,16 @@ export const SPENDING = {
   transportTotal: 4200,
   topUpTotal: 0,
   days: [{ date: TODAY, cafeteria: 11_500, transport: 4200 }],
+  topItems: [],
 };
 
-export const LUNCH = { items: [BUCKWHEAT], total: 9500, paidAt: buildInstant('12:10') };
+export const LUNCH = {
+  items: [BUCKWHEAT],
+  total: 9500,
+  discountTotal: 0,
+  refundedTotal: 0,
+  paidAt: buildInstant('12:10'),
+};
 
 /** Builds a day from events such as `['in 07:58', 'out 14:10']`. */
 export function buildDay(eventDescriptions = [], { date = TODAY, ...overrides } = {}) {
@@ -96,6 +124,7 @@ export function buildSummary(overrides = {}) {
     syncedThrough: null,
     attendance: buildDay(),
     lunch: null,
+    refusedPurchase: null,
     pendingTopUps: [],
     estimatedRemainingDayCount: null,
     ...overrides,

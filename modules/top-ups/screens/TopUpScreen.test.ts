@@ -1,46 +1,21 @@
 import { listChildrenRoute } from '@balam/contract/children';
-import { getSummaryRoute } from '@balam/contract/summary';
 import { createTopUpRoute, getTopUpRoute } from '@balam/contract/topUps';
-import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  changeAppState,
-  pressButton,
-  pressControl,
-  typeText,
-} from '@/tests/support/app/interactions';
-import { ALIYA, buildSummary } from '@/tests/support/app/responses';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressControl, typeText } from '@/tests/support/app/interactions';
+import { ALIYA, TOP_UP } from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
-import { NOW } from '@/tests/support/records';
-
-const TOP_UP = {
-  id: 'top-up-1',
-  childId: ALIYA.id,
-  accountKind: 'wallet',
-  amount: 30_000,
-  fee: 0,
-  status: 'pending',
-  creditedAmount: null,
-  paymentUrl: 'https://pay.example/1',
-  createdAt: NOW,
-};
-const SUCCEEDED_TOP_UP = { ...TOP_UP, status: 'succeeded', creditedAmount: 30_000 };
+import { PUSH } from '@/tests/support/records';
 
 let app;
 beforeEach(() => {
   app = createTestApp();
-  app.api.setResponse(createTopUpRoute, TOP_UP);
+  app.api.setHandler(createTopUpRoute, ({ body }) => ({ ...TOP_UP, ...body }));
   app.api.setResponse(getTopUpRoute, TOP_UP);
 });
 
 async function openForm() {
   await app.launchSignedIn();
   await pressButton('Top up');
-}
-
-async function openPaymentPage() {
-  await openForm();
-  await pressButton('Pay 300 ₽');
-  await screen.findByText(TOP_UP.paymentUrl);
 }
 
 function countIdempotencyKeys() {
@@ -52,7 +27,8 @@ function countIdempotencyKeys() {
 it.each([
   ['99,99', 'The minimum is 100 ₽'],
   ['15000,01', 'The maximum is 15,000 ₽'],
-  ['100,505', /at most two digits/],
+  ['15,001', 'The maximum is 15,000 ₽'],
+  ['100.505', /at most two digits/],
   ['1e3', /Enter the amount in digits/],
 ])('disables the button for %s and says why', async (text, expectedMessage) => {
   await openForm();
@@ -133,48 +109,6 @@ it('reuses the idempotency key on a retry', async () => {
   expect(countIdempotencyKeys()).toBe(1);
 });
 
-it('stays pending after the sheet is closed, until the server confirms', async () => {
-  await openPaymentPage();
-
-  await pressButton('Close');
-  expect(await screen.findByText('Waiting for confirmation')).toBeOnTheScreen();
-
-  app.api.setResponse(getTopUpRoute, SUCCEEDED_TOP_UP);
-  expect(await screen.findByText('Top-up complete')).toBeOnTheScreen();
-});
-
-it('continues polling on return from a bank app', async () => {
-  await openPaymentPage();
-  await changeAppState('background');
-  app.api.setResponse(getTopUpRoute, SUCCEEDED_TOP_UP);
-
-  await changeAppState('active');
-
-  expect(await screen.findByText('Top-up complete')).toBeOnTheScreen();
-});
-
-it('retries a failed top-up with its amount', async () => {
-  await openPaymentPage();
-  app.api.setResponse(getTopUpRoute, { ...TOP_UP, status: 'failed', amount: 12_814 });
-
-  await pressButton('Try again');
-
-  expect(await screen.findByLabelText('Amount, ₽')).toHaveDisplayValue('128.14');
-});
-
-it.each(['Home', 'Expenses'])(
-  'resumes a pending top-up from %s after a cold start',
-  async (tabName) => {
-    app.api.setResponse(getSummaryRoute, buildSummary({ pendingTopUps: [TOP_UP] }));
-    await app.launchSignedIn();
-    await pressControl('tab', tabName);
-
-    await pressButton(/awaiting confirmation/);
-
-    expect(await screen.findByText(TOP_UP.paymentUrl)).toBeOnTheScreen();
-  },
-);
-
 it('opens from the low-balance banner', async () => {
   app.api.setResponse(listChildrenRoute, {
     items: [{ ...ALIYA, balances: { wallet: 15_500, transport: 0 } }],
@@ -184,4 +118,48 @@ it('opens from the low-balance banner', async () => {
   await pressButton('Less than 200 ₽ in the wallet');
 
   expect(await screen.findByLabelText('Amount, ₽')).toBeOnTheScreen();
+});
+
+it.each(['lowBalance', 'topup'])(
+  'opens on Transport from a %s push without a transaction',
+  async (type) => {
+    await openForm();
+    await screen.findByLabelText('Amount, ₽');
+
+    act(() => app.services.pushChannel.emitTap({ ...PUSH.data, type, accountKind: 'transport' }));
+
+    expect(
+      await screen.findByRole('radio', { name: 'Transport', checked: true }),
+    ).toBeOnTheScreen();
+  },
+);
+
+it('disables the form while the top-up is being created', async () => {
+  app.api.setHandler(createTopUpRoute, () => new Promise(() => {}));
+  await openForm();
+
+  await pressButton('Pay 300 ₽');
+
+  expect(screen.getByRole('radio', { name: 'Transport' })).toBeDisabled();
+  expect(screen.getByLabelText('Amount, ₽')).toBeDisabled();
+});
+
+it('clears the error when the account changes', async () => {
+  await submitWhileOperatorIsDown();
+
+  await pressControl('radio', 'Transport');
+
+  expect(screen.queryByText('Operator is down')).not.toBeOnTheScreen();
+});
+
+it('remembers the last amount over a restart', async () => {
+  await openForm();
+  await typeText('Amount, ₽', '1,000');
+  await pressButton('Pay 1,000 ₽');
+  await screen.findByText(TOP_UP.paymentUrl);
+  await app.restart();
+
+  await pressButton('Top up');
+
+  expect(await screen.findByLabelText('Amount, ₽')).toHaveDisplayValue('1000');
 });
