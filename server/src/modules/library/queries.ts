@@ -39,12 +39,13 @@ export async function listChildrenToRemind(
   filter: ReminderFilter,
   afterChildId: string,
 ): Promise<string[]> {
-  // The fixed index and join order let each batch continue where the previous one ended.
+  // The fixed index and join order let each batch continue where the previous one ended. With
+  // `returnedAt` in ORDER BY, MySQL would sort all remaining loans for every batch.
   const { rows } = await sql<{ childId: string }>`
     SELECT STRAIGHT_JOIN childId FROM libraryLoans FORCE INDEX (reminders)
     JOIN children ON children.id = childId JOIN schools ON schools.id = schoolId
     WHERE ${buildReminderCondition(filter)} AND childId > ${afterChildId} AND timeZone = ${filter.timeZone}
-    ORDER BY returnedAt, dueAt, childId LIMIT ${REMINDER_BATCH_SIZE}`.execute(database);
+    ORDER BY childId LIMIT ${REMINDER_BATCH_SIZE}`.execute(database);
   return rows.map(({ childId }) => childId);
 }
 
