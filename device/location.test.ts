@@ -1,10 +1,14 @@
 import * as Location from 'expo-location';
-import { location } from './location';
+import { DeviceLocation } from './location';
 
 jest.mock('expo-location');
 
+let location;
 beforeEach(() => {
+  location = new DeviceLocation();
   jest.useFakeTimers();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  Location.requestForegroundPermissionsAsync.mockClear();
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
@@ -27,6 +31,21 @@ it('reports a denied permission', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await location.getPosition()).toEqual({ errorCode: 'denied' });
+});
+
+it.each([
+  ['granted', 0],
+  ['denied', 1],
+  ['undetermined', 2],
+])('while the permission is %s, two reads request it %i times', async (status, expectedCount) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status });
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  await location.getPosition();
+  await location.getPosition();
+
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('reports location services that are off', async () => {

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import type { LocationService } from '@/common/services/deviceServices';
+import type { LocationService, PositionResult } from '@/common/services/deviceServices';
 
 const MAX_POSITION_AGE_MS = 10 * 60_000;
 const POSITION_TIMEOUT_MS = 8000;
@@ -17,11 +17,11 @@ function requestCurrentPosition(): Promise<Location.LocationObject | null> {
   });
 }
 
-export const location: LocationService = {
-  async getPosition() {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted) {
-      return { errorCode: 'denied' };
-    }
+export class DeviceLocation implements LocationService {
+  private hasRequestedPermission = false;
+
+  async getPosition(): Promise<PositionResult> {
+    if (!(await this.obtainPermission())) return { errorCode: 'denied' };
     if (!(await Location.hasServicesEnabledAsync())) return { errorCode: 'off' };
 
     const position =
@@ -29,5 +29,20 @@ export const location: LocationService = {
       (await requestCurrentPosition());
     if (!position) return { errorCode: 'unavailable' };
     return { coordinates: { lat: position.coords.latitude, lon: position.coords.longitude } };
-  },
-};
+  }
+
+  /**
+   * Repeats a denied request only once a launch. On Android each request pauses the app, so a
+   * caller that reads the position on every return would otherwise ask without end.
+   */
+  private async obtainPermission(): Promise<boolean> {
+    const { status } = await Location.getForegroundPermissionsAsync();
+    if (status === Location.PermissionStatus.DENIED && this.hasRequestedPermission) return false;
+    if (status === Location.PermissionStatus.GRANTED) return true;
+
+    this.hasRequestedPermission = true;
+    return (await Location.requestForegroundPermissionsAsync()).granted;
+  }
+}
+
+export const location = new DeviceLocation();

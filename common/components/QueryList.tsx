@@ -7,6 +7,7 @@ import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme'
 import type { Section } from '@/common/utils/sections';
 import { QueryView } from './QueryView';
 import { SectionTitle } from './SectionTitle';
+import { Text } from './Text';
 
 interface PagedQueryResult extends QueryResult<unknown> {
   hasNextPage?: boolean;
@@ -65,11 +66,18 @@ export function QueryList<Item>({
       renderSectionHeader={({ section }) =>
         section.title ? (
           <View style={styles.sectionTitle}>
-            <SectionTitle>{section.title}</SectionTitle>
+            <SectionTitle isHighlighted={section.isHighlighted}>{section.title}</SectionTitle>
           </View>
         ) : (
           <View style={styles.sectionGap} />
         )
+      }
+      renderSectionFooter={({ section }) =>
+        section.data.length === 0 && section.emptyText ? (
+          <View style={styles.emptySection}>
+            <Text color="secondaryText">{section.emptyText}</Text>
+          </View>
+        ) : null
       }
       renderItem={({ item, index, section }) => (
         <View
@@ -91,6 +99,7 @@ const useStyles = createStylesHook((colors) => ({
   header: { gap: SPACING.md },
   sectionTitle: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   sectionGap: { height: 12 },
+  emptySection: { padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.card },
   row: { backgroundColor: colors.card },
   firstRow: {
     paddingTop: SPACING.xs,

@@ -1,9 +1,18 @@
 import type { ReactNode } from 'react';
 import { Text } from './Text';
 
-export function SectionTitle({ children }: { children: string }): ReactNode {
+interface SectionTitleProps {
+  children: string;
+  isHighlighted?: boolean;
+}
+
+export function SectionTitle({ children, isHighlighted }: SectionTitleProps): ReactNode {
   return (
-    <Text role="heading" variant="label" color="secondaryText">
+    <Text
+      role="heading"
+      variant={isHighlighted ? 'detailStrong' : 'label'}
+      color={isHighlighted ? 'primary' : 'secondaryText'}
+    >
       {children}
     </Text>
   );

@@ -1,7 +1,10 @@
 export interface Section<Item> {
   key: string;
   title?: string;
+  isHighlighted?: boolean;
   data: Item[];
+  /** Shown while `data` is empty. */
+  emptyText?: string;
 }
 
 /** Groups `items` by key, in the order in which the keys first appear. */

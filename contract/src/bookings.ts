@@ -19,6 +19,9 @@ const bookingSchema = newBookingSchema.extend({
 export type Booking = z.infer<typeof bookingSchema>;
 export type BookingStatus = Booking['status'];
 
+/** A booking in one of these statuses holds a place. */
+export const ACTIVE_STATUSES: BookingStatus[] = ['requested', 'confirmed'];
+
 export const createBookingRoute = {
   method: 'POST',
   url: '/bookings',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/common/theme/colors';
 import {
   changeAppState,
@@ -7,7 +7,7 @@ import {
   pressControl,
 } from '../support/app/interactions';
 import { createChild, postFeed, runJob } from '../support/backend/client';
-import { buildGradeRecords, LOAN, SLOT } from '../support/records';
+import { buildGradeRecords, CLUB, LOAN, SLOT } from '../support/records';
 import { launchAsParentOf } from './phone';
 
 it('check 8: the By subject view survives a restart and shows the correct average', async () => {
@@ -68,4 +68,54 @@ it('check 11: a full slot is refused with "No places left" and creates no bookin
 
   expect(await screen.findByText('No places left')).toBeOnTheScreen();
   expect((await client.get('/bookings')).data.items).toEqual([]);
+});
+
+it('counts the marks 5-, 5-, 4+ and 2 as 4.0 and shows them as received', async () => {
+  const child = await createChild();
+  await postFeed('grades', ...buildGradeRecords(['5-', '5-', '4+', 2], { childId: child.id }));
+  await launchAsParentOf([child]);
+
+  await pressControl('tab', 'Diary');
+  await pressControl('radio', 'By subject');
+
+  expect(await screen.findByText('4.0')).toBeOnTheScreen();
+  expect(screen.getByText('5-, 5-, 4+, 2')).toBeOnTheScreen();
+});
+
+it('refuses and removes a slot that was deleted while the form was open', async () => {
+  const child = await createChild();
+  const club = { ...CLUB, id: child.id, name: `Бокс ${child.id}` };
+  const slot = { ...SLOT, id: child.id, clubId: club.id };
+  await postFeed('clubs', club);
+  await postFeed('club-slots', slot);
+  await launchAsParentOf([child]);
+  await openFromMoreTab('Clubs');
+  await pressButton(club.name);
+  await pressButton('Sign up');
+  await pressControl('radio', 'Thursday, 6 March, 16:00');
+
+  await postFeed('club-slots', { id: slot.id, deleted: true });
+  await pressButton('Sign up');
+
+  expect(await screen.findByText('No lessons are scheduled yet')).toBeOnTheScreen();
+  expect(screen.getByText('This lesson is no longer on the schedule')).toBeOnTheScreen();
+});
+
+it('marks a story that was read offline as seen once the phone is online', async () => {
+  const phone = await launchAsParentOf([await createChild()]);
+  await screen.findByText(/^Полезный перекус/);
+  phone.isInAirplaneMode = true;
+  await pressButton(/^Полезный перекус/);
+  await pressButton('Close');
+  await screen.findByText(/No connection/);
+
+  phone.isInAirplaneMode = false;
+  await changeAppState('active');
+
+  await waitFor(async () => {
+    const { items } = (await phone.client.get('/stories')).data;
+    expect(items.filter(({ isSeen }) => isSeen)).toMatchObject([
+      { title: expect.stringMatching(/^Полезный перекус/) },
+    ]);
+  });
 });

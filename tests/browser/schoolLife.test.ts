@@ -9,6 +9,12 @@ import {
   pressControl,
 } from './steps.ts';
 
+function blockImages({ page }) {
+  return page.route('**', (route) =>
+    route.request().resourceType() === 'image' ? route.abort() : route.fallback(),
+  );
+}
+
 const openDiary = openTab('Diary');
 const openClub = chainSteps(openFromMoreTab('Clubs'), pressButton(/^Шахматный/));
 const chooseSlot = chainSteps(
@@ -24,6 +30,12 @@ const bookSlot = chainSteps(
 
 describeScreens(createSampleSiblings, {
   story: pressButton(/^Полезный перекус/),
+  'story-without-image': chainSteps(
+    blockImages,
+    pressButton(/^Полезный перекус/),
+    pressButton('stories:nextPage'),
+    findText('stories:imageFailed'),
+  ),
   'grades-by-day': openDiary,
   'grades-by-subject': chainSteps(openDiary, pressControl('radio', 'diary:views.bySubject')),
   schedule: chainSteps(openDiary, pressControl('tab', 'diary:tabs.schedule')),
@@ -37,4 +49,11 @@ describeScreens(createOnlyChild, {
   'new-booking': chooseSlot,
   'booking-sent': bookSlot,
   bookings: chainSteps(bookSlot, pressButton('navigation:screens.Bookings')),
+  'booking-cancelled': chainSteps(
+    bookSlot,
+    pressButton('navigation:screens.Bookings'),
+    pressButton('clubs:cancel.label'),
+    pressButton('clubs:cancel.confirm'),
+    findText('clubs:statuses.cancelled'),
+  ),
 });

@@ -12,41 +12,57 @@ import { Text } from '@/common/components/Text';
 import { useAutoRefresh } from '@/common/hooks/useAutoRefresh';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
+import { useWrite } from '@/common/hooks/useWrite';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
 import { SPACING, type ColorRole } from '@/common/theme';
-import { createSingleSection } from '@/common/utils/sections';
+import { getEnumEntry } from '@/common/utils/enums';
 import { joinDetails } from '@/common/utils/text';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
+import { useStartPartition } from '../hooks/useStartPartition';
 import { useCancelBookingMutation, useListBookingsQuery } from '../services/clubsApi';
 
-const STATUS_COLORS: Record<BookingStatus, ColorRole> = {
-  requested: 'warning',
-  confirmed: 'success',
-  cancelled: 'secondaryText',
-  rejected: 'error',
-};
+interface StatusDisplay {
+  labelKey: BookingStatus | 'unanswered' | 'unknown';
+  color: ColorRole;
+}
 
-function BookingRow({ booking }: { booking: Booking }): ReactNode {
+const UPCOMING_STATUSES: Record<BookingStatus, StatusDisplay> = {
+  requested: { labelKey: 'requested', color: 'warning' },
+  confirmed: { labelKey: 'confirmed', color: 'success' },
+  cancelled: { labelKey: 'cancelled', color: 'secondaryText' },
+  rejected: { labelKey: 'rejected', color: 'error' },
+};
+const PAST_STATUSES: Record<BookingStatus, StatusDisplay> = {
+  ...UPCOMING_STATUSES,
+  requested: { labelKey: 'unanswered', color: 'secondaryText' },
+};
+const UNKNOWN_STATUS: StatusDisplay = { labelKey: 'unknown', color: 'secondaryText' };
+
+function BookingRow({ booking, isPast }: { booking: Booking; isPast: boolean }): ReactNode {
   const { t } = useTranslation('clubs');
   const { formatDateTime } = useFormatters();
   const isOffline = useIsOffline();
   const [cancelBooking] = useCancelBookingMutation();
+  // The row tracks the write, because the button and its sheet unmount when the status changes.
+  const { sendWrite } = useWrite({ isApplied: booking.status === 'cancelled' });
   const { linkedChildren, getChildName } = useChildSelection();
   const child = linkedChildren.find(({ id }) => id === booking.childId);
   const details = joinDetails(
     child && getChildName(child),
     formatDateTime(booking.startsAt, 'dayMonth'),
   );
+  const statuses = isPast ? PAST_STATUSES : UPCOMING_STATUSES;
+  const { labelKey, color } = getEnumEntry(statuses, booking.status, UNKNOWN_STATUS);
 
   return (
     <ListRow title={booking.clubName} subtitle={details}>
       <Text variant="detail" color="secondaryText">
         {booking.address}
       </Text>
-      <Text variant="detailStrong" color={STATUS_COLORS[booking.status]}>
-        {t(`statuses.${booking.status}`)}
+      <Text variant="detailStrong" color={color}>
+        {t(`statuses.${labelKey}`)}
       </Text>
-      {booking.status === 'requested' && (
+      {booking.status === 'requested' && !isPast && (
         <View style={styles.action}>
           <ConfirmButton
             label={t('cancel.label')}
@@ -54,7 +70,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
             title={t('cancel.title')}
             description={joinDetails(booking.clubName, details)}
             confirmLabel={t('cancel.confirm')}
-            onConfirm={() => cancelBooking(booking.id).unwrap()}
+            onConfirm={() => sendWrite(() => cancelBooking(booking.id).unwrap(), t('cancel.sent'))}
           />
         </View>
       )}
@@ -65,15 +81,20 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
 export function BookingsScreen({ navigation }: MainScreenProps<'Bookings'>): ReactNode {
   const { t } = useTranslation('clubs');
   const query = useListBookingsQuery();
+  const { upcoming, past } = useStartPartition(query.currentData?.items);
+  const sections = [
+    { key: 'upcoming', title: t('upcomingBookings'), data: upcoming },
+    { key: 'past', title: t('pastBookings'), data: past },
+  ];
   useAutoRefresh(query.refetch);
 
   return (
     <QueryList
       query={query}
-      sections={createSingleSection(query.currentData?.items)}
+      sections={sections.filter(({ data }) => data.length > 0)}
       getItemKey={({ id }) => id}
       header={<OfflineNotice text={t('offline')} />}
-      renderItem={(booking) => <BookingRow booking={booking} />}
+      renderItem={(booking) => <BookingRow booking={booking} isPast={past.includes(booking)} />}
       emptyMessage={
         <StateMessage icon="calendar-outline" title={t('noBookings')}>
           <Button

@@ -8,13 +8,16 @@ import { ListRow } from '@/common/components/ListRow';
 import { OfflineNotice } from '@/common/components/OfflineNotice';
 import { QueryView } from '@/common/components/QueryView';
 import { SectionTitle } from '@/common/components/SectionTitle';
+import { StateMessage } from '@/common/components/StateMessage';
 import { Text } from '@/common/components/Text';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { getRequestError } from '@/common/services/requestError';
 import { RADII } from '@/common/theme';
 import { joinDetails } from '@/common/utils/text';
 import { useSlotDescriber } from '../hooks/useSlotDescriber';
+import { useStartPartition } from '../hooks/useStartPartition';
 import { useGetClubQuery } from '../services/clubsApi';
 
 export function ClubDetailScreen({ navigation, route }: MainScreenProps<'ClubDetail'>): ReactNode {
@@ -23,8 +26,17 @@ export function ClubDetailScreen({ navigation, route }: MainScreenProps<'ClubDet
   const isOffline = useIsOffline();
   const describeSlot = useSlotDescriber();
   const query = useGetClubQuery(route.params.clubId);
-  const hasSlots = Boolean(query.currentData?.slots.length);
+  const slots = useStartPartition(query.currentData?.slots).upcoming;
+  const hasSlots = slots.length > 0;
 
+  // The cache can still hold a club that has been deleted.
+  if (getRequestError(query.error)?.code === 'NOT_FOUND') {
+    return (
+      <FormScreen footer={<Button label={t('findClub')} onPress={() => navigation.goBack()} />}>
+        <StateMessage icon="search" tone="neutral" title={t('removed')} />
+      </FormScreen>
+    );
+  }
   return (
     <FormScreen
       footer={
@@ -57,7 +69,7 @@ export function ClubDetailScreen({ navigation, route }: MainScreenProps<'ClubDet
             <SectionTitle>{t('slots')}</SectionTitle>
             <Card isList>
               {!hasSlots && <ListRow title={t('noSlots')} />}
-              {club.slots.map((slot) => (
+              {slots.map((slot) => (
                 <ListRow key={slot.id} {...describeSlot(slot)} />
               ))}
             </Card>

@@ -1,6 +1,8 @@
 import type { ClubFilter } from '@balam/contract/clubs';
+import { filterClubs } from '@balam/contract/clubSearch';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Banner } from '@/common/components/Banner';
 import { ListRow } from '@/common/components/ListRow';
@@ -13,8 +15,8 @@ import type { MainScreenProps } from '@/common/services/navigationTypes';
 import { createSingleSection } from '@/common/utils/sections';
 import { joinDetails } from '@/common/utils/text';
 import { ClubFilters } from '../components/ClubFilters';
+import { useClubCatalog } from '../hooks/useClubCatalog';
 import { usePosition } from '../hooks/usePosition';
-import { useListClubsQuery } from '../services/clubsApi';
 import { calculateDistanceKm, sortByDistance } from '../utils/distance';
 
 const SORT_ORDERS = ['distance', 'name'] as const;
@@ -27,16 +29,13 @@ export function ClubsScreen({ navigation }: MainScreenProps<'Clubs'>): ReactNode
   const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('distance');
   const [filter, setFilter] = useState<ClubFilter>({});
   const [debouncedFilter] = useDebounce(filter, FILTER_DEBOUNCE_MS);
-  const query = useListClubsQuery(debouncedFilter);
+  const { query, copySize } = useClubCatalog(coordinates);
 
-  const clubsByName = query.currentData?.items;
-  const clubs = useMemo(
-    () =>
-      clubsByName && coordinates && sortOrder === 'distance'
-        ? sortByDistance(clubsByName, coordinates)
-        : clubsByName,
-    [clubsByName, coordinates, sortOrder],
-  );
+  const allClubs = query.currentData;
+  const clubs = useMemo(() => {
+    const matches = filterClubs(allClubs ?? [], debouncedFilter);
+    return coordinates && sortOrder === 'distance' ? sortByDistance(matches, coordinates) : matches;
+  }, [allClubs, debouncedFilter, coordinates, sortOrder]);
 
   return (
     <QueryList
@@ -45,7 +44,7 @@ export function ClubsScreen({ navigation }: MainScreenProps<'Clubs'>): ReactNode
       getItemKey={({ id }) => id}
       header={
         <>
-          <ClubFilters filter={filter} onChange={setFilter} />
+          <ClubFilters clubs={allClubs} filter={filter} onChange={setFilter} />
           {coordinates && (
             <SegmentedTabs
               label={t('sort.label')}
@@ -54,7 +53,16 @@ export function ClubsScreen({ navigation }: MainScreenProps<'Clubs'>): ReactNode
               onSelect={setSortOrder}
             />
           )}
-          {errorCode && <Banner icon="location-outline" text={t(`location.${errorCode}`)} />}
+          {errorCode && (
+            <Banner
+              icon="location-outline"
+              text={t(`location.${errorCode}`)}
+              onPress={errorCode === 'denied' ? () => Linking.openSettings() : undefined}
+            />
+          )}
+          {copySize && query.error !== undefined && (
+            <Banner icon="phone-portrait-outline" text={t('savedCopy', copySize)} />
+          )}
         </>
       }
       renderItem={(club) => (

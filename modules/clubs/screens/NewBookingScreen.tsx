@@ -6,6 +6,7 @@ import { Card } from '@/common/components/Card';
 import { ChipGroup } from '@/common/components/ChipGroup';
 import { ErrorBanner } from '@/common/components/ErrorBanner';
 import { FormScreen } from '@/common/components/FormScreen';
+import { ListRow } from '@/common/components/ListRow';
 import { OfflineNotice } from '@/common/components/OfflineNotice';
 import { QueryView } from '@/common/components/QueryView';
 import { RadioRow } from '@/common/components/RadioRow';
@@ -17,13 +18,16 @@ import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
 import { ChildScope } from '@/modules/children/components/ChildScope';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
+import { useBookingRequest } from '../hooks/useBookingRequest';
 import { useSlotDescriber } from '../hooks/useSlotDescriber';
-import { useCreateBookingMutation, useGetClubQuery } from '../services/clubsApi';
+import { useStartPartition } from '../hooks/useStartPartition';
+import { useGetClubQuery } from '../services/clubsApi';
 
 function BookingConfirmation({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation(['clubs', 'navigation']);
   const { formatDateTime } = useFormatters();
   const navigation = useMainNavigation();
+  const status = booking.status === 'confirmed' ? 'confirmed' : 'requested';
   return (
     <FormScreen
       footer={
@@ -36,8 +40,8 @@ function BookingConfirmation({ booking }: { booking: Booking }): ReactNode {
       <StateMessage
         icon="checkmark"
         tone="success"
-        title={t('requested.title')}
-        description={t('requested.description', {
+        title={t(`${status}.title`)}
+        description={t(`${status}.description`, {
           club: booking.clubName,
           time: formatDateTime(booking.startsAt, 'dayMonth'),
         })}
@@ -58,21 +62,24 @@ function BookingForm({
   const describeSlot = useSlotDescriber();
   const { linkedChildren, getChildName } = useChildSelection();
   const query = useGetClubQuery(clubId);
+  const slots = useStartPartition(query.currentData?.slots).upcoming;
   const [childId, setChildId] = useState(defaultChildId);
   const [slotId, setSlotId] = useState('');
-  const [createBooking, { data: booking, error, isLoading }] = useCreateBookingMutation();
+  const { sendRequest, isSending, error, booking } = useBookingRequest({ childId, slotId });
 
   if (booking) return <BookingConfirmation booking={booking} />;
   return (
     <FormScreen
+      isSending={isSending}
       footer={
         <>
-          {isOffline ? <OfflineNotice text={t('offline')} /> : <ErrorBanner error={error} />}
+          <ErrorBanner error={error} />
+          <OfflineNotice text={t('offline')} />
           <Button
             label={t('signUp')}
-            isDisabled={isOffline || slotId === ''}
-            isBusy={isLoading}
-            onPress={() => createBooking({ childId, slotId })}
+            isDisabled={isOffline || !slots.some(({ id }) => id === slotId)}
+            isBusy={isSending}
+            onPress={sendRequest}
           />
         </>
       }
@@ -86,8 +93,9 @@ function BookingForm({
       />
       <SectionTitle>{t('chooseSlot')}</SectionTitle>
       <QueryView query={query}>
-        {({ slots }) => (
+        {() => (
           <Card isList>
+            {slots.length === 0 && <ListRow title={t('noSlots')} />}
             {slots.map((slot) => (
               <RadioRow
                 key={slot.id}

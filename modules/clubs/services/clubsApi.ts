@@ -5,29 +5,21 @@ import {
   type Booking,
   type NewBooking,
 } from '@balam/contract/bookings';
-import {
-  getClubRoute,
-  listClubsRoute,
-  type Club,
-  type ClubDetail,
-  type ClubFilter,
-} from '@balam/contract/clubs';
+import { getClubRoute, listClubsRoute, type Club, type ClubDetail } from '@balam/contract/clubs';
 import type { List } from '@balam/contract/route';
 import { api } from '@/common/services/api';
 import { buildRequest } from '@/common/services/apiRequest';
+import type { CatalogCopy } from '../utils/catalogCopy';
 
-export const {
-  useListClubsQuery,
-  useGetClubQuery,
-  useListBookingsQuery,
-  useCreateBookingMutation,
-  useCancelBookingMutation,
-} = api.injectEndpoints({
+export const clubsApi = api.injectEndpoints({
   endpoints: (builder) => ({
-    listClubs: builder.query<List<Club>, ClubFilter>({
-      query: (querystring) => buildRequest(listClubsRoute, { querystring }),
+    listClubs: builder.query<Club[], void>({
+      query: () => buildRequest(listClubsRoute, { querystring: {} }),
+      transformResponse: ({ items }: List<Club>) => items,
       providesTags: ['Clubs'],
     }),
+    /** A cache entry without a request, which `useClubCatalog` writes. */
+    getCatalogCopy: builder.query<CatalogCopy | null, void>({ queryFn: () => ({ data: null }) }),
     getClub: builder.query<ClubDetail, string>({
       query: (id) => buildRequest(getClubRoute, { params: { id } }),
       providesTags: ['Bookings'],
@@ -46,3 +38,11 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListClubsQuery,
+  useGetClubQuery,
+  useListBookingsQuery,
+  useCreateBookingMutation,
+  useCancelBookingMutation,
+} = clubsApi;

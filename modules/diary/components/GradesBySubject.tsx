@@ -1,3 +1,4 @@
+import { groupGradesBySubject } from '@balam/contract/diary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/common/components/ListRow';
@@ -7,14 +8,17 @@ import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
 import { createSingleSection } from '@/common/utils/sections';
 import { MISSING_VALUE } from '@/common/utils/text';
-import { useListGradesQuery } from '../services/diaryApi';
-import type { DiaryListProps } from './weekLists';
+import { useListGradesQuery, type DiaryQuery } from '../services/diaryApi';
 
-export function GradesBySubject({ header, childId, range }: DiaryListProps): ReactNode {
+interface GradesBySubjectProps extends DiaryQuery {
+  header: ReactNode;
+}
+
+export function GradesBySubject({ header, childId, range }: GradesBySubjectProps): ReactNode {
   const { t } = useTranslation('diary');
   const { formatDecimal } = useFormatters();
   const query = useListGradesQuery({ childId, range });
-  const grades = query.currentData?.items ?? [];
+  const gradesBySubject = groupGradesBySubject(query.currentData?.items ?? []);
 
   return (
     <QueryList
@@ -32,9 +36,9 @@ export function GradesBySubject({ header, childId, range }: DiaryListProps): Rea
       renderItem={({ subject, average }) => (
         <ListRow
           title={subject}
-          subtitle={grades
-            .filter((grade) => grade.subject === subject)
-            .map((grade) => grade.value)
+          subtitle={gradesBySubject
+            .get(subject)
+            ?.map((grade) => grade.value)
             .join(', ')}
           trailing={
             <Text variant="title" color="primary" isTabular>

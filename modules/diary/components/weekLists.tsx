@@ -1,85 +1,93 @@
+import { listDates } from '@balam/contract/dateRange';
 import type { List } from '@balam/contract/route';
-import type { ReactNode } from 'react';
+import { shiftDate } from '@balam/contract/wallClock';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/common/components/Button';
 import { ListRow } from '@/common/components/ListRow';
 import { QueryList } from '@/common/components/QueryList';
 import { StateMessage } from '@/common/components/StateMessage';
-import { Text } from '@/common/components/Text';
-import { useFormatters } from '@/common/hooks/useFormatters';
 import type { QueryResult } from '@/common/services/api';
-import { groupIntoSections } from '@/common/utils/sections';
 import { joinDetails } from '@/common/utils/text';
-import {
-  useListGradesQuery,
-  useListHomeworkQuery,
-  useListLessonsQuery,
-  type DiaryQuery,
-} from '../services/diaryApi';
+import { useDayHeadings } from '../hooks/useDayHeadings';
+import type { WeekSelection } from '../hooks/useWeekSelection';
+import { useListHomeworkQuery, useListLessonsQuery, type DiaryQuery } from '../services/diaryApi';
+import { WeekNavigator } from './WeekNavigator';
 
-export interface DiaryListProps extends DiaryQuery {
-  header: ReactNode;
+interface ChildWeekProps {
+  childId: string;
+  week: WeekSelection;
+  today: string;
 }
 
-interface WeekListProps<Item> {
+interface WeekListProps<Item> extends ChildWeekProps {
   query: QueryResult<List<Item>>;
-  header: ReactNode;
-  emptyTitle: string;
+  emptyText: string;
   renderItem: (item: Item) => ReactNode;
 }
 
+/** Includes the next Monday, so that a response from any day of the week has Sunday's tomorrow. */
+function buildWeekQuery({ childId, week: { range } }: ChildWeekProps): DiaryQuery {
+  return { childId, range: { from: range.from, to: shiftDate(range.to, 1) } };
+}
+
+/** Lists a week by day. The current week starts at its opening date and includes the next one. */
 function WeekList<Item extends { date: string }>({
   query,
-  emptyTitle,
-  ...listProps
+  week: { range, openingDate, stepWeek },
+  today,
+  emptyText,
+  renderItem,
 }: WeekListProps<Item>): ReactNode {
   const { t } = useTranslation('diary');
-  const { formatDate } = useFormatters();
+  const getDayHeading = useDayHeadings(today);
+  const [showsEarlierDays, setShowsEarlierDays] = useState(false);
+
+  const firstDate = openingDate ?? range.from;
+  const lastDate = openingDate === range.to ? shiftDate(range.to, 1) : range.to;
+  const items = query.currentData?.items.filter(({ date }) => date <= lastDate) ?? [];
+  const days = listDates({ from: showsEarlierDays ? range.from : firstDate, to: lastDate })
+    .map((date) => ({
+      ...getDayHeading(date),
+      key: date,
+      data: items.filter((item) => item.date === date),
+      emptyText,
+    }))
+    .filter(({ data, isHighlighted }) => data.length > 0 || isHighlighted);
+
   return (
     <QueryList
-      {...listProps}
       query={query}
-      sections={groupIntoSections(
-        query.currentData?.items ?? [],
-        (item) => item.date,
-        (date) => formatDate(date, 'weekdayDayMonth'),
-      )}
+      sections={items.length > 0 ? days : []}
       getItemKey={(_, index) => String(index)}
+      header={
+        <View>
+          <WeekNavigator range={{ from: range.from, to: lastDate }} onStep={stepWeek} />
+          {items.some(({ date }) => date < firstDate) && (
+            <Button
+              variant="text"
+              label={t(showsEarlierDays ? 'hideEarlierDays' : 'showEarlierDays')}
+              onPress={() => setShowsEarlierDays(!showsEarlierDays)}
+            />
+          )}
+        </View>
+      }
+      renderItem={renderItem}
       emptyMessage={
-        <StateMessage icon="book-outline" title={emptyTitle} description={t('empty.description')} />
+        <StateMessage icon="book-outline" title={emptyText} description={t('empty.description')} />
       }
     />
   );
 }
 
-export function GradesByDay({ header, ...diaryQuery }: DiaryListProps): ReactNode {
+export function Schedule(props: ChildWeekProps): ReactNode {
   const { t } = useTranslation('diary');
   return (
     <WeekList
-      query={useListGradesQuery(diaryQuery)}
-      header={header}
-      emptyTitle={t('empty.grades')}
-      renderItem={({ subject, workType, value }) => (
-        <ListRow
-          title={subject}
-          subtitle={workType}
-          trailing={
-            <Text variant="title" color="primary">
-              {value}
-            </Text>
-          }
-        />
-      )}
-    />
-  );
-}
-
-export function Schedule({ header, ...diaryQuery }: DiaryListProps): ReactNode {
-  const { t } = useTranslation('diary');
-  return (
-    <WeekList
-      query={useListLessonsQuery(diaryQuery)}
-      header={header}
-      emptyTitle={t('empty.schedule')}
+      {...props}
+      query={useListLessonsQuery(buildWeekQuery(props))}
+      emptyText={t('empty.schedule')}
       renderItem={({ index, subject, start, end, room }) => (
         <ListRow
           title={`${index}. ${subject}`}
@@ -90,13 +98,13 @@ export function Schedule({ header, ...diaryQuery }: DiaryListProps): ReactNode {
   );
 }
 
-export function HomeworkList({ header, ...diaryQuery }: DiaryListProps): ReactNode {
+export function HomeworkList(props: ChildWeekProps): ReactNode {
   const { t } = useTranslation('diary');
   return (
     <WeekList
-      query={useListHomeworkQuery(diaryQuery)}
-      header={header}
-      emptyTitle={t('empty.homework')}
+      {...props}
+      query={useListHomeworkQuery(buildWeekQuery(props))}
+      emptyText={t('empty.homework')}
       renderItem={({ subject, text }) => <ListRow title={subject} subtitle={text} />}
     />
   );

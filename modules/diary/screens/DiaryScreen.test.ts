@@ -23,7 +23,7 @@ beforeEach(async () => {
 it('shows a lesson under its own date on a phone in New York', async () => {
   await pressControl('tab', 'Schedule');
 
-  expect(await screen.findByText('Tuesday, 4 March')).toBeOnTheScreen();
+  expect(await screen.findByText('Today · Tuesday, 4 March')).toBeOnTheScreen();
 });
 
 it('moves to the next week', async () => {
@@ -44,6 +44,20 @@ it('shows a dash for a subject without numeric marks', async () => {
   await pressControl('radio', 'By subject');
 
   expect(await screen.findByText('—')).toBeOnTheScreen();
+});
+
+it('lists the marks of all spellings of a subject beside its average', async () => {
+  app.api.setResponse(listGradesRoute, {
+    items: [
+      { ...GRADE, value: '5-' },
+      { ...GRADE, id: 'grade-2', subject: 'математика', value: '5/4' },
+    ],
+    averages: [{ subject: GRADE.subject, average: 4.7 }],
+  });
+
+  await pressControl('radio', 'By subject');
+
+  expect(await screen.findByText('5-, 5/4')).toBeOnTheScreen();
 });
 
 it('stays on the next week at the midnight that ends this one', async () => {

@@ -1,22 +1,21 @@
 import type { Child } from '@balam/contract/children';
-import { getMonthPart, shiftDate } from '@balam/contract/wallClock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '@/common/components/ChipGroup';
-import { PeriodNavigator } from '@/common/components/PeriodNavigator';
 import { SegmentedTabs } from '@/common/components/SegmentedTabs';
 import { TabScreen } from '@/common/components/TabScreen';
-import { useDateAtFocus } from '@/common/hooks/useDateAtFocus';
-import { useFormatters } from '@/common/hooks/useFormatters';
 import { SCREEN_MARGIN, SPACING } from '@/common/theme';
-import { getWeekRange } from '@/common/utils/calendar';
 import { ChildPicker } from '@/modules/children/components/ChildPicker';
 import { ChildScope } from '@/modules/children/components/ChildScope';
 import { useSchoolToday } from '@/modules/children/hooks/useSchoolToday';
+import { GradesByDay } from '../components/GradesByDay';
 import { GradesBySubject } from '../components/GradesBySubject';
-import { GradesByDay, HomeworkList, Schedule } from '../components/weekLists';
+import { HomeworkList, Schedule } from '../components/weekLists';
+import { WeekNavigator } from '../components/WeekNavigator';
 import { GRADES_VIEWS, useGradesView } from '../hooks/useGradesView';
+import { useOpeningDate } from '../hooks/useOpeningDate';
+import { useWeekSelection } from '../hooks/useWeekSelection';
 import { getSchoolYearRange } from '../utils/periods';
 
 const TABS = ['grades', 'schedule', 'homework'] as const;
@@ -24,26 +23,17 @@ type DiaryTab = (typeof TABS)[number];
 
 function ChildDiary({ child, tab }: { child: Child; tab: DiaryTab }): ReactNode {
   const { t } = useTranslation('diary');
-  const { formatDate } = useFormatters();
   const today = useSchoolToday(child);
-  const defaultDate = useDateAtFocus(today);
-  const [chosenDate, setChosenDate] = useState<string>();
+  const openingDate = useOpeningDate(child);
+  const week = useWeekSelection(openingDate);
   const [gradesView, setGradesView] = useGradesView();
 
-  const week = getWeekRange(chosenDate ?? defaultDate);
-  const firstDateStyle = getMonthPart(week.from) === getMonthPart(week.to) ? 'day' : 'dayMonth';
-  const weekNavigator = (
-    <PeriodNavigator
-      unit="week"
-      title={`${formatDate(week.from, firstDateStyle)} – ${formatDate(week.to, 'dayMonth')}`}
-      onStep={(step) => setChosenDate(shiftDate(week.from, step * 7))}
-    />
-  );
+  // The key resets the scroll position and hides the earlier days again.
   if (tab === 'schedule') {
-    return <Schedule childId={child.id} range={week} header={weekNavigator} />;
+    return <Schedule key={openingDate} childId={child.id} week={week} today={today} />;
   }
   if (tab === 'homework') {
-    return <HomeworkList childId={child.id} range={week} header={weekNavigator} />;
+    return <HomeworkList key={openingDate} childId={child.id} week={week} today={today} />;
   }
   if (gradesView === null) return null;
 
@@ -57,17 +47,22 @@ function ChildDiary({ child, tab }: { child: Child; tab: DiaryTab }): ReactNode 
   );
   if (gradesView === 'bySubject') {
     return (
-      <GradesBySubject childId={child.id} range={getSchoolYearRange(today)} header={viewPicker} />
+      <GradesBySubject
+        childId={child.id}
+        range={getSchoolYearRange(openingDate)}
+        header={viewPicker}
+      />
     );
   }
   return (
     <GradesByDay
       childId={child.id}
-      range={week}
+      range={week.range}
+      today={today}
       header={
         <>
           {viewPicker}
-          {weekNavigator}
+          <WeekNavigator range={week.range} onStep={week.stepWeek} />
         </>
       }
     />

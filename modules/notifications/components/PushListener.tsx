@@ -1,20 +1,23 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAppDispatch } from '@/common/hooks/useAppDispatch';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
+import { useQueuedReads } from '@/common/hooks/useQueuedReads';
 import { useToasts } from '@/common/hooks/useToasts';
 import { api } from '@/common/services/api';
 import type { PushMessage } from '@/common/services/deviceServices';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
+import { NOTIFICATION_READS } from '../services/notificationsApi';
 import { getNotificationKind } from '../utils/notificationKinds';
 
-/** Registers for pushes, opens tapped ones, and shows foreground ones as toasts. */
+/** Registers for pushes, opens tapped ones, shows foreground ones as toasts, and sends reads. */
 export function PushListener(): ReactNode {
   const dispatch = useAppDispatch();
   const { pushChannel } = useDeviceServices();
   const { showToast } = useToasts();
   const openNotification = useOpenNotification();
   usePushRegistration();
+  useQueuedReads(NOTIFICATION_READS);
 
   const handleTap = useEffectEvent(openNotification);
   const handleMessage = useEffectEvent((message: PushMessage) => {

@@ -8,7 +8,7 @@ import { useToasts } from '@/common/hooks/useToasts';
 import { api } from '@/common/services/api';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
 import { childrenApi } from '@/modules/children/services/childrenApi';
-import { useMarkNotificationReadMutation } from '../services/notificationsApi';
+import { markNotificationRead } from '../services/notificationsApi';
 import { getNotificationKind } from '../utils/notificationKinds';
 
 /** Returns the one action behind a tapped push, a tapped toast and a tapped inbox row. */
@@ -19,7 +19,6 @@ export function useOpenNotification(): (data: ReceivedPushData) => Promise<void>
   const formatError = useErrorFormatter();
   const { showToast } = useToasts();
   const { linkedChildren, selectChild } = useChildSelection();
-  const [markRead] = useMarkNotificationReadMutation();
 
   return async (data) => {
     function isNotifiedChild({ id }: Child): boolean {
@@ -42,7 +41,7 @@ export function useOpenNotification(): (data: ReceivedPushData) => Promise<void>
     }
 
     const { tag, openScreen } = getNotificationKind(data);
-    void markRead(data.id);
+    void dispatch(markNotificationRead(data.id));
     dispatch(api.util.invalidateTags([tag]));
     selectChild(data.childId);
     openScreen(navigation, data);

@@ -5,7 +5,7 @@ import {
   markNotificationsReadRoute,
 } from '@balam/contract/notifications';
 import { screen, waitFor } from '@testing-library/react-native';
-import { changeAppState, pressButton } from '@/tests/support/app/interactions';
+import { changeAppState, pressButton, pressControl } from '@/tests/support/app/interactions';
 import { TIMUR } from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
 import { buildInstant, NOW } from '@/tests/support/records';
@@ -49,6 +49,30 @@ it('marks an opened row as read', async () => {
       { body: { ids: ['n1'] } },
     ]),
   );
+});
+
+describe('a row that is opened offline', () => {
+  beforeEach(async () => {
+    await screen.findByText(ITEM.title);
+    app.setOnline(false);
+    await pressButton(/Timur spent/);
+    await pressControl('tab', 'Home');
+  });
+
+  it('is shown as read at once, on the bell and in the inbox', async () => {
+    await pressButton('Notifications');
+
+    await screen.findByText(ITEM.title);
+    expect(screen.queryAllByLabelText('New').length).toBe(0);
+  });
+
+  it('is marked on the server when the connection returns', async () => {
+    app.setOnline(true);
+
+    await waitFor(() =>
+      expect(app.api.listRequests(markNotificationsReadRoute)[0]?.body).toEqual({ ids: ['n1'] }),
+    );
+  });
 });
 
 it('marks everything up to the newest visible item as read', async () => {

@@ -5,18 +5,15 @@ import {
   markNotificationsReadRoute,
   registerPushTokenRoute,
   type DeviceToken,
+  type InboxItem,
   type InboxPage,
 } from '@balam/contract/notifications';
 import { api, CURSOR_PAGINATION, type Cursor } from '@/common/services/api';
 import { buildRequest } from '@/common/services/apiRequest';
+import { queueRead, type ReadKind } from '@/common/services/readQueue';
+import type { AppThunk } from '@/common/services/thunks';
 
-export const {
-  useGetUnreadCountQuery,
-  useListNotificationsInfiniteQuery,
-  useMarkNotificationReadMutation,
-  useMarkInboxReadMutation,
-  useRegisterPushTokenMutation,
-} = api.injectEndpoints({
+const notificationsApi = api.injectEndpoints({
   endpoints: (builder) => ({
     getUnreadCount: builder.query<number, void>({
       query: () => buildRequest(getUnreadCountRoute, {}),
@@ -29,10 +26,6 @@ export const {
         buildRequest(listNotificationsRoute, { querystring: { cursor: pageParam ?? undefined } }),
       providesTags: ['Notifications'],
     }),
-    markNotificationRead: builder.mutation<void, string>({
-      query: (id) => buildRequest(markNotificationsReadRoute, { body: { ids: [id] } }),
-      invalidatesTags: ['Notifications'],
-    }),
     markInboxRead: builder.mutation<void, string>({
       query: (newestId) => buildRequest(markInboxReadRoute, { body: { newestId } }),
       invalidatesTags: ['Notifications'],
@@ -42,3 +35,38 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetUnreadCountQuery,
+  useListNotificationsInfiniteQuery,
+  useMarkInboxReadMutation,
+  useRegisterPushTokenMutation,
+} = notificationsApi;
+
+const { updateQueryData } = notificationsApi.util;
+
+function findInboxItem(pages: InboxPage[], id: string): InboxItem | undefined {
+  return pages.flatMap((page) => page.items).find((item) => item.id === id);
+}
+
+export const NOTIFICATION_READS: ReadKind = {
+  name: 'notification',
+  tag: 'Notifications',
+  buildReadRequest: (id) => buildRequest(markNotificationsReadRoute, { body: { ids: [id] } }),
+  markCachedItem: (id) =>
+    updateQueryData('listNotifications', undefined, ({ pages }) => {
+      const item = findInboxItem(pages, id);
+      if (item) item.read = true;
+    }),
+};
+
+/** Also lowers the bell's count at once, when the item is known to have been unread. */
+export function markNotificationRead(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const { data } = notificationsApi.endpoints.listNotifications.select()(getState());
+    if (findInboxItem(data?.pages ?? [], id)?.read === false) {
+      dispatch(updateQueryData('getUnreadCount', undefined, (count) => Math.max(count - 1, 0)));
+    }
+    return dispatch(queueRead(NOTIFICATION_READS, id));
+  };
+}

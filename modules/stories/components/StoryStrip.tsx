@@ -7,8 +7,9 @@ import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { useNavigationEvent } from '@/common/hooks/useNavigationEvent';
+import { useQueuedReads } from '@/common/hooks/useQueuedReads';
 import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
-import { useListStoriesQuery } from '../services/storiesApi';
+import { STORY_READS, useListStoriesQuery } from '../services/storiesApi';
 
 function StoryCover({ story }: { story: Story }): ReactNode {
   const { t } = useTranslation('stories');
@@ -40,6 +41,7 @@ export function StoryStrip(): ReactNode {
   const { currentData, refetch } = useListStoriesQuery();
   const stories = currentData?.items;
   useNavigationEvent('focus', refetch);
+  useQueuedReads(STORY_READS);
   if (!stories?.length) return null;
 
   return (

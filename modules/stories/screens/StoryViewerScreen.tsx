@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/common/components/Icon';
 import { IconButton } from '@/common/components/IconButton';
 import { Text } from '@/common/components/Text';
 import { useAnnouncement } from '@/common/hooks/useAnnouncement';
+import { useAppDispatch } from '@/common/hooks/useAppDispatch';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
+import { queueRead } from '@/common/services/readQueue';
 import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
-import { useMarkStorySeenMutation } from '../services/storiesApi';
+import { STORY_READS } from '../services/storiesApi';
 
 export function StoryViewerScreen({
   navigation,
@@ -20,17 +23,23 @@ export function StoryViewerScreen({
   const { t } = useTranslation(['stories', 'common']);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const [markStorySeen] = useMarkStorySeenMutation();
+  const dispatch = useAppDispatch();
   const [pageIndex, setPageIndex] = useState(0);
+  const [hasImageFailed, setHasImageFailed] = useState(false);
   const page = pages[pageIndex];
   useAnnouncement(page?.text);
 
   useEffect(() => {
-    void markStorySeen(id);
-  }, [markStorySeen, id]);
+    void dispatch(queueRead(STORY_READS, id));
+  }, [dispatch, id]);
+
+  function showPage(index: number): void {
+    setPageIndex(index);
+    setHasImageFailed(false);
+  }
 
   function showNextPage(): void {
-    if (pageIndex + 1 < pages.length) setPageIndex(pageIndex + 1);
+    if (pageIndex + 1 < pages.length) showPage(pageIndex + 1);
     else navigation.goBack();
   }
 
@@ -38,7 +47,12 @@ export function StoryViewerScreen({
     <View style={styles.screen}>
       <StatusBar style="light" />
       <Animated.View key={pageIndex} entering={FadeIn} style={StyleSheet.absoluteFill}>
-        <Image source={page?.imageUrl} style={styles.fill} />
+        <Image
+          testID="story-image"
+          source={page?.imageUrl}
+          onError={() => setHasImageFailed(true)}
+          style={styles.fill}
+        />
       </Animated.View>
 
       <View style={[styles.header, { paddingTop: top }]}>
@@ -70,11 +84,19 @@ export function StoryViewerScreen({
       </View>
 
       <View style={styles.tapAreas}>
+        {hasImageFailed && (
+          <View style={styles.imageError}>
+            <Icon name="image-outline" color="textOnBrand" size="hero" />
+            <Text color="textOnBrand" isCentered>
+              {t('imageFailed')}
+            </Text>
+          </View>
+        )}
         <Pressable
           role="button"
           aria-label={t('previousPage')}
           disabled={pageIndex === 0}
-          onPress={() => setPageIndex(pageIndex - 1)}
+          onPress={() => showPage(pageIndex - 1)}
           style={styles.fill}
         />
         <Pressable
@@ -86,10 +108,17 @@ export function StoryViewerScreen({
       </View>
 
       {page?.text ? (
-        <ScrollView style={styles.caption} contentContainerStyle={{ paddingBottom: bottom }}>
-          <Text variant="heading" color="textOnBrand" style={styles.captionText}>
-            {page.text}
-          </Text>
+        <ScrollView
+          key={`caption-${pageIndex}`}
+          testID="story-caption"
+          style={styles.caption}
+          contentContainerStyle={{ paddingBottom: bottom }}
+        >
+          <Pressable role="button" accessibilityHint={t('nextPage')} onPress={showNextPage}>
+            <Text variant="heading" color="textOnBrand" style={styles.captionText}>
+              {page.text}
+            </Text>
+          </Pressable>
         </ScrollView>
       ) : null}
     </View>
@@ -116,6 +145,14 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.xs,
   },
   tapAreas: { flex: 1, flexDirection: 'row' },
+  imageError: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   nextArea: { flex: 2 },
   caption: { flexGrow: 0, maxHeight: '45%', backgroundColor: colors.scrim },
   captionText: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xxl },

@@ -1,11 +1,8 @@
-import type { Booking, BookingStatus } from '@balam/contract/bookings';
+import { ACTIVE_STATUSES, type Booking, type BookingStatus } from '@balam/contract/bookings';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { formatInstant } from '../../infrastructure/schoolTime.ts';
-
-/** A booking in one of these statuses holds a place. The others are final. */
-export const ACTIVE_STATUSES: BookingStatus[] = ['requested', 'confirmed'];
 
 /** Lists the bookings of the parent's linked children, whoever made them. */
 export async function listParentBookings(

@@ -1,4 +1,4 @@
-import { bookingRecordSchema, type BookingRecord } from '@balam/contract/bookings';
+import { ACTIVE_STATUSES, bookingRecordSchema, type BookingRecord } from '@balam/contract/bookings';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import {
   runTransaction,
@@ -14,7 +14,7 @@ import {
   enqueueOperatorCall,
   type OperatorCall,
 } from '../../infrastructure/outbox/operatorOutbox.ts';
-import { ACTIVE_STATUSES, changeBookingStatus, findBooking } from './bookingQueries.ts';
+import { changeBookingStatus, findBooking } from './bookingQueries.ts';
 import { lockSlot } from './clubQueries.ts';
 
 /** Makes a cancelled booking confirmed, unless its slot has been deleted since. */
