@@ -5,15 +5,29 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'ru.balam.app';
 const BRAND_COLOR = '#4349C9';
+const HTTPS_URL_PATTERN = /^https:\/\/\S+$/;
+const PHONE_PATTERN = /^\+?\d[\d ()-]+$/;
 
 const { APP_VARIANT, EXPO_PUBLIC_API_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE } = env;
 const isDevelopmentBuild = APP_VARIANT === 'development';
 
-if (!isDevelopmentBuild && !/^https:\/\/\S+$/.test(EXPO_PUBLIC_API_URL ?? '')) {
+if (!isDevelopmentBuild && !HTTPS_URL_PATTERN.test(EXPO_PUBLIC_API_URL ?? '')) {
   throw new Error(
     `EXPO_PUBLIC_API_URL must be an HTTPS address, received ${EXPO_PUBLIC_API_URL}. For a development build, set APP_VARIANT=development.`,
   );
 }
+
+function checkOptionalVariable(name: string, pattern: RegExp, expectedForm: string): void {
+  const value = env[name];
+  if (value && !pattern.test(value)) {
+    throw new Error(`${name} must be ${expectedForm}, received ${value}`);
+  }
+}
+
+checkOptionalVariable('EXPO_PUBLIC_OPERATOR_PHONE', PHONE_PATTERN, 'a phone number');
+checkOptionalVariable('EXPO_PUBLIC_PRIVACY_POLICY_URL', HTTPS_URL_PATTERN, 'an HTTPS address');
+checkOptionalVariable('EXPO_PUBLIC_IOS_STORE_URL', HTTPS_URL_PATTERN, 'an HTTPS address');
+checkOptionalVariable('EXPO_PUBLIC_ANDROID_STORE_URL', HTTPS_URL_PATTERN, 'an HTTPS address');
 
 const REQUIRED_REASON_APIS = {
   UserDefaults: ['CA92.1'],
@@ -86,6 +100,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // An app built with Xcode 27 does not launch on iOS 27 without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: BRAND_COLOR },

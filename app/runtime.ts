@@ -9,6 +9,7 @@ import { SessionStore } from '@/common/services/sessionStore';
 import { STORAGE_KEYS } from '@/common/services/storageKeys';
 import { createI18n } from '@/i18n/createI18n';
 import { endSession, restoreSession } from '@/modules/auth/services/sessionLifecycle';
+import { selectRefusalReason } from '@/modules/auth/services/sessionSlice';
 import { restoreSelection } from '@/modules/children/services/selectionSlice';
 import { createStore, type AppStore } from './store';
 
@@ -31,13 +32,15 @@ export async function startRuntime(
   const sessionStore = new SessionStore(services.secureStorage);
   const apiClient = new ApiClient(apiOptions, {
     sessionStore,
+    appVersion: services.buildInfo.appVersion,
     getLanguage: () => i18n.language,
-    onSessionRefused: () => void store.dispatch(endSession({ wasRefused: true })),
+    onSessionRefused: () =>
+      void store.dispatch(endSession({ signInReason: selectRefusalReason(store.getState()) })),
   });
   const dependencies = { services, sessionStore, responseCache, apiClient };
   const store = createStore(dependencies);
 
-  // A storage failure leaves the app signed out rather than on the splash screen.
+  // A storage failure leaves the session `unreadable`, whose screen retries.
   await store.dispatch(restoreSession()).catch(console.warn);
   await store.dispatch(restoreSelection()).catch(console.warn);
   const stopCacheSync = startCacheSync(store, dependencies);

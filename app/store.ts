@@ -3,9 +3,17 @@ import { api } from '@/common/services/api';
 import { connectionSlice } from '@/common/services/connectionSlice';
 import type { AppDispatch, ThunkDependencies } from '@/common/services/thunks';
 import { sessionSlice } from '@/modules/auth/services/sessionSlice';
+import { linkCheckListener } from '@/modules/children/services/linkCheckListener';
 import { selectionSlice } from '@/modules/children/services/selectionSlice';
+import { pushStatusSlice } from '@/modules/notifications/services/pushStatusSlice';
 
-const rootReducer = combineSlices(api, connectionSlice, sessionSlice, selectionSlice);
+const rootReducer = combineSlices(
+  api,
+  connectionSlice,
+  sessionSlice,
+  selectionSlice,
+  pushStatusSlice,
+);
 
 export type AppStore = Store<ReturnType<typeof rootReducer>> & { dispatch: AppDispatch };
 
@@ -18,6 +26,6 @@ export function createStore(dependencies: ThunkDependencies): AppStore {
         // Both development checks walk the whole response cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(api.middleware, linkCheckListener.middleware),
   });
 }

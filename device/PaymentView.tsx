@@ -2,21 +2,33 @@ import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { PaymentViewProps } from '@/common/services/deviceServices';
-import { decidePaymentNavigation, isReturnUrl } from './paymentNavigation';
+import { decidePaymentNavigation, isReturnUrl, type LoadRequest } from './paymentNavigation';
 
-export function PaymentView({ paymentUrl, onReturn, onError }: PaymentViewProps): ReactNode {
+/** Opens the first of `urls` that an installed app handles, or rejects. */
+async function openFirstUrl([url, ...otherUrls]: string[]): Promise<void> {
+  if (!url) throw new Error('No installed app handles any of the URLs');
+  await Linking.openURL(url).catch(() => openFirstUrl(otherUrls));
+}
+
+export function PaymentView({
+  paymentUrl,
+  onReturn,
+  onError,
+  onBankAppOpen,
+}: PaymentViewProps): ReactNode {
   const [crashCount, setCrashCount] = useState(0);
 
   function remountWebView(): void {
     setCrashCount(crashCount + 1);
   }
 
-  function shouldStartLoad({ url }: { url: string }): boolean {
-    if (isReturnUrl(url)) onReturn();
-    const navigation = decidePaymentNavigation(url, paymentUrl);
+  function shouldStartLoad(request: LoadRequest): boolean {
+    if (isReturnUrl(request.url)) onReturn();
+    const navigation = decidePaymentNavigation(request, paymentUrl);
     if (navigation.action === 'openApp') {
-      Linking.openURL(navigation.appUrl).catch(() => onError('bankAppMissing'));
+      openFirstUrl(navigation.appUrls).then(onBankAppOpen, () => onError('bankAppMissing'));
     }
+    if (navigation.action === 'block') onError(request.isTopFrame ? 'loadFailed' : 'partlyLoaded');
     return navigation.action === 'load';
   }
 
@@ -25,6 +37,8 @@ export function PaymentView({ paymentUrl, onReturn, onError }: PaymentViewProps)
       key={crashCount}
       source={{ uri: paymentUrl }}
       startInLoadingState
+      // A bank's cookies must not reach the next parent who signs in on this phone.
+      incognito
       // A URL outside the whitelist would skip onShouldStartLoadWithRequest.
       originWhitelist={['*']}
       // Android would load a popup invisibly.
@@ -35,6 +49,8 @@ export function PaymentView({ paymentUrl, onReturn, onError }: PaymentViewProps)
         if (isReturnUrl(url)) onReturn();
       }}
       onError={() => onError('loadFailed')}
+      // Android reports a TLS failure in a frame or after a redirect only here.
+      onLoadSubResourceError={() => onError('partlyLoaded')}
       renderError={() => <></>}
       onRenderProcessGone={remountWebView}
       onContentProcessDidTerminate={remountWebView}

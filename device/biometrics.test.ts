@@ -32,6 +32,8 @@ it.each([
   ['user_cancel', 'failure'],
   ['authentication_failed', 'failure'],
   ['unknown: -1000', 'failure'],
+  ['system_cancel', 'interrupted'],
+  ['app_cancel', 'interrupted'],
   ['lockout', 'unavailable'],
   ['not_enrolled', 'unavailable'],
 ])('reports %s as %s', async (error, expected) => {

@@ -1,4 +1,10 @@
-import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  hasHardwareAsync,
+  isEnrolledAsync,
+} from 'expo-local-authentication';
+import { Platform } from 'react-native';
 import type { Biometrics } from '@/common/services/deviceServices';
 
 /** Errors after which another prompt cannot succeed. */
@@ -9,11 +15,15 @@ const UNAVAILABLE_ERRORS = [
   'passcode_not_set',
   'missing_usage_description',
 ];
+const INTERRUPTION_ERRORS = ['app_cancel', 'system_cancel'];
 
 export const biometrics: Biometrics = {
   isAvailable: async () => (await hasHardwareAsync()) && isEnrolledAsync(),
 
   async authenticateUser(labels) {
+    // On Android a prompt that started in the background never settles, and blocks every later one.
+    if (Platform.OS === 'android') await cancelAuthenticate();
+
     // An empty `fallbackLabel` hides the passcode button on iOS.
     const result = await authenticateAsync({
       ...labels,
@@ -21,6 +31,7 @@ export const biometrics: Biometrics = {
       fallbackLabel: '',
     });
     if (result.success) return 'success';
+    if (INTERRUPTION_ERRORS.includes(result.error)) return 'interrupted';
     return UNAVAILABLE_ERRORS.includes(result.error) ? 'unavailable' : 'failure';
   },
 };

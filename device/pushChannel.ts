@@ -5,30 +5,56 @@ import {
   type PushPlatform,
 } from '@balam/contract/notifications';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { PushChannel, PushPermission } from '@/common/services/deviceServices';
+import { recordTap } from './handledTaps';
 
-// In the foreground the app shows its own banner, so the system only lists the notification.
-Notifications.setNotificationHandler({
-  handleNotification: () =>
-    Promise.resolve({
-      shouldShowBanner: false,
-      shouldShowList: true,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
-});
+const TOKEN_TIMEOUT_MS = 30_000;
 
-/** Android can deliver one tap more than once. */
-const handledTapIds = new Set<string>();
+// In the foreground the app shows its own banner, so Android only lists the notification. iOS gets
+// no handler: its native module can crash when two pushes arrive together.
+if (Platform.OS === 'android') {
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: false,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      }),
+  });
+}
+
+/** The permission ignores Android's channels, which the parent can turn off one by one. */
+async function isChannelMuted(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
 
 /** Android 13 reports `denied` before the first request, so `canAskAgain` tells the two apart. */
-function convertPermission({
+async function convertPermission({
   status,
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+}: Notifications.NotificationPermissionsStatus): Promise<PushPermission> {
+  if (status === Notifications.PermissionStatus.GRANTED) {
+    return (await isChannelMuted()) ? 'muted' : 'granted';
+  }
   return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
+
+/** `getDevicePushTokenAsync` has no timeout of its own. */
+function requestToken(): Promise<Notifications.DevicePushToken> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No push token within ${TOKEN_TIMEOUT_MS} ms`)),
+      TOKEN_TIMEOUT_MS,
+    );
+    void Notifications.getDevicePushTokenAsync()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 function convertToken({ type, data }: Notifications.DevicePushToken): DeviceToken {
@@ -44,7 +70,7 @@ export const pushChannel: PushChannel = {
   },
   permission: async () => convertPermission(await Notifications.getPermissionsAsync()),
   requestPermission: async () => convertPermission(await Notifications.requestPermissionsAsync()),
-  register: async () => convertToken(await Notifications.getDevicePushTokenAsync()),
+  register: async () => convertToken(await requestToken()),
 
   dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
 
@@ -75,10 +101,11 @@ export const pushChannel: PushChannel = {
       const { data } = receivedPushDataSchema.safeParse(
         response?.notification.request.content.data,
       );
-      if (!data || handledTapIds.has(data.id)) return;
-      handledTapIds.add(data.id);
+      if (!data) return;
       Notifications.clearLastNotificationResponse();
-      handler(data);
+      void recordTap(data.id).then((isFirstTap) => {
+        if (isFirstTap) handler(data);
+      });
     }
 
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -12,6 +12,8 @@ import { ClubsScreen } from '@/modules/clubs/screens/ClubsScreen';
 import { NewBookingScreen } from '@/modules/clubs/screens/NewBookingScreen';
 import { TransactionDetailScreen } from '@/modules/expenses/screens/TransactionDetailScreen';
 import { FoodBansScreen } from '@/modules/food-bans/screens/FoodBansScreen';
+import { HelpButton } from '@/modules/help/components/HelpButton';
+import { HelpScreen } from '@/modules/help/screens/HelpScreen';
 import { LibraryScreen } from '@/modules/library/screens/LibraryScreen';
 import { PushListener } from '@/modules/notifications/components/PushListener';
 import { InboxScreen } from '@/modules/notifications/screens/InboxScreen';
@@ -40,13 +42,18 @@ export function MainNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
         <Stack.Screen name="AddChild" component={AddChildScreen} />
-        <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+        <Stack.Screen
+          name="TransactionDetail"
+          component={TransactionDetailScreen}
+          options={{ headerRight: () => <HelpButton /> }}
+        />
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="PlannedAbsence" component={PlannedAbsenceScreen} />
         <Stack.Screen name="TopUp" component={TopUpScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ChildSettings" component={ChildSettingsScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="FoodBans" component={FoodBansScreen} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Clubs" component={ClubsScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import type { TabParams } from '@/common/services/navigationTypes';
 import { AttendanceScreen } from '@/modules/attendance/screens/AttendanceScreen';
+import { useChildRemovalHandler } from '@/modules/children/hooks/useChildRemovalHandler';
 import { DiaryScreen } from '@/modules/diary/screens/DiaryScreen';
 import { ExpensesScreen } from '@/modules/expenses/screens/ExpensesScreen';
 import { HomeScreen } from '@/modules/home/screens/HomeScreen';
@@ -11,6 +12,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  useChildRemovalHandler();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,4 +1,5 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { SendingContext } from '@/common/forms/SendingContext';
 import { createStylesHook, RADII, SPACING, TEXT_VARIANTS, useColors } from '@/common/theme';
@@ -25,6 +26,7 @@ export function TextField({
   editable = true,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const isSending = use(SendingContext);
@@ -38,6 +40,9 @@ export function TextField({
         </Text>
       )}
       <TextInput
+        // iOS builds a number pad's accessory button once, and labels it in English by default.
+        key={i18n.language}
+        inputAccessoryViewButtonLabel={t('done')}
         aria-label={label}
         editable={editable && !isSending}
         maxFontSizeMultiplier={TEXT_VARIANTS.heading.maxScale}

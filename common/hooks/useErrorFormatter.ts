@@ -6,7 +6,7 @@ import { useIsOffline } from './useIsOffline';
 const USER_MESSAGE_STATUSES = [404, 409, 422, 429, 503];
 
 export function useErrorFormatter(): (error: unknown) => string {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'auth']);
   const isOffline = useIsOffline();
   return (error) => {
     const requestError = getRequestError(error);
@@ -15,8 +15,12 @@ export function useErrorFormatter(): (error: unknown) => string {
       return isOffline ? t('errors.unknownOutcome') : t('errors.notApplied');
     }
     if (requestError?.code === 'UNREACHABLE') return t('errors.unreachable');
-    return requestError && USER_MESSAGE_STATUSES.includes(requestError.status)
-      ? requestError.message
-      : t('errors.unexpected');
+    if (!requestError || !USER_MESSAGE_STATUSES.includes(requestError.status)) {
+      return t('errors.unexpected');
+    }
+    const { message, remainingAttempts } = requestError;
+    return remainingAttempts
+      ? `${message}. ${t('auth:limits.remainingAttempts', { count: remainingAttempts })}`
+      : message;
   };
 }

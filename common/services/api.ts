@@ -7,7 +7,7 @@ import {
   type EndpointDefinitions,
 } from '@reduxjs/toolkit/query/react';
 import type { ApiRequest } from './apiRequest';
-import { setIsOffline } from './connectionSlice';
+import { setIsAppOutdated, setIsOffline } from './connectionSlice';
 import type { RequestError } from './requestError';
 import type { ThunkDependencies } from './thunks';
 
@@ -55,6 +55,7 @@ const sendQueryRequest: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
   dispatch(setIsOffline(isUnreachable));
   if (!result.error) return result;
 
+  if (result.error.code === 'APP_OUTDATED') dispatch(setIsAppOutdated(true));
   const isOutcomeUnknown = isUnreachable && request.method !== 'GET' && !request.isPublic;
   return { error: { ...result.error, isOutcomeUnknown } };
 };

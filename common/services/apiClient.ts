@@ -23,6 +23,7 @@ const SESSION_ENDED: RequestError = {
 
 interface ApiClientDependencies {
   sessionStore: SessionStore;
+  appVersion: string;
   getLanguage: () => string;
   /** Called when the server refuses the current session's refresh token. */
   onSessionRefused: () => void;
@@ -31,8 +32,12 @@ interface ApiClientDependencies {
 /** Any failure without the API's own error body, such as a proxy's 502, means it is unreachable. */
 function buildRequestError(error: unknown): RequestError {
   const response = isAxiosError<ErrorResponse | null>(error) ? error.response : undefined;
-  if (response?.data?.code) return { ...response.data, status: response.status };
-  return { code: 'UNREACHABLE', status: 0, message: 'The API did not answer' };
+  if (!response?.data?.code) {
+    return { code: 'UNREACHABLE', status: 0, message: 'The API did not answer' };
+  }
+  const { data, status } = response;
+  const retryAt = data.retryAfterSeconds ? Date.now() + data.retryAfterSeconds * 1000 : undefined;
+  return { ...data, status, retryAt };
 }
 
 function isAccessTokenExpired({ refreshedAt }: StoredSession): boolean {
@@ -115,6 +120,7 @@ export class ApiClient {
           // `false` stops axios from declaring a form body on a request that has none.
           'Content-Type': request.body === undefined ? false : 'application/json',
           'Accept-Language': this.dependencies.getLanguage(),
+          'X-App-Version': this.dependencies.appVersion,
           Authorization: accessToken && `Bearer ${accessToken}`,
         },
       });

@@ -75,11 +75,36 @@ export function startCacheSync(
   return store.subscribe(syncQueries);
 }
 
-/** Removes every response and delivered notification. Mounted queries then fetch again. */
-export function clearCachedData(): AppThunk {
-  return async (dispatch, _getState, { responseCache, services }) => {
+/** Removes every response. Mounted queries then fetch again. */
+export function clearCachedResponses(): AppThunk {
+  return async (dispatch, _getState, { responseCache }) => {
     const storageRemoval = responseCache.clearResponses();
     dispatch(api.util.resetApiState());
-    await Promise.all([storageRemoval, services.pushChannel.dismissNotifications()]);
+    await storageRemoval;
+  };
+}
+
+/**
+ * Replaces each response with the result of `rewriteResponse`, where null removes it. Mounted
+ * queries then fetch again, and responses that were in flight are discarded.
+ */
+export function rewriteCachedResponses(
+  rewriteResponse: (response: CachedResponse) => CachedResponse | null,
+): AppThunk {
+  return async (dispatch, _getState, { responseCache, sessionStore }) => {
+    const session = sessionStore.getSession();
+    if (!session) return;
+
+    const storageWrites = responseCache.listEntries().map(async ({ cacheKey, response }) => {
+      const newResponse = rewriteResponse(response);
+      if (!newResponse) {
+        await responseCache.removeResponse(cacheKey);
+      } else if (newResponse !== response) {
+        await responseCache.saveResponse(session.id, cacheKey, newResponse);
+      }
+    });
+    // `startCacheSync` refills the emptied store from `responseCache`.
+    dispatch(api.util.resetApiState());
+    await Promise.all(storageWrites);
   };
 }

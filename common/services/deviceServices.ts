@@ -22,8 +22,11 @@ export interface Connectivity {
   onChange: (handler: (isConnected: boolean) => void) => Unsubscribe;
 }
 
-/** After `unavailable`, such as a lockout, another prompt cannot succeed. */
-export type BiometricResult = 'success' | 'failure' | 'unavailable';
+/**
+ * `interrupted` means that the system closed the prompt, as for a call. After `unavailable`, such as
+ * a lockout, another prompt cannot succeed.
+ */
+export type BiometricResult = 'success' | 'failure' | 'interrupted' | 'unavailable';
 
 export interface Biometrics {
   /** Whether the phone has the hardware and an enrolled fingerprint or face. */
@@ -34,7 +37,8 @@ export interface Biometrics {
   }) => Promise<BiometricResult>;
 }
 
-export type PushPermission = 'granted' | 'denied' | 'undetermined';
+/** `muted` means that the permission is granted but the app's Android channel is turned off. */
+export type PushPermission = 'granted' | 'muted' | 'denied' | 'undetermined';
 
 export interface PushMessage extends ReceivedPushData {
   text: string;
@@ -57,13 +61,14 @@ export interface PushChannel {
   onTap: (handler: (data: ReceivedPushData) => void) => Unsubscribe;
 }
 
-export type PaymentErrorCode = 'loadFailed' | 'bankAppMissing';
+export type PaymentErrorCode = 'loadFailed' | 'partlyLoaded' | 'bankAppMissing';
 
 export interface PaymentViewProps {
   paymentUrl: string;
   /** The page reached the return URL, which says nothing about the result. */
   onReturn: () => void;
   onError: (errorCode: PaymentErrorCode) => void;
+  onBankAppOpen: () => void;
 }
 
 export interface Coordinates {
@@ -87,8 +92,17 @@ export interface MapViewProps {
   style: StyleProp<ViewStyle>;
 }
 
+/** What is fixed when the app is built. A screen omits the row of a missing or empty value. */
+export interface BuildInfo {
+  appVersion: string;
+  storeUrl?: string;
+  operatorPhone?: string;
+  privacyPolicyUrl?: string;
+}
+
 /** The native services that have stand-ins. An entry point hands an implementation to `<App>`. */
 export interface DeviceServices {
+  buildInfo: BuildInfo;
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   connectivity: Connectivity;

@@ -34,6 +34,7 @@ export type MainStackParams = {
   Bookings: undefined;
   StoryViewer: { story: Story };
   Settings: undefined;
+  Help: undefined;
   ChildSettings: { childId: string };
   /** A transaction never changes, so with `transaction` the screen needs no request. */
   TransactionDetail: { childId: string; transactionId: string; transaction?: Transaction };

@@ -4,6 +4,8 @@ export interface RequestError extends Omit<ErrorResponse, 'code'> {
   code: ErrorCode | 'UNREACHABLE';
   /** The HTTP status, or 0 when the API did not answer. */
   status: number;
+  /** The epoch time at which `retryAfterSeconds` ends, on the phone's clock. */
+  retryAt?: number;
   /** A write got no answer, so the server may have applied it. */
   isOutcomeUnknown?: boolean;
 }

@@ -73,6 +73,11 @@ export class ResponseCache {
     ]);
   }
 
+  async removeResponse(cacheKey: string): Promise<void> {
+    this.entries.delete(cacheKey);
+    await this.removeRows([STORAGE_KEYS.responsePrefix + cacheKey]);
+  }
+
   async clearResponses(): Promise<void> {
     this.entries.clear();
     await this.removeRows(await this.listStorageKeys());

@@ -26,9 +26,9 @@ export class SessionStore {
     return this.session;
   }
 
-  /** A record that cannot be decrypted or parsed counts as no session. */
+  /** A missing or malformed record is no session. Rejects when the storage cannot be read. */
   async loadSession(): Promise<StoredSession | null> {
-    const text = await this.storage.getItem(SECURE_STORAGE_KEYS.session).catch(() => null);
+    const text = await this.storage.getItem(SECURE_STORAGE_KEYS.session);
     this.session = parseStoredJson(text, storedSessionSchema);
     return this.session;
   }

@@ -5,11 +5,19 @@ export const STORAGE_KEYS = {
   gradesView: 'grades-view',
   selectedChild: 'selected-child',
   queuedReads: 'queued-reads',
+  syncedProfile: 'synced-profile',
+  syncedPushToken: 'synced-push-token',
+  handledTaps: 'handled-taps',
   responsePrefix: 'response:',
 };
 
 /** The keys that are removed when a session ends. */
-export const SESSION_STORAGE_KEYS = [STORAGE_KEYS.selectedChild, STORAGE_KEYS.queuedReads];
+export const SESSION_STORAGE_KEYS = [
+  STORAGE_KEYS.selectedChild,
+  STORAGE_KEYS.queuedReads,
+  STORAGE_KEYS.syncedProfile,
+  STORAGE_KEYS.syncedPushToken,
+];
 
 /** Keys of `SecureStorage`. The suffix is the format version of the JSON value. */
 export const SECURE_STORAGE_KEYS = {

@@ -1,3 +1,4 @@
+import { refreshSessionRoute } from '@balam/contract/auth';
 import type { ErrorResponse } from '@balam/contract/errors';
 import type { Route, RouteResponse } from '@balam/contract/route';
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
@@ -32,6 +33,8 @@ function matchesRoute({ method, url }: Route, config: InternalAxiosRequestConfig
  */
 export class FakeApi {
   isReachable = true;
+  /** Answers 401 to every request that needs the session's tokens. */
+  isSessionRevoked = false;
   private readonly handlers = new Map<Route, Handler<unknown>>();
   private readonly requests: (RecordedRequest & { route: Route })[] = [];
 
@@ -102,6 +105,9 @@ export class FakeApi {
       query: config.params as unknown,
     };
     this.requests.push(request);
+    if (this.isSessionRevoked && (!route.config || route === refreshSessionRoute)) {
+      throw new FakeApiError(401, { code: 'UNAUTHORIZED', message: 'The session is revoked' });
+    }
     return await handler(request);
   }
 }

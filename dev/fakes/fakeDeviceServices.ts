@@ -6,6 +6,7 @@ import { FakeLocation } from './fakeLocation';
 import { FakePushChannel } from './fakePushChannel';
 import { FakeStorage } from './fakeStorage';
 import { FakeMapView, FakePaymentView } from './fakeViews';
+import { SAMPLE_BUILD_INFO } from './sampleBuildInfo';
 
 interface FakeDeviceServices extends DeviceServices {
   secureStorage: FakeStorage;
@@ -18,6 +19,7 @@ interface FakeDeviceServices extends DeviceServices {
 
 export function createFakeDeviceServices(): FakeDeviceServices {
   return {
+    buildInfo: SAMPLE_BUILD_INFO,
     secureStorage: new FakeStorage(),
     keyValueStorage: new FakeStorage(),
     connectivity: new FakeConnectivity(),

@@ -24,16 +24,33 @@ async function restartWithoutBiometrics({ page }) {
   await page.reload();
 }
 
+/** Answers `path` of the API with `response` and restarts the app. */
+function restartWithResponse(path, response) {
+  return async ({ page }) => {
+    await page.route(`**/api${path}`, (route) => route.fulfill(response));
+    await page.reload();
+  };
+}
+
+const openUnlock = chainSteps(
+  submitCode,
+  pressButton('auth:offer.enable'),
+  findText('children:empty.title'),
+  restartWithoutBiometrics,
+  findText('auth:unlock.title'),
+);
+
 describeScreens(null, {
   'sign-in': typeText('auth:phone.label', '9170000000'),
   code: chainSteps(requestCode, typeText('auth:code.label', '123')),
   'biometric-offer': submitCode,
-  unlock: chainSteps(
-    submitCode,
-    pressButton('auth:offer.enable'),
-    findText('children:empty.title'),
-    restartWithoutBiometrics,
-    findText('auth:unlock.title'),
+  unlock: openUnlock,
+  'unlock-by-code': chainSteps(
+    openUnlock,
+    pressButton('auth:unlock.submit'),
+    pressButton('auth:unlock.submit'),
+    pressButton('auth:phone.submit'),
+    findText('auth:limits.resendTooSoon'),
   ),
 });
 
@@ -57,6 +74,21 @@ const openChildSettings = chainSteps(openFromMoreTab('Settings'), pressButton(/^
 describeScreens(createOnlyChild, {
   more: openTab('More'),
   settings: openFromMoreTab('Settings'),
+  help: openFromMoreTab('Help'),
+  'account-deleted': chainSteps(
+    openFromMoreTab('Settings'),
+    pressButton('settings:deleteAccount.label'),
+    pressButton('settings:deleteAccount.confirm'),
+    findText('auth:reasons.accountDeleted'),
+  ),
+  update: chainSteps(
+    restartWithResponse('/children', { status: 426, json: { code: 'APP_OUTDATED', message: '' } }),
+    findText('help:update.title'),
+  ),
+  crash: chainSteps(
+    restartWithResponse('/children', { json: { items: [{}] } }),
+    findText('help:crash.title'),
+  ),
   'child-settings': openChildSettings,
   confirmation: chainSteps(openChildSettings, pressButton('settings:removeChild.label')),
 });

@@ -3,10 +3,15 @@ import { execa } from 'execa';
 import { beforeAll, expect, it } from 'vitest';
 import { HEADLESS_EXPO_ENVIRONMENT } from '../../dev/expo.ts';
 
-function introspectConfig(apiUrl) {
+function introspectConfig(apiUrl, variables) {
   return execa('expo', ['config', '--type', 'introspect', '--json'], {
     preferLocal: true,
-    env: { ...HEADLESS_EXPO_ENVIRONMENT, APP_VARIANT: '', EXPO_PUBLIC_API_URL: apiUrl },
+    env: {
+      ...HEADLESS_EXPO_ENVIRONMENT,
+      APP_VARIANT: '',
+      EXPO_PUBLIC_API_URL: apiUrl,
+      ...variables,
+    },
   });
 }
 
@@ -15,7 +20,15 @@ let infoPlist;
 let manifest;
 
 beforeAll(async () => {
-  config = JSON.parse((await introspectConfig('https://api.example')).stdout);
+  config = JSON.parse(
+    (
+      await introspectConfig('https://api.example', {
+        EXPO_PUBLIC_OPERATOR_PHONE: '+7 (000) 000-00-00',
+        EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://balam.example/privacy',
+        EXPO_PUBLIC_IOS_STORE_URL: '',
+      })
+    ).stdout,
+  );
   infoPlist = config._internal.modResults.ios.infoPlist;
   manifest = config._internal.modResults.android.manifest.manifest;
 });
@@ -28,6 +41,21 @@ function listUsageKeys(strings) {
 
 it.each(['', 'http://api.example'])('fails a release whose API address is "%s"', async (apiUrl) => {
   await expect(introspectConfig(apiUrl)).rejects.toMatchObject({ exitCode: 1 });
+});
+
+it.each([
+  ['EXPO_PUBLIC_OPERATOR_PHONE', 'call us'],
+  ['EXPO_PUBLIC_PRIVACY_POLICY_URL', 'balam.example/privacy'],
+])('fails a build whose %s is "%s"', async (name, value) => {
+  await expect(introspectConfig('https://api.example', { [name]: value })).rejects.toMatchObject({
+    exitCode: 1,
+  });
+});
+
+it('adopts the scene life cycle, which iOS 27 requires', () => {
+  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
 });
 
 it('asks for only the Android permissions in use', () => {

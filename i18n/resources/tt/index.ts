@@ -6,6 +6,7 @@ import common from './common.json';
 import diary from './diary.json';
 import expenses from './expenses.json';
 import foodBans from './foodBans.json';
+import help from './help.json';
 import home from './home.json';
 import library from './library.json';
 import navigation from './navigation.json';
@@ -23,6 +24,7 @@ export const tt = {
   diary,
   expenses,
   foodBans,
+  help,
   home,
   library,
   navigation,

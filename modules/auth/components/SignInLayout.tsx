@@ -7,6 +7,7 @@ import { BrandGradient } from '@/common/components/BrandGradient';
 import { Card } from '@/common/components/Card';
 import { Icon } from '@/common/components/Icon';
 import { Text } from '@/common/components/Text';
+import { SendingContext } from '@/common/forms/SendingContext';
 import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
 
 interface SignInLayoutProps {
@@ -14,6 +15,8 @@ interface SignInLayoutProps {
   description: string;
   children: ReactNode;
   footer?: ReactNode;
+  /** Disables the controls in the card. */
+  isSending: boolean;
 }
 
 export function SignInLayout({
@@ -21,6 +24,7 @@ export function SignInLayout({
   description,
   children,
   footer,
+  isSending,
 }: SignInLayoutProps): ReactNode {
   const { t } = useTranslation('auth');
   const styles = useStyles();
@@ -68,7 +72,7 @@ export function SignInLayout({
               {description}
             </Text>
           </View>
-          {children}
+          <SendingContext value={isSending}>{children}</SendingContext>
         </Card>
         <View style={styles.footer}>{footer}</View>
       </ScrollView>
@@ -110,7 +114,8 @@ const useStyles = createStylesHook((colors) => ({
   footer: {
     flexGrow: 1,
     justifyContent: 'flex-end',
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xxl,
+    paddingVertical: SPACING.lg,
   },
 }));

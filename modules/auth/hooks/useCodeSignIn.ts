@@ -1,60 +1,75 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/common/hooks/useAppDispatch';
-import { useClockValue } from '@/common/hooks/useClockValue';
+import { useWrite } from '@/common/hooks/useWrite';
 import { getRequestError } from '@/common/services/requestError';
-import { useRequestCodeMutation, useVerifyCodeMutation } from '../services/authApi';
+import { useVerifyCodeMutation } from '../services/authApi';
 import { startSession } from '../services/sessionLifecycle';
-import { formatCountdown, getDeadline } from '../utils/countdown';
+import { useCodeRequest } from './useCodeRequest';
+import { useCountdown } from './useCountdown';
 
-/** After `failed` the server has not judged the code, so the same one can be sent again. */
-type CodeOutcome = 'accepted' | 'refused' | 'failed';
-
+/** After any other error the server has not judged the code, so the same one can be sent again. */
 const REFUSAL_CODES: unknown[] = ['WRONG_CODE', 'CODE_EXPIRED', 'PHONE_LOCKED'];
 
-interface CodeSignIn {
-  submitCode: (code: string) => Promise<CodeOutcome>;
-  resendCode: () => Promise<void>;
-  isResending: boolean;
-  error: unknown;
-  /** Each countdown is `m:ss`, or empty when it is not running. */
-  resendCountdown: string;
-  lockCountdown: string;
+interface CodeSignInOptions {
+  phone: string;
+  initialResendAt: number;
+  /** The typed code can no longer sign in: it was refused, or a new one was sent. */
+  onCodeInvalidated: () => void;
 }
 
-export function useCodeSignIn(phone: string, initialResendAt: number): CodeSignIn {
+interface CodeSignIn {
+  submitCode: (code: string) => Promise<void>;
+  resendCode: () => Promise<void>;
+  /** Clears `error`. */
+  reportEdit: () => void;
+  isSending: boolean;
+  isResending: boolean;
+  isLocked: boolean;
+  error: unknown;
+  /** Empty once a new code can be requested. */
+  resendCountdown: string;
+}
+
+export function useCodeSignIn({
+  phone,
+  initialResendAt,
+  onCodeInvalidated,
+}: CodeSignInOptions): CodeSignIn {
+  const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const [verifyCode] = useVerifyCodeMutation();
-  const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
-  const [error, setError] = useState<unknown>();
+  const { requestCode, isRequesting } = useCodeRequest();
   const [resendAt, setResendAt] = useState(initialResendAt);
-  const [lockedUntil, setLockedUntil] = useState(0);
-  const resendCountdown = useClockValue((now) => formatCountdown(resendAt, now));
-  const lockCountdown = useClockValue((now) => formatCountdown(lockedUntil, now));
+  // A refusal empties the field and its error must stay, so the input is the edits, not the text.
+  const [editCount, setEditCount] = useState(0);
+  const { sendWrite, isSending, error } = useWrite({ input: editCount, isErrorInline: true });
+  const requestError = getRequestError(error);
+  const limitCountdown = useCountdown(requestError?.retryAt);
+  const resendCountdown = useCountdown(resendAt);
 
-  function handleFailure(failure: unknown): void {
-    const requestError = getRequestError(failure);
-    if (requestError?.code === 'PHONE_LOCKED') {
-      setLockedUntil(getDeadline(requestError.retryAfterSeconds));
-    } else setError(failure);
-  }
-
-  async function submitCode(code: string): Promise<CodeOutcome> {
-    setError(undefined);
+  async function signIn(code: string): Promise<void> {
     try {
       await dispatch(startSession(await verifyCode({ phone, code }).unwrap()));
-      return 'accepted';
     } catch (failure) {
-      handleFailure(failure);
-      return REFUSAL_CODES.includes(getRequestError(failure)?.code) ? 'refused' : 'failed';
+      if (REFUSAL_CODES.includes(getRequestError(failure)?.code)) onCodeInvalidated();
+      throw failure;
     }
   }
 
-  async function resendCode(): Promise<void> {
-    setError(undefined);
-    const result = await requestCode(phone);
-    if (result.data) setResendAt(getDeadline(result.data.resendAfterSeconds));
-    else handleFailure(result.error);
+  async function requestNewCode(): Promise<void> {
+    setResendAt(await requestCode(phone));
+    onCodeInvalidated();
   }
 
-  return { submitCode, resendCode, isResending, error, resendCountdown, lockCountdown };
+  return {
+    submitCode: (code) => sendWrite(() => signIn(code)),
+    resendCode: () => sendWrite(requestNewCode, t('code.resent')),
+    reportEdit: () => setEditCount((count) => count + 1),
+    isSending,
+    isResending: isRequesting,
+    isLocked: requestError?.code === 'PHONE_LOCKED' && limitCountdown !== '',
+    error,
+    resendCountdown,
+  };
 }

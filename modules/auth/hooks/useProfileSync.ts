@@ -1,15 +1,19 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import { useAppDispatch } from '@/common/hooks/useAppDispatch';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
 import { useLanguage } from '@/common/hooks/useLanguage';
+import { STORAGE_KEYS } from '@/common/services/storageKeys';
+import { syncValue } from '@/common/services/valueSync';
 import { retryUntilSuccess } from '@/common/utils/retryUntilSuccess';
 import { useUpdateProfileMutation } from '../services/authApi';
 import { selectSession } from '../services/sessionSlice';
 
 const SHARED_RESULT = { fixedCacheKey: 'profile-sync' };
 
-/** Sends this phone's language, which pushes use, and its biometric flag to the server. */
+/** Sends this phone's language, which pushes use, and its biometric flag when either changes. */
 export function useProfileSync(): void {
+  const dispatch = useAppDispatch();
   const language = useLanguage();
   const isOffline = useIsOffline();
   const { isBiometricEnabled } = useSelector(selectSession);
@@ -19,9 +23,15 @@ export function useProfileSync(): void {
   useEffect(
     () =>
       retryUntilSuccess(() =>
-        updateProfile({ language, biometricEnabled: isBiometricEnabled }).unwrap(),
+        dispatch(
+          syncValue({
+            storageKey: STORAGE_KEYS.syncedProfile,
+            value: { language, biometricEnabled: isBiometricEnabled },
+            sendValue: (profile) => updateProfile(profile).unwrap(),
+          }),
+        ),
       ),
-    [updateProfile, language, isBiometricEnabled, isOffline],
+    [dispatch, updateProfile, language, isBiometricEnabled, isOffline],
   );
 }
 

@@ -2,12 +2,11 @@ import { signInCodeSchema } from '@balam/contract/auth';
 import { SIGN_IN_CODE_LENGTH } from '@balam/contract/limits';
 import { formatPhone } from '@balam/contract/phone';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Banner } from '@/common/components/Banner';
 import { Button } from '@/common/components/Button';
 import { Text } from '@/common/components/Text';
 import { ControlledTextField } from '@/common/forms/ControlledTextField';
@@ -15,6 +14,7 @@ import { useErrorFormatter } from '@/common/hooks/useErrorFormatter';
 import type { AuthScreenProps } from '@/common/services/navigationTypes';
 import { getRequestError } from '@/common/services/requestError';
 import { TEXT_VARIANTS } from '@/common/theme';
+import { LimitBanner } from '../components/LimitBanner';
 import { SignInLayout } from '../components/SignInLayout';
 import { useCodeSignIn } from '../hooks/useCodeSignIn';
 import { readTypedCode } from '../utils/readTypedCode';
@@ -25,35 +25,51 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
   const { phone, resendAt } = route.params;
   const { t } = useTranslation('auth');
   const formatError = useErrorFormatter();
-  const { submitCode, resendCode, isResending, error, resendCountdown, lockCountdown } =
-    useCodeSignIn(phone, resendAt);
+  const { control, handleSubmit, getValues, resetField, clearErrors, setFocus, formState } =
+    useForm({
+      resolver: zodResolver(codeFormSchema),
+      defaultValues: { code: '' },
+      reValidateMode: 'onSubmit',
+    });
   const {
-    control,
-    handleSubmit,
-    getValues,
-    resetField,
-    formState: { errors, isSubmitting },
-  } = useForm({
-    resolver: zodResolver(codeFormSchema),
-    defaultValues: { code: '' },
-    reValidateMode: 'onSubmit',
+    submitCode,
+    resendCode,
+    reportEdit,
+    isSending,
+    isResending,
+    isLocked,
+    error,
+    resendCountdown,
+  } = useCodeSignIn({
+    phone,
+    initialResendAt: resendAt,
+    onCodeInvalidated: () => resetField('code'),
   });
-  const submitForm = handleSubmit(async ({ code }) => {
-    if ((await submitCode(code)) === 'refused') resetField('code');
-  });
-  const isLocked = lockCountdown !== '';
+  const submitForm = handleSubmit(({ code }) => submitCode(code));
+  const requestError = getRequestError(error);
+  const isEditable = !isSending && !isLocked;
+
+  // A disabled field loses the keyboard, which the next attempt needs.
+  useEffect(() => {
+    if (isEditable) setFocus('code');
+  }, [isEditable, setFocus]);
+
+  function handleCodeChange(code: string): void {
+    clearErrors();
+    if (code.length === SIGN_IN_CODE_LENGTH) void submitForm();
+    else reportEdit();
+  }
 
   function getErrorText(): string | undefined {
-    if (errors.code) return t('code.incomplete', { digitCount: SIGN_IN_CODE_LENGTH });
-    const remainingAttempts = getRequestError(error)?.remainingAttempts;
-    if (remainingAttempts !== undefined) return t('code.wrong', { count: remainingAttempts });
-    return error ? formatError(error) : undefined;
+    if (formState.errors.code) return t('code.incomplete', { digitCount: SIGN_IN_CODE_LENGTH });
+    return error && !requestError?.retryAt ? formatError(error) : undefined;
   }
 
   return (
     <SignInLayout
       title={t('code.title')}
       description={t('code.description', { phone: formatPhone(phone) })}
+      isSending={isSending}
     >
       <ControlledTextField
         control={control}
@@ -63,24 +79,16 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        editable={!isLocked}
+        editable={isEditable}
         formatText={(text) => readTypedCode(text, getValues('code'))}
-        onChangeText={(code) => {
-          if (code.length === SIGN_IN_CODE_LENGTH && !isSubmitting) void submitForm();
-        }}
+        onChangeText={handleCodeChange}
         style={styles.input}
       />
-      {isLocked && (
-        <Banner
-          icon="lock-closed"
-          tone="error"
-          text={t('code.locked', { countdown: lockCountdown })}
-        />
-      )}
+      {requestError?.retryAt ? <LimitBanner error={requestError} /> : null}
       <Button
         label={t('code.submit')}
         isDisabled={isLocked}
-        isBusy={isSubmitting}
+        isBusy={isSending && !isResending}
         onPress={submitForm}
       />
       <View>

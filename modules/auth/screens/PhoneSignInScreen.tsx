@@ -1,25 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
-import { Banner } from '@/common/components/Banner';
 import { Button } from '@/common/components/Button';
 import { ErrorBanner } from '@/common/components/ErrorBanner';
 import { FieldNote } from '@/common/components/FieldNote';
 import { LanguagePicker } from '@/common/components/LanguagePicker';
 import { Text } from '@/common/components/Text';
 import { ControlledTextField } from '@/common/forms/ControlledTextField';
+import { useWrite } from '@/common/hooks/useWrite';
 import type { AuthScreenProps } from '@/common/services/navigationTypes';
 import { getRequestError } from '@/common/services/requestError';
 import { SPACING } from '@/common/theme';
+import { LimitBanner } from '../components/LimitBanner';
+import { PrivacyPolicyLink } from '../components/PrivacyPolicyLink';
 import { SignInLayout } from '../components/SignInLayout';
-import { useRequestCodeMutation } from '../services/authApi';
+import { SignInReasonBanner } from '../components/SignInReasonBanner';
+import { useCodeRequest } from '../hooks/useCodeRequest';
 import { selectSession } from '../services/sessionSlice';
-import { getDeadline } from '../utils/countdown';
-import { DEFAULT_COUNTRY_CODE, parseTypedPhone } from '../utils/parseTypedPhone';
+import { parseTypedPhone, splitPhone } from '../utils/phoneFields';
 
 const phoneFormSchema = z
   .object({ countryCode: z.string(), number: z.string() })
@@ -28,32 +30,37 @@ const phoneFormSchema = z
 
 export function PhoneSignInScreen({ navigation }: AuthScreenProps<'PhoneSignIn'>): ReactNode {
   const { t } = useTranslation('auth');
-  const { wasRefused } = useSelector(selectSession);
-  const [requestCode, { error, isLoading, reset }] = useRequestCodeMutation();
+  const { signInReason, phone: lockedSessionPhone } = useSelector(selectSession);
+  const { requestCode } = useCodeRequest();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(phoneFormSchema),
-    defaultValues: { countryCode: DEFAULT_COUNTRY_CODE, number: '' },
+    defaultValues: splitPhone(lockedSessionPhone),
   });
+  const { sendWrite, isSending, error } = useWrite({
+    input: useWatch({ control }),
+    isErrorInline: true,
+  });
+  const requestError = getRequestError(error);
 
-  const submitPhone = handleSubmit(async ({ number: phone }) => {
-    const result = await requestCode(phone);
-    const requestError = getRequestError(result.error);
-    // After RESEND_TOO_SOON the code that was just sent is still valid.
-    if (result.data || requestError?.code === 'RESEND_TOO_SOON') {
-      const resendAt = getDeadline(
-        result.data?.resendAfterSeconds ?? requestError?.retryAfterSeconds,
-      );
-      navigation.navigate('CodeEntry', { phone, resendAt });
-    }
-  });
+  const submitPhone = handleSubmit(({ number: phone }) =>
+    sendWrite(async () => {
+      navigation.navigate('CodeEntry', { phone, resendAt: await requestCode(phone) });
+    }),
+  );
 
   return (
     <SignInLayout
       title={t('phone.title')}
       description={t('phone.description')}
-      footer={<LanguagePicker layout="center" />}
+      isSending={isSending}
+      footer={
+        <>
+          <LanguagePicker layout="center" />
+          <PrivacyPolicyLink />
+        </>
+      }
     >
-      {wasRefused && <Banner icon="time-outline" text={t('sessionEnded')} />}
+      {signInReason && <SignInReasonBanner reason={signInReason} />}
       <View style={styles.field}>
         <Text aria-hidden variant="label" color="secondaryText">
           {t('phone.label')}
@@ -80,15 +87,14 @@ export function PhoneSignInScreen({ navigation }: AuthScreenProps<'PhoneSignIn'>
               placeholder="000 000-00-00"
               inputMode="tel"
               autoComplete="tel"
-              onChangeText={reset}
               onSubmitEditing={submitPhone}
             />
           </View>
         </View>
         <FieldNote error={formState.errors.number && t('phone.invalid')} />
       </View>
-      <ErrorBanner error={error} />
-      <Button label={t('phone.submit')} isBusy={isLoading} onPress={submitPhone} />
+      <Button label={t('phone.submit')} isBusy={isSending} onPress={submitPhone} />
+      {requestError?.retryAt ? <LimitBanner error={requestError} /> : <ErrorBanner error={error} />}
     </SignInLayout>
   );
 }

@@ -1,5 +1,5 @@
 import { listChildrenRoute } from '@balam/contract/children';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { pressButton, signInWithCode } from '@/tests/support/app/interactions';
 import { TIMUR } from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
@@ -68,19 +68,30 @@ it("opens a tapped push's child and screen after unlocking", async () => {
   expect(screen.getByLabelText('Child: Timur')).toBeOnTheScreen();
 });
 
-it('falls back to the phone code after three failed prompts', async () => {
+it('gives the reason and fills in the phone after three failed prompts', async () => {
   await launchLocked();
+  await screen.findByText(/Could not confirm/);
 
-  await pressButton('Unlock');
-  await pressButton('Unlock');
+  await fireEventAsync.press(screen.getByText('Unlock'));
+  await fireEventAsync.press(screen.getByText('Unlock'));
 
-  expect(await screen.findByText('Get code')).toBeOnTheScreen();
+  expect(await screen.findByText(/was not confirmed three times/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('912 345 67 89');
 });
 
-it('falls back to the phone code at once after a lockout', async () => {
+it('falls back to the phone code at once after a lockout, and says why', async () => {
   await launchLocked('unavailable');
 
-  expect(await screen.findByText('Get code')).toBeOnTheScreen();
+  expect(await screen.findByText(/is not available right now/)).toBeOnTheScreen();
+});
+
+it('fills in the country code of a phone outside +7', async () => {
+  biometrics.result = 'unavailable';
+  await app.launchSignedIn({ isBiometricEnabled: true, phone: '+375291234567' });
+
+  await pressButton('Get code');
+
+  expect(await screen.findByText('We sent a text to +375 29 123 45 67')).toBeOnTheScreen();
 });
 
 it('opens a tapped push after unlocking by phone code', async () => {

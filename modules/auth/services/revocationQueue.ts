@@ -8,9 +8,7 @@ import { authApi } from './authApi';
 const STORAGE_KEY = SECURE_STORAGE_KEYS.pendingRevocations;
 
 async function readRefreshTokens(storage: SecureStorage): Promise<string[]> {
-  return (
-    parseStoredJson(await storage.getItem(STORAGE_KEY).catch(() => null), z.array(z.string())) ?? []
-  );
+  return parseStoredJson(await storage.getItem(STORAGE_KEY), z.array(z.string())) ?? [];
 }
 
 function writeRefreshTokens(storage: SecureStorage, refreshTokens: string[]): Promise<void> {
@@ -21,7 +19,9 @@ function writeRefreshTokens(storage: SecureStorage, refreshTokens: string[]): Pr
 
 /** Keeps an ended session's refresh token until the server has revoked it. */
 export async function queueRevocation(storage: SecureStorage, refreshToken: string): Promise<void> {
-  await writeRefreshTokens(storage, [...(await readRefreshTokens(storage)), refreshToken]);
+  // A queue that can never be decrypted must not keep the newest token out.
+  const queuedTokens = await readRefreshTokens(storage).catch(() => []);
+  await writeRefreshTokens(storage, [...queuedTokens, refreshToken]);
 }
 
 export function sendQueuedRevocations(): AppThunk {

@@ -6,6 +6,7 @@ import {
   changeAppState,
   openFromMoreTab,
   pressButton,
+  returnFromBackground,
   signInWithCode,
   storeSession,
 } from '@/tests/support/app/interactions';
@@ -114,12 +115,40 @@ it('starts signed out after a reinstall that kept the keychain', async () => {
   expect(await screen.findByText('Get code')).toBeOnTheScreen();
 });
 
-it('starts signed out when secure storage cannot be decrypted', async () => {
-  jest
-    .spyOn(app.services.secureStorage, 'getItem')
-    .mockRejectedValue(new Error('Could not decrypt'));
+describe('a start while secure storage cannot be read', () => {
+  let readSpy;
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    readSpy = jest
+      .spyOn(app.services.secureStorage, 'getItem')
+      .mockRejectedValue(new Error('User interaction is not allowed.'));
+    await app.restart();
+    await screen.findByText('Could not read your sign-in');
+  });
 
-  await app.restart();
+  it.each([
+    ['a retry', () => pressButton('Try again')],
+    ['a return to the foreground', returnFromBackground],
+  ])('restores the session and its cache after %s', async (_, retryRead) => {
+    app.setOnline(false);
+    readSpy.mockRestore();
 
-  expect(await screen.findByText('Get code')).toBeOnTheScreen();
+    await retryRead();
+
+    expect(await screen.findByText('500 ₽')).toBeOnTheScreen();
+  });
+
+  it('says that a retry failed', async () => {
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Something went wrong. Try again')).toBeOnTheScreen();
+  });
+
+  it('lets the parent sign in with a code', async () => {
+    await pressButton('Sign in with a code');
+
+    await signInWithCode();
+
+    expect(await screen.findByText('Unlock with fingerprint or face')).toBeOnTheScreen();
+  });
 });

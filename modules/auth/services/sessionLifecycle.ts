@@ -1,27 +1,46 @@
 import type { SignInResult } from '@balam/contract/auth';
-import { clearCachedData } from '@/common/services/cacheSync';
+import { clearCachedResponses } from '@/common/services/cacheSync';
 import { SESSION_STORAGE_KEYS, STORAGE_KEYS } from '@/common/services/storageKeys';
 import type { AppThunk } from '@/common/services/thunks';
 import { queueRevocation } from './revocationQueue';
-import { countEndedSession, updateSessionState } from './sessionSlice';
+import { countEndedSession, updateSessionState, type SignInReason } from './sessionSlice';
+
+interface SessionEnding {
+  signInReason?: SignInReason | null;
+  isSameParentContinuing?: boolean;
+}
+
+function clearLocalData(): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    await Promise.all([
+      dispatch(clearCachedResponses()),
+      services.keyValueStorage.multiRemove(SESSION_STORAGE_KEYS),
+      services.pushChannel.dismissNotifications(),
+    ]);
+  };
+}
 
 /** The only way a session ends. Deletes the parent's local data and stops their pushes. */
-export function endSession({ wasRefused = false, isSameParentContinuing = false } = {}): AppThunk {
+export function endSession({
+  signInReason = null,
+  isSameParentContinuing,
+}: SessionEnding = {}): AppThunk {
   return async (dispatch, _getState, { sessionStore, services }) => {
     const session = sessionStore.getSession();
-    if (!session) return dispatch(clearCachedData());
-
     dispatch(
-      updateSessionState({ status: 'signedOut', phone: '', isBiometricEnabled: false, wasRefused }),
+      updateSessionState({
+        status: 'signedOut',
+        phone: '',
+        isBiometricEnabled: false,
+        signInReason,
+      }),
     );
+    if (!session) return dispatch(clearLocalData());
+
     try {
       await queueRevocation(services.secureStorage, session.refreshToken);
     } finally {
-      await Promise.all([
-        sessionStore.removeSession(),
-        services.keyValueStorage.multiRemove(SESSION_STORAGE_KEYS),
-        dispatch(clearCachedData()),
-      ]);
+      await Promise.all([sessionStore.removeSession(), dispatch(clearLocalData())]);
     }
     dispatch(countEndedSession());
     if (isSameParentContinuing) return;
@@ -30,6 +49,7 @@ export function endSession({ wasRefused = false, isSameParentContinuing = false 
   };
 }
 
+/** Rejects, and removes nothing, when the phone's storage cannot be read. */
 export function restoreSession(): AppThunk {
   return async (
     dispatch,
@@ -42,11 +62,7 @@ export function restoreSession(): AppThunk {
     ]);
 
     // The iOS keychain survives a reinstall, and the marker does not.
-    if (!session || installationMarker === null) {
-      await dispatch(endSession());
-      await keyValueStorage.setItem(STORAGE_KEYS.installationMarker, '1');
-      return;
-    }
+    if (!session || installationMarker === null) return dispatch(endSession());
 
     const { id, phone, isBiometricEnabled } = session;
     await responseCache.loadResponses(id).catch(() => responseCache.clearResponses());
@@ -75,6 +91,7 @@ export function startSession({ parent, ...tokens }: SignInResult): AppThunk {
       parentId: parent.id,
       refreshedAt: Date.now(),
     });
+    await services.keyValueStorage.setItem(STORAGE_KEYS.installationMarker, '1');
     dispatch(
       updateSessionState({
         ...details,

@@ -7,13 +7,15 @@ function findInsertedText(text: string, previousText: string): string {
 }
 
 /**
- * Keeps only the digits of `text`, so that a whole pasted SMS works. Digits that are added to a
- * complete `previousCode` start a new code, because each submission uses one of the five tries.
+ * Keeps only the digits of `text`, so that a whole pasted SMS works. A whole pasted code, or digits
+ * added to a complete `previousCode`, start a new code, because each submission uses one of the tries.
  */
 export function readTypedCode(text: string, previousCode: string): string {
   const digits = text.replace(/\D/g, '');
+  const insertedCount = digits.length - previousCode.length;
   const startsNewCode =
-    previousCode.length === SIGN_IN_CODE_LENGTH && digits.length > SIGN_IN_CODE_LENGTH;
+    insertedCount === SIGN_IN_CODE_LENGTH ||
+    (insertedCount > 0 && previousCode.length === SIGN_IN_CODE_LENGTH);
   const code = startsNewCode ? findInsertedText(digits, previousCode) : digits;
   return code.slice(0, SIGN_IN_CODE_LENGTH);
 }

@@ -3,7 +3,7 @@ import { MAX_CARD_DIGIT_COUNT, MIN_CARD_DIGIT_COUNT } from '@balam/contract/limi
 import { cardNumberSchema } from '@balam/contract/primitives';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -15,13 +15,15 @@ import { Text } from '@/common/components/Text';
 import { ControlledTextField } from '@/common/forms/ControlledTextField';
 import { createParsedTextSchema } from '@/common/forms/createParsedTextSchema';
 import { UnsavedInputGuard } from '@/common/forms/UnsavedInputGuard';
+import { useWrite } from '@/common/hooks/useWrite';
 import { SPACING } from '@/common/theme';
-import { useLinkChildMutation } from '../services/childrenApi';
+import { useChildLinking } from '../hooks/useChildLinking';
 import { formatTypedBirthDate, parseBirthDate } from '../utils/birthDate';
+import { formatTypedCardNumber } from '../utils/cardNumber';
 
 export function AddChildForm({ onLinked }: { onLinked: (result: LinkResult) => void }): ReactNode {
   const { t } = useTranslation('children');
-  const [linkChild, { error, isLoading }] = useLinkChildMutation();
+  const linkChild = useChildLinking(onLinked);
   const formSchema = z.object({
     cardNumber: createParsedTextSchema(
       (text) => cardNumberSchema.safeParse(text).data ?? null,
@@ -33,18 +35,19 @@ export function AddChildForm({ onLinked }: { onLinked: (result: LinkResult) => v
     resolver: zodResolver(formSchema),
     defaultValues: { cardNumber: '', birthDate: '' },
   });
-
-  const submitForm = handleSubmit(async (credentials) => {
-    const { data } = await linkChild(credentials);
-    if (data) onLinked(data);
+  const { sendWrite, isSending, error } = useWrite({
+    input: useWatch({ control }),
+    isErrorInline: true,
   });
+  const submitForm = handleSubmit((credentials) => sendWrite(() => linkChild(credentials)));
 
   return (
     <FormScreen
+      isSending={isSending}
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button label={t('form.submit')} isBusy={isLoading} onPress={submitForm} />
+          <Button label={t('form.submit')} isBusy={isSending} onPress={submitForm} />
         </>
       }
     >
@@ -58,7 +61,9 @@ export function AddChildForm({ onLinked }: { onLinked: (result: LinkResult) => v
           inputMode="numeric"
           autoComplete="off"
           autoFocus
+          formatText={formatTypedCardNumber}
           enterKeyHint="next"
+          inputAccessoryViewButtonLabel={t('form.next')}
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('birthDate')}
         />

@@ -1,8 +1,12 @@
-import { linkChildRoute } from '@balam/contract/children';
+import { linkChildRoute, listChildrenRoute } from '@balam/contract/children';
 import { screen } from '@testing-library/react-native';
-import { pressButton, typeText } from '@/tests/support/app/interactions';
-import { TIMUR } from '@/tests/support/app/responses';
+import { pasteText, pressButton, pressKeys, typeText } from '@/tests/support/app/interactions';
+import { ALIYA, TIMUR } from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
+
+const NEW_CHILD = { ...TIMUR, id: 'child-3', firstName: 'Kamil', cardLastDigits: '9999' };
+const NEW_CARD_NUMBER = '9643000012349999';
+const CARD_NOT_FOUND = { code: 'CARD_NOT_FOUND', message: 'Card not found', remainingAttempts: 4 };
 
 let app;
 beforeEach(async () => {
@@ -11,9 +15,9 @@ beforeEach(async () => {
   await pressButton('Add a child');
 });
 
-async function submitForm({ cardNumber = '9643 0000 1234 5678', birthDate = '04032015' } = {}) {
-  await typeText('Card number', cardNumber);
-  await typeText('Child’s birth date', birthDate);
+async function submitForm({ cardNumber = '9643000012345678', birthDate = '04032015' } = {}) {
+  await pressKeys('Card number', cardNumber);
+  await pressKeys('Child’s birth date', birthDate);
   await pressButton('Add');
 }
 
@@ -58,4 +62,73 @@ it.each([
 
   expect(await screen.findByText('Message from the server')).toBeOnTheScreen();
   expect(screen.getByLabelText('Card number')).toHaveDisplayValue('9643 0000 1234 5678');
+});
+
+it('groups the digits as they are typed', async () => {
+  await pressKeys('Card number', '964300001');
+
+  expect(screen.getByLabelText('Card number')).toHaveDisplayValue('9643 0000 1');
+});
+
+it("erases a group's space with its first digit", async () => {
+  await pressKeys('Card number', '96430');
+
+  await typeText('Card number', '9643 ');
+
+  expect(screen.getByLabelText('Card number').props.value).toBe('9643');
+});
+
+it('keeps only the number from pasted text', async () => {
+  await pasteText('Card number', 'Карта № 9643-0000-1234-5678');
+
+  expect(screen.getByLabelText('Card number')).toHaveDisplayValue('9643 0000 1234 5678');
+});
+
+it('shows the tries that are left until the input changes', async () => {
+  app.api.setError(linkChildRoute, 404, CARD_NOT_FOUND);
+  await submitForm();
+  await screen.findByText('Card not found. 4 tries left');
+
+  await pressKeys('Card number', '1');
+
+  expect(screen.queryByText(/Card not found/)).not.toBeOnTheScreen();
+});
+
+it('disables the form while it is being sent', async () => {
+  app.api.setHandler(linkChildRoute, () => new Promise(() => {}));
+
+  await submitForm();
+
+  await screen.findByRole('button', { name: 'Add', busy: true });
+  expect(screen.getByLabelText('Card number')).toBeDisabled();
+});
+
+it('confirms a link whose response was lost', async () => {
+  app.api.setLostResponse(linkChildRoute, () =>
+    app.api.setResponse(listChildrenRoute, { items: [ALIYA, TIMUR, NEW_CHILD] }),
+  );
+
+  await submitForm({ cardNumber: NEW_CARD_NUMBER });
+
+  expect(await screen.findByText('Kamil Safin: card added')).toBeOnTheScreen();
+});
+
+it('offers a retry when a request without a response linked no child', async () => {
+  app.api.setLostResponse(linkChildRoute, () => {});
+
+  await submitForm({ cardNumber: NEW_CARD_NUMBER });
+
+  expect(await screen.findByText(/the change has not appeared/)).toBeOnTheScreen();
+});
+
+it('shows the new child on Home when the list cannot be reloaded', async () => {
+  app.api.setHandler(linkChildRoute, () => {
+    app.api.isReachable = false;
+    return { child: NEW_CHILD, linkedByAnotherParent: false };
+  });
+  await submitForm({ cardNumber: NEW_CARD_NUMBER });
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('radio', { name: /^Kamil/ })).toBeChecked();
 });

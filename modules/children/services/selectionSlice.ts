@@ -27,6 +27,15 @@ export function saveSelection(childId: string): AppThunk<void> {
   };
 }
 
+export function deselectChildren(childIds: string[]): AppThunk {
+  return async (dispatch, _getState, { services: { keyValueStorage } }) => {
+    const selectedId = await keyValueStorage.getItem(STORAGE_KEYS.selectedChild);
+    if (selectedId === null || !childIds.includes(selectedId)) return;
+    dispatch(setSelectedChildId(null));
+    await keyValueStorage.multiRemove([STORAGE_KEYS.selectedChild]);
+  };
+}
+
 export function restoreSelection(): AppThunk {
   return async (dispatch, _getState, { services: { keyValueStorage } }) => {
     dispatch(setSelectedChildId(await keyValueStorage.getItem(STORAGE_KEYS.selectedChild)));

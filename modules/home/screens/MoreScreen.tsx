@@ -15,7 +15,10 @@ const LINK_GROUPS = [
     { screen: 'Clubs', icon: 'football-outline' },
     { screen: 'Bookings', icon: 'calendar-outline' },
   ],
-  [{ screen: 'Settings', icon: 'settings-outline' }],
+  [
+    { screen: 'Settings', icon: 'settings-outline' },
+    { screen: 'Help', icon: 'help-circle-outline' },
+  ],
 ] as const;
 
 export function MoreScreen(): ReactNode {

@@ -12,7 +12,7 @@ export function AccountActions(): ReactNode {
 
   async function deleteAccountAndSignOut(): Promise<void> {
     await deleteAccount().unwrap();
-    await dispatch(endSession());
+    await dispatch(endSession({ signInReason: 'accountDeleted' }));
   }
 
   return (

@@ -10,7 +10,6 @@ import { OfflineNotice } from '@/common/components/OfflineNotice';
 import { SectionTitle } from '@/common/components/SectionTitle';
 import { Text } from '@/common/components/Text';
 import { useFormatters } from '@/common/hooks/useFormatters';
-import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
 import { ChildScope } from '@/modules/children/components/ChildScope';
 import { useUnlinkChildMutation } from '@/modules/children/services/childrenApi';
@@ -52,13 +51,7 @@ function OtherAdults({ otherParents }: Pick<Child, 'otherParents'>): ReactNode {
 
 function ChildSettings({ child }: { child: Child }): ReactNode {
   const { t } = useTranslation(['settings', 'navigation']);
-  const navigation = useMainNavigation();
-  const [unlinkChild, { isLoading, isSuccess }] = useUnlinkChildMutation();
-
-  async function removeChild(): Promise<void> {
-    await unlinkChild(child.id).unwrap();
-    navigation.goBack();
-  }
+  const [unlinkChild] = useUnlinkChildMutation();
 
   return (
     <FormScreen>
@@ -66,8 +59,7 @@ function ChildSettings({ child }: { child: Child }): ReactNode {
         {getFullName(child)}
       </Text>
       <OfflineNotice text={t('offline')} />
-      {/* Unmounted during removal, so that unsaved input does not block leaving the screen. */}
-      {!isLoading && !isSuccess && <ThresholdForm child={child} />}
+      <ThresholdForm child={child} />
       <SectionTitle>{t('navigation:screens.Inbox')}</SectionTitle>
       <Card isList>
         {TOGGLE_NAMES.map((toggle) => (
@@ -81,7 +73,7 @@ function ChildSettings({ child }: { child: Child }): ReactNode {
         title={t('removeChild.title')}
         description={t('removeChild.description')}
         confirmLabel={t('removeChild.confirm')}
-        onConfirm={removeChild}
+        onConfirm={() => unlinkChild(child.id).unwrap()}
       />
     </FormScreen>
   );

@@ -18,7 +18,7 @@ interface PaymentSheetProps {
 }
 
 export function PaymentSheet({ paymentUrl, onReturn, onClose }: PaymentSheetProps): ReactNode {
-  const { t } = useTranslation(['topUps', 'common']);
+  const { t } = useTranslation(['topUps', 'common', 'help']);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { PaymentView } = useDeviceServices();
@@ -62,8 +62,12 @@ export function PaymentSheet({ paymentUrl, onReturn, onClose }: PaymentSheetProp
             <Banner
               icon="alert-circle"
               tone="warning"
-              text={t(`sheet.${errorCode}`)}
-              onPress={errorCode === 'loadFailed' ? openInBrowser : undefined}
+              text={
+                errorCode === 'partlyLoaded'
+                  ? t('help:paymentPartlyLoaded')
+                  : t(`sheet.${errorCode}`)
+              }
+              onPress={errorCode === 'bankAppMissing' ? undefined : openInBrowser}
             />
           </View>
         )}
@@ -73,7 +77,12 @@ export function PaymentSheet({ paymentUrl, onReturn, onClose }: PaymentSheetProp
           enabled={Platform.OS === 'android'}
           style={styles.fill}
         >
-          <PaymentView paymentUrl={paymentUrl} onReturn={onReturn} onError={setErrorCode} />
+          <PaymentView
+            paymentUrl={paymentUrl}
+            onReturn={onReturn}
+            onError={setErrorCode}
+            onBankAppOpen={() => setErrorCode(undefined)}
+          />
         </KeyboardAvoidingView>
         <ToastHost edge="bottom" onOpen={onClose} />
       </View>

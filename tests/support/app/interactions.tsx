@@ -4,6 +4,7 @@ import { App } from '@/app/App';
 import { TAB_ROLE } from '@/common/components/Touchable';
 import { SessionStore } from '@/common/services/sessionStore';
 import { STORAGE_KEYS } from '@/common/services/storageKeys';
+import { setPhoneTime } from './phoneTime';
 
 /** Mounts the whole app. Returns a function that ends it and starts it again on the same phone. */
 export function launchApp(services, apiOptions) {
@@ -65,7 +66,19 @@ export async function signInWithCode(phone = '9123456789', readCode = () => '123
   await typeText('Code from the text', await readCode(phone));
 }
 
+/** Emits `state` to the subscriptions of the mocked AppState that have not been removed. */
 export function changeAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  return act(async () => listeners.forEach((listener) => listener(state)));
+  const { calls, results } = AppState.addEventListener.mock;
+  const subscriptions = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  AppState.currentState = state;
+  return act(async () => subscriptions.forEach(([, listener]) => listener(state)));
+}
+
+/** Leaves the app in the background for `durationMs` of the phone's clock. */
+export async function returnFromBackground(durationMs = 0) {
+  await changeAppState('background');
+  setPhoneTime(Date.now() + durationMs);
+  await changeAppState('active');
 }

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { NOW } from '../records.ts';
 import { setPhoneTime } from './phoneTime';
 
@@ -14,6 +15,7 @@ let consoleErrors = [];
 
 beforeEach(() => {
   setPhoneTime(NOW);
+  AppState.currentState = 'active';
   consoleErrors = [];
   // Responses and timers update a running app between assertions, outside any act() scope.
   jest.spyOn(console, 'error').mockImplementation((...parts) => {
