@@ -29,7 +29,7 @@ async function createReleasedDatabase(otherDatabase) {
     }
     await sql`SET foreign_key_checks = 1`.execute(connection);
   });
-  return { url, database };
+  return database;
 }
 
 /** Maps the name of each table to the rows of its `buildQuery`. */
@@ -76,9 +76,9 @@ async function applyWithInterruptions(database, migration) {
 }
 
 const it = baseIt.extend('upgrade', async ({ database }, { onCleanup }) => {
-  const upgradedDatabase = await createReleasedDatabase(database, crypto.randomUUID().slice(0, 8));
+  const upgradedDatabase = await createReleasedDatabase(database);
   const storedRows = await readRows(upgradedDatabase);
-  await migrateDatabase(url);
+  await migrateDatabase(upgradedDatabase);
   const server = createTestServer(upgradedDatabase);
   onCleanup(async () => {
     await server.app.close();
@@ -175,7 +175,7 @@ it('reaches the same database when each new migration is interrupted and run aga
   upgrade: { server },
   onTestFinished,
 }) => {
-  const { database } = await createReleasedDatabase(server.database);
+  const database = await createReleasedDatabase(server.database);
   onTestFinished(() => database.destroy());
 
   for (const [name, migration] of Object.entries(MIGRATIONS)) {
