@@ -13,24 +13,20 @@ import { Text } from '@/common/components/Text';
 import { useDeviceServices } from '@/common/hooks/useDeviceServices';
 import { useIsOffline } from '@/common/hooks/useIsOffline';
 import type { MainScreenProps } from '@/common/services/navigationTypes';
-import { getRequestError } from '@/common/services/requestError';
 import { RADII } from '@/common/theme';
 import { joinDetails } from '@/common/utils/text';
+import { useClub } from '../hooks/useClub';
 import { useSlotDescriber } from '../hooks/useSlotDescriber';
-import { useStartPartition } from '../hooks/useStartPartition';
-import { useGetClubQuery } from '../services/clubsApi';
 
 export function ClubDetailScreen({ navigation, route }: MainScreenProps<'ClubDetail'>): ReactNode {
   const { t } = useTranslation('clubs');
   const { MapView } = useDeviceServices();
   const isOffline = useIsOffline();
   const describeSlot = useSlotDescriber();
-  const query = useGetClubQuery(route.params.clubId);
-  const slots = useStartPartition(query.currentData?.slots).upcoming;
+  const { query, isDeleted, slots } = useClub(route.params.clubId);
   const hasSlots = slots.length > 0;
 
-  // The cache can still hold a club that has been deleted.
-  if (getRequestError(query.error)?.code === 'NOT_FOUND') {
+  if (isDeleted) {
     return (
       <FormScreen footer={<Button label={t('findClub')} onPress={() => navigation.goBack()} />}>
         <StateMessage icon="search" tone="neutral" title={t('removed')} />

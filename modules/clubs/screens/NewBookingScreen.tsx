@@ -19,9 +19,8 @@ import type { MainScreenProps } from '@/common/services/navigationTypes';
 import { ChildScope } from '@/modules/children/components/ChildScope';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
 import { useBookingRequest } from '../hooks/useBookingRequest';
+import { useClub } from '../hooks/useClub';
 import { useSlotDescriber } from '../hooks/useSlotDescriber';
-import { useStartPartition } from '../hooks/useStartPartition';
-import { useGetClubQuery } from '../services/clubsApi';
 
 function BookingConfirmation({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation(['clubs', 'navigation']);
@@ -61,8 +60,7 @@ function BookingForm({
   const isOffline = useIsOffline();
   const describeSlot = useSlotDescriber();
   const { linkedChildren, getChildName } = useChildSelection();
-  const query = useGetClubQuery(clubId);
-  const slots = useStartPartition(query.currentData?.slots).upcoming;
+  const { query, slots } = useClub(clubId);
   const [childId, setChildId] = useState(defaultChildId);
   const [slotId, setSlotId] = useState('');
   const { sendRequest, isSending, error, booking } = useBookingRequest({ childId, slotId });

@@ -123,6 +123,14 @@ describe('signing up', () => {
     await waitFor(() => expect(screen.getByRole('button', { name: 'Sign up' })).toBeDisabled());
   });
 
+  it('offers no slot once the club is deleted', async () => {
+    app.api.setError(getClubRoute, 404, { code: 'NOT_FOUND', message: 'Not found' });
+
+    await changeAppState('active');
+
+    expect(await screen.findByText('No lessons are scheduled yet')).toBeOnTheScreen();
+  });
+
   it('shows the confirmation when the response is lost', async () => {
     app.api.setLostResponse(createBookingRoute, () => setBookings(BOOKING));
 
