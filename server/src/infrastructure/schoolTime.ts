@@ -10,20 +10,33 @@ export interface InstantRange {
   end: Date;
 }
 
-// Looking an offset up through Intl is slow, and offsets change only on quarter hours.
-const OFFSET_PERIOD_MS = 15 * 60_000;
-const offsetsByPeriod = new LRUCache<string, number>({ max: 20_000 });
+interface ZonePeriod {
+  offsetMinutes: number;
+  date: string;
+}
+
+// Looking an offset up through Intl is slow, and offsets and dates change only on quarter hours.
+const PERIOD_MS = 15 * 60_000;
+const periodsByKey = new LRUCache<string, ZonePeriod>({ max: 20_000 });
 const instantsByWallClock = new LRUCache<string, Date>({ max: 20_000 });
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+function getZonePeriod(instant: Date, timeZone: string): ZonePeriod {
+  const key = `${timeZone} ${Math.floor(instant.getTime() / PERIOD_MS)}`;
+  let period = periodsByKey.get(key);
+  if (!period) {
+    const offsetMinutes = Math.trunc(tzOffset(timeZone, instant));
+    period = { offsetMinutes, date: getDatePart(addMinutes(instant, offsetMinutes).toISOString()) };
+    periodsByKey.set(key, period);
+  }
+  return period;
+}
+
 export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  const key = `${timeZone} ${Math.floor(instant.getTime() / OFFSET_PERIOD_MS)}`;
-  const offsetMinutes = offsetsByPeriod.get(key) ?? Math.trunc(tzOffset(timeZone, instant));
-  offsetsByPeriod.set(key, offsetMinutes);
-  return offsetMinutes;
+  return getZonePeriod(instant, timeZone).offsetMinutes;
 }
 
 /** Formats `instant` to the second with the offset of `timeZone`: `2025-03-04T07:58:00+03:00`. */
@@ -36,11 +49,11 @@ export function formatInstant(instant: Date, timeZone: string): string {
 }
 
 export function getLocalDate(instant: Date, timeZone: string): string {
-  return getDatePart(formatInstant(instant, timeZone));
+  return getZonePeriod(instant, timeZone).date;
 }
 
 export function getLocalMonth(instant: Date, timeZone: string): string {
-  return getMonthPart(formatInstant(instant, timeZone));
+  return getMonthPart(getLocalDate(instant, timeZone));
 }
 
 /** Returns the instant at which the clocks of `timeZone` show the `HH:mm` `time` on `date`. */

@@ -146,8 +146,8 @@ it('raises no low-balance alert when each concurrent request ends above the thre
 }) => {
   await runConcurrently(20, (index) =>
     server.postFeed('transactions', [
-      buildTopUpRecord({ id: `top-up-${index}`, amount: 45_000 }),
       buildPurchaseRecord({ id: `purchase-${index}`, price: 45_000 }),
+      buildTopUpRecord({ id: `top-up-${index}`, amount: 45_000 }),
     ]),
   );
 

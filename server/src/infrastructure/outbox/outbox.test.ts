@@ -7,6 +7,7 @@ import {
   enqueueOperatorCall,
   MAX_CONCURRENT_CALLS_PER_CHILD,
 } from './operatorOutbox.ts';
+import { deleteOutboxRows } from './queries.ts';
 import { OutboxWorker } from './worker.ts';
 
 const SUBJECTS = {
@@ -132,4 +133,16 @@ it("does not end another worker's lease with a late retry", async ({ server }) =
   await Promise.all([stalled.finishCalls('retry'), stalledWorkerExit]);
 
   expect(await server.listRows('operatorOutbox')).toMatchObject([{ isLeased: 1 }]);
+});
+
+it('deletes finished rows while another transaction locks a queued one', async ({ server }) => {
+  for (const index of range(50)) await enqueueCall(server, 'bans', `child-${index}`);
+  const rowIds = (await server.listRows('operatorOutbox')).map(({ id }) => id);
+
+  await server.database.transaction().execute(async (transaction) => {
+    await enqueueCall({ ...server, database: transaction }, 'bans', 'locked');
+    await deleteOutboxRows(server.database, 'operatorOutbox', rowIds);
+  });
+
+  expect(await server.listRows('operatorOutbox')).toMatchObject([{ subjectId: 'locked' }]);
 });

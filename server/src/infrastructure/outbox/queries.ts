@@ -102,7 +102,9 @@ export async function deleteOutboxRows(
   rowIds: number[],
 ): Promise<void> {
   if (rowIds.length === 0) return;
-  await database.deleteFrom(table).where(buildInCondition('id', rowIds)).execute();
+  // MySQL would scan a small table, and wait for each row that another transaction has locked.
+  await sql`DELETE /*+ INDEX(${sql.raw(table)} PRIMARY) */ FROM ${sql.table(table)}
+    WHERE ${buildInCondition('id', rowIds)}`.execute(database);
 }
 
 /** Leaves a row unchanged when another worker has claimed it since its lease. */

@@ -16,7 +16,7 @@ import { lockChildren } from '../children/locking.ts';
 import { findChildTimeZones } from '../children/queries.ts';
 import { listLessonHours } from '../diary/queries.ts';
 import { applyRecord, hasSameKey, type DayEdit } from './dayEdit.ts';
-import { getDayKey } from './days.ts';
+import { getDayKey, groupByDay } from './days.ts';
 import { notifyAboutChanges } from './eventNotifications.ts';
 import { listEventRows } from './eventQueries.ts';
 
@@ -26,14 +26,16 @@ const MAX_AGE_YEARS = 10;
 type DayAddress = Pick<DayEdit, 'childId' | 'date' | 'timeZone'>;
 
 /** A deletion is exempt, so that a stored event with a wrong time can be removed. */
-function checkClock({ at, deleted }: AttendanceRecord, now: Date): Rejection | null {
-  const instant = new Date(at);
-  const isPlausible =
-    instant <= addMinutes(now, MAX_MINUTES_AHEAD) && instant >= subYears(now, MAX_AGE_YEARS);
-  if (isPlausible || deleted) return null;
-
+function createClockCheck(now: Date): (record: AttendanceRecord) => Rejection | null {
+  const minTime = subYears(now, MAX_AGE_YEARS).getTime();
+  const maxTime = addMinutes(now, MAX_MINUTES_AHEAD).getTime();
   const requirement = `must be at most ${MAX_MINUTES_AHEAD} minutes after and ${MAX_AGE_YEARS} years before the server's clock, ${now.toISOString()} (check the turnstile's clock)`;
-  return { code: 'INVALID_RECORD', violations: [{ field: 'at', requirement, value: at }] };
+
+  return ({ at, deleted }) => {
+    const time = Date.parse(at);
+    if (deleted || (time >= minTime && time <= maxTime)) return null;
+    return { code: 'INVALID_RECORD', violations: [{ field: 'at', requirement, value: at }] };
+  };
 }
 
 /** Reads one date at a time, so that an import does not read the days between its records. */
@@ -49,15 +51,17 @@ async function loadDays(
     const childIds = uniq(group.map(({ childId }) => childId));
     const eventRows = await listEventRows(transaction, childIds, getDayRange(date, timeZone));
     const lessonHours = await listLessonHours(transaction, childIds, { from: date, to: date });
-    const rowsByDay = groupBy(eventRows, ({ childId }) => getDayKey({ childId, date }));
-    const lessonHoursByDay = groupBy(lessonHours, getDayKey);
+    const rowsByDay = groupByDay(eventRows, () => date);
+    const lessonHoursByChild = new Map(lessonHours.map((hours) => [hours.childId, hours]));
 
-    for (const address of group) {
-      const key = getDayKey(address);
-      const storedRows = rowsByDay[key] ?? [];
+    for (const childId of childIds) {
+      const key = getDayKey({ childId, date });
+      const storedRows = rowsByDay.get(key) ?? [];
       daysByKey.set(key, {
-        ...address,
-        lessonHours: lessonHoursByDay[key]?.[0],
+        childId,
+        date,
+        timeZone,
+        lessonHours: lessonHoursByChild.get(childId),
         storedRows,
         rows: storedRows,
         changes: [],
@@ -92,11 +96,12 @@ async function ingestAttendanceEvents(
   });
   const daysByKey = await loadDays(transaction, compact(addresses));
 
+  const checkClock = createClockCheck(now);
   const outcomes = records.map((record, index) => {
     const address = addresses[index];
     const day = address && daysByKey.get(getDayKey(address));
     if (!day) return rejectUnknownReference('childId', record.childId);
-    return checkClock(record, now) ?? applyRecord(day, record);
+    return checkClock(record) ?? applyRecord(day, record);
   });
 
   const days = [...daysByKey.values()];

@@ -5,7 +5,7 @@ import { groupBy } from 'es-toolkit';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { getLocalDate } from '../../infrastructure/schoolTime.ts';
 import { listLessonHours } from '../diary/queries.ts';
-import { listEventRows } from './eventQueries.ts';
+import { listEventRows, type EventRow } from './eventQueries.ts';
 import { listMarks } from './marks.ts';
 import { buildAttendanceDay } from './rules.ts';
 
@@ -21,6 +21,39 @@ export function getDayKey({ childId, date }: { childId: string; date: string }):
   return `${date} ${childId}`;
 }
 
+/** Returns a Map, because an object with thousands of new keys a second is slow. */
+export function groupByDay<Row extends { childId: string }>(
+  rows: Row[],
+  getDate: (row: Row) => string,
+): Map<string, Row[]> {
+  const rowsByDay = new Map<string, Row[]>();
+  for (const row of rows) {
+    const key = getDayKey({ childId: row.childId, date: getDate(row) });
+    const dayRows = rowsByDay.get(key);
+    if (dayRows) dayRows.push(row);
+    else rowsByDay.set(key, [row]);
+  }
+  return rowsByDay;
+}
+
+/** Reads the events of `children` in `range`, and returns a function that lists any of those days'. */
+export async function loadEventRows(
+  database: Database,
+  children: SchoolChild[],
+  range: DateRange,
+): Promise<(childId: string, date: string) => EventRow[]> {
+  const timeZonesByChild = new Map(children.map(({ id, timeZone }) => [id, timeZone]));
+  // A UTC day on each side covers the range in every time zone.
+  const rows = await listEventRows(database, [...timeZonesByChild.keys()], {
+    start: new Date(shiftDate(range.from, -1)),
+    end: new Date(shiftDate(range.to, 2)),
+  });
+  const rowsByDay = groupByDay(rows, ({ childId, occurredAt, formerTimeZone }) =>
+    getLocalDate(occurredAt, formerTimeZone ?? (timeZonesByChild.get(childId) as string)),
+  );
+  return (childId, date) => rowsByDay.get(getDayKey({ childId, date })) ?? [];
+}
+
 /** Reads the records of `children` in `range`, and returns a function that builds any of those days. */
 export async function loadAttendanceDays(
   database: Database,
@@ -28,35 +61,24 @@ export async function loadAttendanceDays(
   range: DateRange,
   now: Date,
 ): Promise<GetAttendanceDay> {
-  const timeZonesByChild = new Map(children.map(({ id, timeZone }) => [id, timeZone]));
-  const childIds = [...timeZonesByChild.keys()];
-  // A UTC day on each side covers the range in every time zone.
-  const instants = {
-    start: new Date(shiftDate(range.from, -1)),
-    end: new Date(shiftDate(range.to, 2)),
-  };
-  const [eventRows, lessonHours, marks] = await Promise.all([
-    listEventRows(database, childIds, instants),
+  const childIds = children.map(({ id }) => id);
+  const [listDayRows, lessonHours, marks] = await Promise.all([
+    loadEventRows(database, children, range),
     listLessonHours(database, childIds, range),
     listMarks(database, childIds, range),
   ]);
-
-  const eventRowsByDay = groupBy(eventRows, ({ childId, occurredAt, formerTimeZone }) => {
-    const timeZone = formerTimeZone ?? (timeZonesByChild.get(childId) as string);
-    return getDayKey({ childId, date: getLocalDate(occurredAt, timeZone) });
-  });
-  const lessonHoursByDay = groupBy(lessonHours, getDayKey);
-  const marksByDay = groupBy(marks, getDayKey);
+  const lessonHoursByDay = groupByDay(lessonHours, ({ date }) => date);
+  const marksByDay = groupByDay(marks, ({ date }) => date);
 
   return (child, date) => {
     const key = getDayKey({ childId: child.id, date });
-    const dayRows = eventRowsByDay[key] ?? [];
+    const dayRows = listDayRows(child.id, date);
     const records = {
       date,
       timeZone: dayRows[0]?.formerTimeZone ?? child.timeZone,
       eventRows: dayRows,
-      lessonHours: lessonHoursByDay[key]?.[0],
-      marks: marksByDay[key]?.map(({ mark }) => mark) ?? [],
+      lessonHours: lessonHoursByDay.get(key)?.[0],
+      marks: marksByDay.get(key)?.map(({ mark }) => mark) ?? [],
     };
     return buildAttendanceDay(records, child.syncedThrough ?? now);
   };

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import {
   buildAttendanceRecord,
+  buildBalanceRecord,
   buildHeartbeatRecord,
   buildPurchaseRecord,
   CHILD,
@@ -49,6 +50,14 @@ it('counts records by stream and outcome', async ({ server }) => {
     'feed_records_total{stream="transactions",outcome="accepted"}': 1,
     'feed_records_total{stream="transactions",outcome="duplicate"}': 2,
     'feed_records_total{stream="transactions",outcome="INVALID_RECORD"}': 1,
+  });
+});
+
+it('counts a balance conflict', async ({ server }) => {
+  await server.postFeed('balances', buildBalanceRecord(1));
+
+  expect(await scrapeMetrics(server)).toMatchObject({
+    'feed_records_total{stream="balances",outcome="CONFLICT"}': 1,
   });
 });
 
