@@ -76,9 +76,13 @@ export async function createControlGroup(server) {
 export async function readControlRows(database) {
   const { rows: tables } = await sql`SELECT table_name AS name FROM information_schema.columns
     WHERE table_schema = DATABASE() AND column_name = 'childId'`.execute(database);
-  const entries = tables.map(async ({ name }) => [
-    name,
-    await database.selectFrom(name).selectAll().where('childId', 'in', CONTROL_CHILD_IDS).execute(),
-  ]);
-  return Object.fromEntries(await Promise.all(entries));
+  const rowsByTable = {};
+  for (const { name } of tables) {
+    rowsByTable[name] = await database
+      .selectFrom(name)
+      .selectAll()
+      .where('childId', 'in', CONTROL_CHILD_IDS)
+      .execute();
+  }
+  return rowsByTable;
 }
