@@ -58,7 +58,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
@@ -82,7 +82,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     googleServicesFile: GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
