@@ -48,6 +48,13 @@ it.for([
   expect((await parent.getBody('/clubs')).items).toMatchObject(expected);
 });
 
+it("does not answer one filter with another's result", async ({ server, parent }) => {
+  await server.postFeed('clubs', CLUB);
+  await parent.getBody('/clubs?age=9');
+
+  expect(await parent.getBody('/clubs?age=13')).toEqual({ items: [] });
+});
+
 it('reads the clubs once for concurrent requests', async ({ server }) => {
   const onClubsRead = vi.fn();
   const catalog = createObservedCatalog(server, onClubsRead);

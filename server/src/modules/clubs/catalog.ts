@@ -1,5 +1,6 @@
 import type { Club, ClubFilter } from '@balam/contract/clubs';
 import { filterClubs } from '@balam/contract/clubSearch';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { findCatalogVersion, listClubs } from './clubQueries.ts';
 
@@ -7,9 +8,11 @@ type SerializedClub = Club & { json: Buffer };
 
 interface Snapshot {
   clubs: SerializedClub[];
-  unfilteredBody: Buffer;
+  bodiesByFilter: LRUCache<string, Buffer>;
 }
 
+const MAX_CACHED_BODY_COUNT = 200;
+const MAX_CACHED_BODY_BYTES = 64 * 1024 * 1024;
 const BODY_START = Buffer.from('{"items":[');
 const ITEM_SEPARATOR = Buffer.from(',');
 const BODY_END = Buffer.from(']}');
@@ -22,7 +25,12 @@ function buildListBody(clubs: SerializedClub[]): Buffer {
 async function loadSnapshot(database: Database): Promise<Snapshot> {
   const rows = await listClubs(database);
   const clubs = rows.map((club) => ({ ...club, json: Buffer.from(JSON.stringify(club)) }));
-  return { clubs, unfilteredBody: buildListBody(clubs) };
+  const bodiesByFilter = new LRUCache<string, Buffer>({
+    max: MAX_CACHED_BODY_COUNT,
+    maxSize: MAX_CACHED_BODY_BYTES,
+    sizeCalculation: (body) => body.length,
+  });
+  return { clubs, bodiesByFilter };
 }
 
 /**
@@ -37,9 +45,11 @@ export class ClubCatalog {
 
   /** Returns the JSON list of the clubs that match `filter`, in name order. */
   async getListBody(filter: ClubFilter): Promise<Buffer> {
-    const { clubs, unfilteredBody } = await this.getSnapshot();
-    const matches = filterClubs(clubs, filter);
-    return matches.length === clubs.length ? unfilteredBody : buildListBody(matches);
+    const { clubs, bodiesByFilter } = await this.getSnapshot();
+    const filterKey = JSON.stringify(filter);
+    const body = bodiesByFilter.get(filterKey) ?? buildListBody(filterClubs(clubs, filter));
+    bodiesByFilter.set(filterKey, body);
+    return body;
   }
 
   private async getSnapshot(): Promise<Snapshot> {
