@@ -29,7 +29,7 @@ export function PurchaseItems({ items, discount, total }: PurchaseItemsProps): R
           key={index}
           label={joinDetails(
             item.name,
-            item.qty !== 1 && `${formatQuantity(item.qty)} × ${formatMoney(item.price)}`,
+            item.qty !== 1 && `${formatQuantity(item.qty)}\u00a0×\u00a0${formatMoney(item.price)}`,
           )}
           value={formatMoney(calculateLineTotal(item))}
         />

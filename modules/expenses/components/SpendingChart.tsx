@@ -1,5 +1,5 @@
 import type { Spending } from '@balam/contract/spending';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Line, Rect, Svg } from 'react-native-svg';
@@ -18,7 +18,6 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
   const { t } = useTranslation('expenses');
   const colors = useColors();
   const { formatDate, formatMoney } = useFormatters();
-  const [width, setWidth] = useState(0);
 
   // A day of refunds is negative and has no bar.
   const bars = days.map((day) => ({
@@ -30,7 +29,7 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
     Math.max(1, ...bars.map((bar) => bar.cafeteria + bar.transport)),
   );
   const pointsPerKopeck = (CHART_HEIGHT - SEGMENT_GAP) / scaleMaximum;
-  const dayWidth = width / days.length;
+  const percentPerDay = 100 / days.length;
   const dayTotals = days
     .filter((day) => day.cafeteria + day.transport !== 0)
     .map(
@@ -38,21 +37,16 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
     );
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={[t('chart'), ...dayTotals].join('. ')}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View accessible role="img" aria-label={[t('chart'), ...dayTotals].join('. ')}>
       <Text variant="caption" color="secondaryText" style={styles.scaleLabel}>
         {formatMoney(scaleMaximum)}
       </Text>
-      <Svg width={width} height={CHART_HEIGHT}>
-        <Line x2={width} y1={0.5} y2={0.5} stroke={colors.inputBorder} strokeDasharray="1 3" />
+      <Svg width="100%" height={CHART_HEIGHT}>
+        <Line x2="100%" y1={0.5} y2={0.5} stroke={colors.inputBorder} strokeDasharray="1 3" />
         {bars.map(({ date, cafeteria, transport }, index) => {
           const column = {
-            x: (index + (1 - BAR_WIDTH_RATIO) / 2) * dayWidth,
-            width: dayWidth * BAR_WIDTH_RATIO,
+            x: `${(index + (1 - BAR_WIDTH_RATIO) / 2) * percentPerDay}%`,
+            width: `${BAR_WIDTH_RATIO * percentPerDay}%`,
             rx: 2,
           };
           const cafeteriaHeight = cafeteria * pointsPerKopeck;
@@ -88,10 +82,7 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
             variant="tab"
             color="secondaryText"
             isCentered
-            style={[
-              styles.axisLabel,
-              { left: (dayNumber - 0.5) * dayWidth - AXIS_LABEL_WIDTH / 2 },
-            ]}
+            style={[styles.axisLabel, { left: `${(dayNumber - 0.5) * percentPerDay}%` }]}
           >
             {dayNumber}
           </Text>
@@ -104,5 +95,9 @@ export function SpendingChart({ days }: Pick<Spending, 'days'>): ReactNode {
 const styles = StyleSheet.create({
   scaleLabel: { alignSelf: 'flex-end' },
   axis: { height: 16, marginTop: SPACING.xs },
-  axisLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH },
+  axisLabel: {
+    position: 'absolute',
+    width: AXIS_LABEL_WIDTH,
+    transform: [{ translateX: -AXIS_LABEL_WIDTH / 2 }],
+  },
 });

@@ -33,22 +33,7 @@ export function SucceededTopUp({ topUp }: { topUp: TopUp }): ReactNode {
   const sibling = findNextSibling(linkedChildren, childId);
 
   return (
-    <FormScreen
-      footer={
-        <>
-          {sibling && (
-            <Button
-              variant="secondary"
-              label={t('succeeded.sibling', { name: getChildName(sibling) })}
-              onPress={() =>
-                navigation.replace('TopUp', { childId: sibling.id, accountKind, amount })
-              }
-            />
-          )}
-          <Button label={t('common:done')} onPress={() => navigation.goBack()} />
-        </>
-      }
-    >
+    <FormScreen footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}>
       <View style={styles.content}>
         <View style={styles.summary}>
           <IconBadge icon="checkmark" tone="success" isLarge />
@@ -70,12 +55,22 @@ export function SucceededTopUp({ topUp }: { topUp: TopUp }): ReactNode {
             <ValueRow label={t('succeeded.time')} value={formatDateTime(creditedAt, 'dayMonth')} />
           )}
         </Card>
+        {/* In the footer, the toast of this top-up's push would cover it. */}
+        {sibling && (
+          <Button
+            variant="secondary"
+            label={t('succeeded.sibling', { name: getChildName(sibling) })}
+            onPress={() =>
+              navigation.replace('TopUp', { childId: sibling.id, accountKind, amount })
+            }
+          />
+        )}
       </View>
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xxl },
+  content: { flexGrow: 0.5, justifyContent: 'center', gap: SPACING.xl },
   summary: { alignItems: 'center', gap: SPACING.sm },
 });

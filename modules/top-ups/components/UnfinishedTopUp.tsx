@@ -43,16 +43,16 @@ export function UnfinishedTopUp({ topUp, query, paymentUrl }: UnfinishedTopUpPro
     ) : (
       <>
         <Button
-          label={t('unfinished.resume')}
-          isDisabled={isOffline || !paymentUrl}
-          onPress={() => setPageState('open')}
-        />
-        <Button
           variant="text"
           label={t('unfinished.hide')}
           isDisabled={isOffline}
           isBusy={isSending}
           onPress={() => sendWrite(hideTopUp, t('unfinished.hidden'))}
+        />
+        <Button
+          label={t('unfinished.resume')}
+          isDisabled={isOffline || !paymentUrl}
+          onPress={() => setPageState('open')}
         />
       </>
     );
