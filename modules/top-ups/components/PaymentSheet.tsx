@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, KeyboardAvoidingView, Linking, Modal, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Linking, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/common/components/Banner';
 import { IconButton } from '@/common/components/IconButton';
@@ -23,15 +23,6 @@ export function PaymentSheet({ paymentUrl, onReturn, onClose }: PaymentSheetProp
   const { top, bottom } = useSafeAreaInsets();
   const { PaymentView } = useDeviceServices();
   const [errorCode, setErrorCode] = useState<PaymentErrorCode>();
-
-  // The app goes to the background when another bank's app does open.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background')
-        setErrorCode((code) => (code === 'bankAppMissing' ? undefined : code));
-    });
-    return () => subscription.remove();
-  }, []);
 
   // Some banks use a root certificate that a browser can have and the WebView does not.
   function openInBrowser(): void {

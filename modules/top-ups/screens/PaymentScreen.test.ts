@@ -94,11 +94,11 @@ it('continues polling on return from a bank app', async () => {
 });
 
 it('clears the message about a missing bank app when another one opens', async () => {
-  const { onError } = await openPaymentPage();
+  const { onError, onBankAppOpen } = await openPaymentPage();
   act(() => onError('bankAppMissing'));
   const message = screen.getByText(/^The bank app did not open/);
 
-  await changeAppState('background');
+  act(() => onBankAppOpen());
 
   expect(message).not.toBeOnTheScreen();
 });
