@@ -1,7 +1,6 @@
 import type { AttendanceDay } from '@balam/contract/attendance';
 import type { DateRange } from '@balam/contract/dateRange';
 import { shiftDate } from '@balam/contract/wallClock';
-import { groupBy } from 'es-toolkit';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { getLocalDate } from '../../infrastructure/schoolTime.ts';
 import { listLessonHours } from '../diary/queries.ts';
