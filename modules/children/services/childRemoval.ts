@@ -9,8 +9,8 @@ import { deselectChildren } from './selectionSlice';
 function omitChildren(response: CachedResponse, childIds: string[]): CachedResponse | null {
   const { endpointName, originalArgs, data } = response;
   if (endpointName === 'listChildren') {
-    const items = (data as List<Child>).items.filter(({ id }) => !childIds.includes(id));
-    return { ...response, data: { items } };
+    const { items } = data as List<Child>;
+    return { ...response, data: { items: items.filter(({ id }) => !childIds.includes(id)) } };
   }
   const json = JSON.stringify([originalArgs, data]);
   return childIds.some((id) => json.includes(JSON.stringify(id))) ? null : response;
