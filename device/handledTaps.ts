@@ -21,9 +21,9 @@ export async function recordTap(notificationId: string): Promise<boolean> {
   const handledIds = await handledIdsPromise;
 
   // A replayed id moves to the end, so newer taps do not evict it.
-  const isRepeated = handledIds.delete(notificationId);
+  const isDuplicate = handledIds.delete(notificationId);
   handledIds.add(notificationId);
   const newestIds = [...handledIds].slice(-MAX_STORED_TAP_COUNT);
   AsyncStorage.setItem(STORAGE_KEYS.handledTaps, JSON.stringify(newestIds)).catch(console.warn);
-  return !isRepeated;
+  return !isDuplicate;
 }

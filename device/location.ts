@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import pTimeout from 'p-timeout';
 import type { LocationService, PositionResult } from '@/common/services/deviceServices';
 
 const MAX_POSITION_AGE_MS = 10 * 60_000;
@@ -6,15 +7,11 @@ const POSITION_TIMEOUT_MS = 8000;
 
 /** `getCurrentPositionAsync` has no timeout of its own. */
 function requestCurrentPosition(): Promise<Location.LocationObject | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    void Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Balanced,
-      mayShowUserSettingsDialog: false,
-    })
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
+  const request = Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Balanced,
+    mayShowUserSettingsDialog: false,
   });
+  return pTimeout(request, { milliseconds: POSITION_TIMEOUT_MS }).catch(() => null);
 }
 
 export class DeviceLocation implements LocationService {
@@ -32,7 +29,7 @@ export class DeviceLocation implements LocationService {
   }
 
   /**
-   * Repeats a denied request only once a launch. On Android each request pauses the app, so a
+   * Requests a denied permission once a launch. On Android each request pauses the app, so a
    * caller that reads the position on every return would otherwise ask without end.
    */
   private async obtainPermission(): Promise<boolean> {

@@ -97,7 +97,7 @@ it('rejects a token request that gets no answer in 30 s', async () => {
   const registration = pushChannel.register();
   jest.advanceTimersByTime(30_000);
 
-  await expect(registration).rejects.toThrow('No push token');
+  await expect(registration).rejects.toThrow('timed out');
 });
 
 it('creates the channel that the server addresses', async () => {

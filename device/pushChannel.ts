@@ -5,6 +5,7 @@ import {
   type PushPlatform,
 } from '@balam/contract/notifications';
 import * as Notifications from 'expo-notifications';
+import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 import type { PushChannel, PushPermission } from '@/common/services/deviceServices';
 import { recordTap } from './handledTaps';
@@ -46,15 +47,7 @@ async function convertPermission({
 
 /** `getDevicePushTokenAsync` has no timeout of its own. */
 function requestToken(): Promise<Notifications.DevicePushToken> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No push token within ${TOKEN_TIMEOUT_MS} ms`)),
-      TOKEN_TIMEOUT_MS,
-    );
-    void Notifications.getDevicePushTokenAsync()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return pTimeout(Notifications.getDevicePushTokenAsync(), { milliseconds: TOKEN_TIMEOUT_MS });
 }
 
 function convertToken({ type, data }: Notifications.DevicePushToken): DeviceToken {

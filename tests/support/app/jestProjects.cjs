@@ -4,7 +4,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // The phone is never in the school's time zone, so any use of its clock for school data fails.
 process.env.TZ = 'America/New_York';
 
-const ESM_PACKAGES = ['react-redux', '@reduxjs', 'immer'];
+const ESM_PACKAGES = ['react-redux', '@reduxjs', 'immer', 'p-timeout'];
 
 /** Returns one Jest project with `options` for each of the iOS and Android presets. */
 function createPlatformProjects(options) {
