@@ -4,6 +4,7 @@ export const STORAGE_KEYS = {
   language: 'language',
   gradesView: 'grades-view',
   selectedChild: 'selected-child',
+  lastTopUpAmount: 'last-top-up-amount',
   queuedReads: 'queued-reads',
   syncedProfile: 'synced-profile',
   syncedPushToken: 'synced-push-token',
@@ -14,6 +15,7 @@ export const STORAGE_KEYS = {
 /** The keys that are removed when a session ends. */
 export const SESSION_STORAGE_KEYS = [
   STORAGE_KEYS.selectedChild,
+  STORAGE_KEYS.lastTopUpAmount,
   STORAGE_KEYS.queuedReads,
   STORAGE_KEYS.syncedProfile,
   STORAGE_KEYS.syncedPushToken,

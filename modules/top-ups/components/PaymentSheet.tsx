@@ -18,7 +18,7 @@ interface PaymentSheetProps {
 }
 
 export function PaymentSheet({ paymentUrl, onReturn, onClose }: PaymentSheetProps): ReactNode {
-  const { t } = useTranslation(['topUps', 'common', 'help']);
+  const { t } = useTranslation(['topUps', 'common']);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { PaymentView } = useDeviceServices();
@@ -53,11 +53,7 @@ export function PaymentSheet({ paymentUrl, onReturn, onClose }: PaymentSheetProp
             <Banner
               icon="alert-circle"
               tone="warning"
-              text={
-                errorCode === 'partlyLoaded'
-                  ? t('help:paymentPartlyLoaded')
-                  : t(`sheet.${errorCode}`)
-              }
+              text={t(`sheet.${errorCode}`)}
               onPress={errorCode === 'bankAppMissing' ? undefined : openInBrowser}
             />
           </View>
