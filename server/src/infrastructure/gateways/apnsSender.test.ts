@@ -25,7 +25,11 @@ async function connectSender(response, timeoutMs) {
   });
   server.on('session', (session) => {
     sessions.push(session);
-    session.once('stream', () => session.settings({ maxConcurrentStreams: 1000 }));
+    session.once('stream', (stream) =>
+      stream.once('close', () => {
+        if (!session.destroyed) session.settings({ maxConcurrentStreams: 1000 });
+      }),
+    );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => {
