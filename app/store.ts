@@ -27,5 +27,7 @@ export function createStore(dependencies: ThunkDependencies): AppStore {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware, linkCheckListener.middleware),
+    // `startCacheSync` must restore a dropped query before any screen mounts it, not a frame later.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: false }),
   });
 }

@@ -15,8 +15,7 @@ export function useOpeningDate(child: Child): string {
     let previousState = AppState.currentState;
     const subscription = AppState.addEventListener('change', (state) => {
       if (previousState === 'background') {
-        // A resume drops unmounted queries, and `cacheSync` restores them in the next frame.
-        requestAnimationFrame(() => setResumeDate(getDateAtOffset(Date.now(), utcOffsetMinutes)));
+        setResumeDate(getDateAtOffset(Date.now(), utcOffsetMinutes));
       }
       previousState = state;
     });
