@@ -8,7 +8,12 @@ import { startExpo, waitForBundler } from './expo.ts';
 import { LOOPBACK_HOST } from './httpApps.ts';
 import { assertPortsFree, findLanAddress } from './network.ts';
 import { startHeartbeats } from './operator/schoolFeed.ts';
-import { SAMPLE_PHONE, SAMPLE_CHILDREN, SAMPLE_SCHOOL } from './sample-data/children.ts';
+import {
+  SAMPLE_PHONE,
+  SAMPLE_CHILDREN,
+  SAMPLE_SCHOOL,
+  SECOND_SAMPLE_SCHOOL,
+} from './sample-data/children.ts';
 import { sendSampleData } from './sample-data/sendSampleData.ts';
 import { exitOnSetupError, SetupError } from './setupError.ts';
 import { startStack, type Stack } from './stack.ts';
@@ -31,7 +36,7 @@ async function assertSampleDatabase(database: Database): Promise<void> {
   const school = await database
     .selectFrom('schools')
     .select('id')
-    .where('id', '!=', SAMPLE_SCHOOL.id)
+    .where('id', 'not in', [SAMPLE_SCHOOL.id, SECOND_SAMPLE_SCHOOL.id])
     .executeTakeFirst();
   if (school) {
     throw new SetupError(
