@@ -44,6 +44,12 @@ function findDishSwitch(state) {
   return screen.findByRole('switch', { name: DISH.name, busy: false, ...state });
 }
 
+it('lists categories that differ only in letter case as one', async () => {
+  await openMenu({ ...DISH, category: 'Буфет' }, { ...BANNED_DESSERT, category: 'буфет' });
+
+  expect(screen.getAllByText(/^буфет$/i)).toHaveLength(1);
+});
+
 it('searches without regard to case or ё', async () => {
   await openMenu(DISH, BANNED_DESSERT);
 

@@ -1,4 +1,5 @@
 import type { MenuItem } from '@balam/contract/foodBans';
+import { foldLetterCase } from '@balam/contract/letterCase';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/common/components/Banner';
@@ -23,8 +24,8 @@ function buildSections(rows: MenuItem[], openedItemId: string | undefined): Sect
   const openedItem = rows.find(({ id }) => id === openedItemId);
   const categorySections = groupIntoSections(
     rows.filter((row) => row !== openedItem),
-    ({ category }) => category,
-  );
+    ({ category }) => foldLetterCase(category),
+  ).map((section) => ({ ...section, title: section.data[0]?.category }));
   return openedItem
     ? [{ key: 'opened-item', data: [openedItem] }, ...categorySections]
     : categorySections;
