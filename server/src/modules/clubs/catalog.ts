@@ -12,7 +12,7 @@ interface Snapshot {
 }
 
 const MAX_CACHED_BODY_COUNT = 200;
-const MAX_CACHED_BODY_BYTES = 64 * 1024 * 1024;
+const MAX_CACHED_BODY_BYTES = 32 * 1024 * 1024;
 const BODY_START = Buffer.from('{"items":[');
 const ITEM_SEPARATOR = Buffer.from(',');
 const BODY_END = Buffer.from(']}');
