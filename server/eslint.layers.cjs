@@ -37,6 +37,7 @@ const IMPORT_ORDERS = {
     'account-deletion',
   ],
   infrastructure: [
+    'coalescer.ts',
     'hash.ts',
     'logger.ts',
     'metrics.ts',

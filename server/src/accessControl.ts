@@ -1,10 +1,12 @@
 import { timingSafeEqual } from 'node:crypto';
 import { compact } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
+import { ReadCoalescer } from './infrastructure/coalescer.ts';
 import type { ServerContext } from './infrastructure/context.ts';
 import { hashText } from './infrastructure/hash.ts';
 import type { HttpApp } from './infrastructure/http/app.ts';
 import { ApiError, UNAUTHORIZED } from './infrastructure/http/errors.ts';
+import type { Session } from './infrastructure/http/session.ts';
 import { authenticateSession } from './modules/auth/sessions.ts';
 import { requireLinkedChild } from './modules/children/access.ts';
 
@@ -18,6 +20,7 @@ function getBearerToken(request: FastifyRequest): string {
 export function registerAccessControl(app: HttpApp, context: ServerContext): void {
   const { feedToken, previousFeedToken } = context.settings;
   const feedTokenHashes = compact([feedToken, previousFeedToken]).map(hashText);
+  const sessionReads = new ReadCoalescer<null, Session>();
   app.decorateRequest('session');
   app.decorateRequest('child');
 
@@ -31,7 +34,9 @@ export function registerAccessControl(app: HttpApp, context: ServerContext): voi
       if (feedTokenHashes.some((hash) => timingSafeEqual(hash, tokenHash))) return;
       throw new ApiError(UNAUTHORIZED);
     }
-    request.session = await authenticateSession(context, token);
+    request.session = await sessionReads.readTogether(token, null, () =>
+      authenticateSession(context, token),
+    );
   });
 
   app.addHook<{ Params: { id: string } }>('preHandler', async (request) => {

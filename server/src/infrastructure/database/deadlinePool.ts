@@ -4,7 +4,6 @@ import { DatabaseUnavailableError, LockUnavailableError } from './errors.ts';
 
 const LOCK_ERROR_CODES = ['ER_LOCK_WAIT_TIMEOUT', 'ER_LOCK_NOWAIT'];
 const OUTAGE_ERROR_CODES = [
-  'PROTOCOL_SEQUENCE_TIMEOUT',
   'ER_QUERY_TIMEOUT',
   'ER_QUERY_INTERRUPTED',
   'ER_SERVER_SHUTDOWN',
@@ -20,7 +19,6 @@ function handleQueryError(connection: PoolConnection, cause: QueryError): Error 
   }
   if (!cause.fatal && !OUTAGE_ERROR_CODES.includes(cause.code)) return cause;
 
-  // mysql2 keeps a connection whose query timed out, and would queue the rollback behind that query.
   connection.destroy();
   return new DatabaseUnavailableError('MySQL did not complete the query', { cause });
 }
@@ -29,11 +27,18 @@ function addQueryDeadline(connection: PoolConnection, timeoutMs: number): MysqlP
   function runQuery(
     sql: string,
     values: unknown[],
-    callback: (error: unknown, result: unknown) => void,
+    callback: (error: unknown, result?: unknown) => void,
   ): void {
-    connection.query({ sql, values, timeout: timeoutMs }, (error, result) =>
-      callback(error && handleQueryError(connection, error), result),
-    );
+    // mysql2's own `timeout` keeps the connection, and the rollback would queue behind the query.
+    const timer = setTimeout(() => {
+      connection.destroy();
+      callback(new DatabaseUnavailableError(`MySQL did not answer within ${timeoutMs} ms`));
+    }, timeoutMs);
+
+    connection.query(sql, values, (error, result) => {
+      clearTimeout(timer);
+      callback(error && handleQueryError(connection, error), result);
+    });
   }
 
   // The cast omits the overload for streamed results, which the server does not use.

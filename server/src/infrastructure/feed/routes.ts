@@ -35,6 +35,8 @@ export function registerFeedRoutes(
       method: 'POST',
       url: `/feed/${stream.name}`,
       config: { access: 'operator' },
+      // No browser reads these responses.
+      helmet: false,
       bodyLimit: MAX_FEED_BODY_BYTES,
       schema: { summary: `Ingest ${stream.name} records`, response: { 200: feedResultSchema } },
       onRequest: (request, reply, continueRequest) =>

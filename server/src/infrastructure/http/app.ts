@@ -87,12 +87,14 @@ export function createHttpApp(
   // Records the route pattern, because a URL can contain personal data.
   app.addHook('onResponse', (request, { statusCode, elapsedTime }, finishHook) => {
     const { method } = request;
-    const route = request.routeOptions.url;
+    const { url: route, config } = request.routeOptions;
     metrics.requestDuration.observe(
       { method, route: route ?? 'unmatched', status: statusCode },
       elapsedTime / 1000,
     );
-    request.log.info(
+    // The feed can make 1,000 successful requests a second, which the metrics count.
+    const level = config.access === 'operator' && statusCode === 200 ? 'debug' : 'info';
+    request.log[level](
       { method, route, statusCode, durationMs: Math.round(elapsedTime) },
       'Request completed',
     );

@@ -44,17 +44,19 @@ it('answers 503 at the deadline, and logs no URL when the work ends', async ({
   server,
   parent,
 }) => {
+  const { database } = await connectThroughProxy({ queryMs: 60_000, lockWaitSeconds: 60 });
+  const { createClient, logLines } = createTestServer(database);
   const releaseLock = await holdChildLock(server.database);
   fakeDeadlineTimers();
-  const response = parent.patch(CHILD_URL, { lowBalanceThreshold: 100 });
+  const response = createClient(parent.accessToken).patch(CHILD_URL, { lowBalanceThreshold: 100 });
   await expect.poll(() => countLockingReads(server.database)).toBe(1);
 
   vi.advanceTimersByTime(RESPONSE_TIMEOUT_MS);
 
   expect(await response).toMatchObject(UNAVAILABLE);
   await releaseLock();
-  await expect.poll(() => server.logLines.join('')).toContain('finished after its deadline');
-  expect(server.logLines.join('')).not.toContain(CHILD.id);
+  await expect.poll(() => logLines.join('')).toContain('finished after its deadline');
+  expect(logLines.join('')).not.toContain(CHILD.id);
 });
 
 it('answers 408 to an upload that has not ended by the deadline', async ({ server }) => {

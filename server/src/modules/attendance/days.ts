@@ -1,12 +1,13 @@
 import type { AttendanceDay } from '@balam/contract/attendance';
 import type { DateRange } from '@balam/contract/dateRange';
 import { shiftDate } from '@balam/contract/wallClock';
+import { ReadCoalescer } from '../../infrastructure/coalescer.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { getLocalDate } from '../../infrastructure/schoolTime.ts';
 import { listLessonHours } from '../diary/queries.ts';
 import { listEventRows, type EventRow } from './eventQueries.ts';
 import { listMarks } from './marks.ts';
-import { buildAttendanceDay } from './rules.ts';
+import { buildAttendanceDay, type DayRecords } from './rules.ts';
 
 export interface SchoolChild {
   id: string;
@@ -15,6 +16,11 @@ export interface SchoolChild {
 }
 
 export type GetAttendanceDay = (child: SchoolChild, date: string) => AttendanceDay;
+
+type GetDayRecords = (child: SchoolChild, date: string) => DayRecords;
+
+/** A transaction has its own, because it must see its own writes. */
+const coalescersByDatabase = new WeakMap<Database, ReadCoalescer<SchoolChild[], GetDayRecords>>();
 
 export function getDayKey({ childId, date }: { childId: string; date: string }): string {
   return `${date} ${childId}`;
@@ -53,13 +59,11 @@ export async function loadEventRows(
   return (childId, date) => rowsByDay.get(getDayKey({ childId, date })) ?? [];
 }
 
-/** Reads the records of `children` in `range`, and returns a function that builds any of those days. */
-export async function loadAttendanceDays(
+async function loadDayRecords(
   database: Database,
   children: SchoolChild[],
   range: DateRange,
-  now: Date,
-): Promise<GetAttendanceDay> {
+): Promise<GetDayRecords> {
   const childIds = children.map(({ id }) => id);
   const [listDayRows, lessonHours, marks] = await Promise.all([
     loadEventRows(database, children, range),
@@ -72,13 +76,27 @@ export async function loadAttendanceDays(
   return (child, date) => {
     const key = getDayKey({ childId: child.id, date });
     const dayRows = listDayRows(child.id, date);
-    const records = {
+    return {
       date,
       timeZone: dayRows[0]?.formerTimeZone ?? child.timeZone,
       eventRows: dayRows,
       lessonHours: lessonHoursByDay.get(key)?.[0],
       marks: marksByDay.get(key)?.map(({ mark }) => mark) ?? [],
     };
-    return buildAttendanceDay(records, child.syncedThrough ?? now);
   };
+}
+
+/** Reads the records of `children` in `range`, and returns a function that builds any of those days. */
+export async function loadAttendanceDays(
+  database: Database,
+  children: SchoolChild[],
+  range: DateRange,
+  now: Date,
+): Promise<GetAttendanceDay> {
+  const coalescer = coalescersByDatabase.get(database) ?? new ReadCoalescer();
+  coalescersByDatabase.set(database, coalescer);
+  const getRecords = await coalescer.readTogether(`${range.from} ${range.to}`, children, (groups) =>
+    loadDayRecords(database, groups.flat(), range),
+  );
+  return (child, date) => buildAttendanceDay(getRecords(child, date), child.syncedThrough ?? now);
 }
