@@ -4,12 +4,13 @@ import { pressButton, pressControl } from '@/tests/support/app/interactions';
 import { setPhoneTime } from '@/tests/support/app/phoneTime';
 import { buildDay, buildMonth } from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
-import { buildInstant } from '@/tests/support/records';
+import { buildInstant, TODAY } from '@/tests/support/records';
 
 const MONDAY = '2025-03-03';
 
 async function openAttendance(days) {
   const app = createTestApp();
+  app.setFirstChild({ today: days.find(({ date }) => date === TODAY) ?? buildDay() });
   app.api.setResponse(getAttendanceRoute, buildMonth(days));
   await app.launchSignedIn();
   await pressControl('tab', 'Attendance');
