@@ -31,6 +31,7 @@ export function ChipGroup<Value>({
 
   // The selection can change elsewhere, such as by a tapped push, and must stay visible.
   useEffect(() => {
+    if (viewportWidth === 0) return;
     scrollViewRef.current?.scrollTo({
       x: Math.max(selectedCenter - viewportWidth / 2, 0),
       animated: false,
