@@ -46,7 +46,7 @@ export const DATE_PATTERNS = {
   shortWeekday: 'EEEEEE',
   shortWeekdayDay: 'EEEEEE, d',
   dayMonth: 'd MMMM',
-  weekdayDayMonth: 'EEEE, d MMMM',
+  weekdayDayMonth: 'EEEE, d\u00a0MMMM',
   monthYear: 'LLLL yyyy',
   full: 'd MMMM yyyy',
 };

@@ -68,7 +68,7 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
   return (
     <SignInLayout
       title={t('code.title')}
-      description={t('code.description', { phone: formatPhone(phone) })}
+      description={t('code.description', { phone: formatPhone(phone).replaceAll(' ', '\u00a0') })}
       isSending={isSending}
     >
       <ControlledTextField
