@@ -49,9 +49,14 @@ export function TopItems({ items }: { items: TopItem[] }): ReactNode {
   return (
     <View>
       <View style={[styles.row, styles.header]}>
-        <Text role="heading" variant="detailStrong" style={styles.name}>
-          {t('topItems.title')}
-        </Text>
+        <View style={styles.name}>
+          <Text role="heading" variant="detailStrong">
+            {t('topItems.title')}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {t('topItems.basis')}
+          </Text>
+        </View>
         {otherCount > 0 && (
           <Touchable
             aria-expanded={isExpanded}

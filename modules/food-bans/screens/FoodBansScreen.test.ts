@@ -59,7 +59,7 @@ it('searches without regard to case or ё', async () => {
 });
 
 it.each([
-  ['Banned, the operator has it', 'primary', BAN],
+  ['Ban sent to the operator', 'primary', BAN],
   ['Banned, waiting for the next sync', 'warning', { ...BAN, isSynced: false }],
   ['This ban does not apply at the current school', 'warning', { ...BAN, appliesAtSchool: false }],
 ])('says "%s" in the %s colour', async (expectedText, colorRole, ban) => {
