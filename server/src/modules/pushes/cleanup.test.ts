@@ -1,14 +1,14 @@
 import { expect } from 'vitest';
 import { it } from '../../../../tests/support/server/fixtures.ts';
+import { DELETION_BATCH_SIZE } from '../../infrastructure/database/batchedDeletion.ts';
 import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
-import { MAX_DELETED_ROW_COUNT } from './queries.ts';
 
 it('deletes more expired pushes than one statement takes, and no current one', async ({
   server,
 }) => {
   const row = { channel: 'ios', sessionId: 1, parentId: 1, notificationId: 'n1' };
   await insertRows(server.database, 'pushOutbox', [
-    ...Array(MAX_DELETED_ROW_COUNT + 1).fill({ ...row, dueAt: new Date('2025-03-01') }),
+    ...Array(DELETION_BATCH_SIZE + 1).fill({ ...row, dueAt: new Date('2025-03-01') }),
     { ...row, dueAt: server.clock.getNow() },
   ]);
 

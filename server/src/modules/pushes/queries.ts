@@ -1,6 +1,7 @@
 import { pushPlatformSchema } from '@balam/contract/notifications';
 import type { Language } from '@balam/contract/primitives';
 import { compact, groupBy } from 'es-toolkit';
+import { deleteInBatches } from '../../infrastructure/database/batchedDeletion.ts';
 import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
@@ -8,9 +9,6 @@ import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { runTransaction } from '../../infrastructure/database/transaction.ts';
 import { lockSession } from '../auth/sessionQueries.ts';
 import type { NotificationSource } from '../notifications/rendering.ts';
-
-/** Keeps each statement well within the query deadline. */
-export const MAX_DELETED_ROW_COUNT = 5000;
 
 export interface QueuedPush extends NotificationSource {
   outboxRowId: number;
@@ -107,14 +105,11 @@ export async function deleteInvalidPushToken(
     .execute();
 }
 
-export async function deletePushesDueBefore(database: Database, dueAt: Date): Promise<void> {
-  for (;;) {
-    const { numDeletedRows } = await database
+export function deletePushesDueBefore(database: Database, dueAt: Date): Promise<void> {
+  return deleteInBatches(
+    database
       .deleteFrom('pushOutbox')
       .where(buildInCondition('channel', pushPlatformSchema.options))
-      .where('dueAt', '<', dueAt)
-      .limit(MAX_DELETED_ROW_COUNT)
-      .executeTakeFirstOrThrow();
-    if (numDeletedRows < MAX_DELETED_ROW_COUNT) return;
-  }
+      .where('dueAt', '<', dueAt),
+  );
 }
