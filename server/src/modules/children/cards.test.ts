@@ -9,6 +9,8 @@ import {
 import { it } from '../../../../tests/support/server/fixtures.ts';
 import { runBehindRowLock } from '../../../../tests/support/server/rowLocks.ts';
 import { postTopUp } from '../../../../tests/support/server/topUps.ts';
+import { runTransaction } from '../../infrastructure/database/transaction.ts';
+import { lockCardHolders } from './cards.ts';
 
 const REPLACEMENT = { ...CHILD, cardNumber: '9643000011112222' };
 const REUSE = { ...OTHER_CHILD, cardNumber: CHILD.cardNumber };
@@ -19,6 +21,13 @@ async function findDebitedChild(server, occurredAt) {
   const id = crypto.randomUUID();
   await server.postFeed('transactions', buildTransitRecord({ id, occurredAt }));
   return (await server.listRows('transactions')).find((row) => row.id === id).childId;
+}
+
+function reassignCard(transaction) {
+  return transaction
+    .insertInto('cards')
+    .values({ cardNumber: CHILD.cardNumber, childId: OTHER_CHILD.id, issuedAt: new Date(NOW) })
+    .execute();
 }
 
 it('resolves a replaced card in transactions', async ({ server }) => {
@@ -101,18 +110,24 @@ describe('a replaced number that goes to another child', () => {
   });
 
   it('debits a holder who is assigned while the ride waits for the lock', async ({ server }) => {
-    const assignment = {
-      cardNumber: CHILD.cardNumber,
-      childId: OTHER_CHILD.id,
-      issuedAt: new Date(NOW),
-    };
-
     const childId = await runBehindRowLock(server.database, () => findDebitedChild(server, NOW), {
-      writeConcurrently: (transaction) =>
-        transaction.insertInto('cards').values(assignment).execute(),
+      writeConcurrently: reassignCard,
     });
 
     expect(childId).toBe(OTHER_CHILD.id);
+  });
+
+  it('locks a child who gets it while a transaction waits for the lock', async ({
+    server: { database },
+  }) => {
+    const { lockedChildIds } = await runBehindRowLock(
+      database,
+      () =>
+        runTransaction(database, (transaction) => lockCardHolders(transaction, [CHILD.cardNumber])),
+      { writeConcurrently: reassignCard },
+    );
+
+    expect(lockedChildIds).toEqual(new Set([CHILD.id, OTHER_CHILD.id]));
   });
 
   it('stays with a child who gets it while another record waits for the lock', async ({
@@ -131,10 +146,7 @@ describe('a replaced number that goes to another child', () => {
             .set({ cardNumber })
             .where('id', '=', OTHER_CHILD.id)
             .execute();
-          await transaction
-            .insertInto('cards')
-            .values({ cardNumber, childId: OTHER_CHILD.id, issuedAt: new Date(NOW) })
-            .execute();
+          await reassignCard(transaction);
         },
       },
     );
