@@ -15,7 +15,7 @@ export type FeedResult = z.infer<typeof feedResultSchema>;
 export const optionalTextSchema = shortTextSchema.nullish().transform((text) => text ?? '');
 
 /** Returns the one of `options` that differs from `value` only in letter case or padding, else `value`. */
-export function normalizeLetterCase(value: unknown, options: readonly string[]): unknown {
+function normalizeLetterCase(value: unknown, options: readonly string[]): unknown {
   if (typeof value !== 'string') return value;
   return options.find((option) => option.toLowerCase() === value.trim().toLowerCase()) ?? value;
 }

@@ -1,5 +1,5 @@
 // API responses for screen tests.
-import { BUCKWHEAT, buildInstant, MENU_ITEM, TODAY } from '../records.ts';
+import { BUCKWHEAT, buildInstant, CLUB, MENU_ITEM, NOW, SLOT, TODAY } from '../records.ts';
 
 export const PARENT = { id: '1', phone: '+79123456789', language: 'en', biometricEnabled: false };
 export const TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
@@ -66,6 +66,18 @@ export const TOP_UP = {
 };
 
 export const DISH = { ...MENU_ITEM, ban: null, isUnbanPending: false };
+
+export const BOOKING = {
+  id: 'b1',
+  slotId: SLOT.id,
+  childId: TIMUR.id,
+  parentId: '1',
+  status: 'requested',
+  createdAt: NOW,
+  clubName: CLUB.name,
+  address: CLUB.address,
+  startsAt: SLOT.startsAt,
+};
 
 export const SPENDING = {
   month: '2025-03',
