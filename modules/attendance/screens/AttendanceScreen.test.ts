@@ -29,7 +29,7 @@ it('lists the days up to today, newest first', async () => {
     .getAllByRole('button', { name: /March/ })
     .map((row) => row.props.accessibilityLabel);
 
-  expect(labels).toEqual(['Tuesday, 4 March, no records', 'Monday, 3 March, no records']);
+  expect(labels).toEqual(['Tuesday, 4\u00a0March, no records', 'Monday, 3\u00a0March, no records']);
 });
 
 it("shows the school's time without seconds on a phone in New York", async () => {

@@ -30,7 +30,9 @@ async function openDiaryTab(tab, date) {
 }
 
 function listDayTitles() {
-  return screen.getAllByText(/day, \d+ March$/).map((title) => title.props.children);
+  return screen
+    .getAllByText(/day, \d+ March$/)
+    .map((title) => title.props.children.replaceAll('\u00a0', ' '));
 }
 
 describe.each([
