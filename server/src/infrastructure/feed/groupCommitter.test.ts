@@ -8,9 +8,10 @@ import {
   OTHER_CHILD,
 } from '../../../../tests/support/records.ts';
 import { it, runConcurrently } from '../../../../tests/support/server/fixtures.ts';
+import { fakeDeadlineTimers } from '../../../../tests/support/server/openRequests.ts';
 import { countLockingReads, holdChildLock } from '../../../../tests/support/server/rowLocks.ts';
 import { DatabaseUnavailableError } from '../database/errors.ts';
-import { GroupCommitter } from './groupCommitter.ts';
+import { GroupCommitter, MAX_CONCURRENT_GROUP_COUNT } from './groupCommitter.ts';
 
 /** Submits each list of records at once. The stream answers each record with the record itself. */
 function submitTogether(server, submissions, checkRecords) {
@@ -20,31 +21,36 @@ function submitTogether(server, submissions, checkRecords) {
     return [...records];
   });
   const stream = { ingestRecords };
+
+  function submitRecords(submission) {
+    return committer.commitSubmission(
+      stream,
+      Array.isArray(submission) ? { records: submission } : submission,
+    );
+  }
+
   return {
-    results: submissions.map((submission) =>
-      committer.commitSubmission(stream, { records: submission, ...submission }),
-    ),
+    submitRecords,
+    results: submissions.map(submitRecords),
     listCalls: () => ingestRecords.mock.calls.map(([records]) => records),
   };
 }
 
-it('commits the requests that arrive during a commit with one call of the stream', async ({
-  server,
-}) => {
+it('commits concurrent requests with one call of the stream', async ({ server }) => {
   const { results, listCalls } = submitTogether(server, [['a'], ['b', 'c'], ['d']]);
 
   expect(await Promise.all(results)).toEqual([['a'], ['b', 'c'], ['d']]);
-  expect(listCalls().sort()).toEqual([['a'], ['b', 'c', 'd']]);
+  expect(listCalls()).toEqual([['a', 'b', 'c', 'd']]);
 });
 
 it('limits a group to 1,000 records without splitting a request', async ({ server }) => {
-  const requests = [1, 600, 400, 300, 800].map((recordCount) => range(recordCount));
+  const requests = [600, 400, 300, 800].map((recordCount) => range(recordCount));
   const { results, listCalls } = submitTogether(server, requests);
 
   await Promise.all(results);
 
   const recordCounts = listCalls().map((records) => records.length);
-  expect(new Set(recordCounts)).toEqual(new Set([1, 1000, 300, 800]));
+  expect(new Set(recordCounts)).toEqual(new Set([1000, 300, 800]));
 });
 
 it('fails only the request that makes its group fail', async ({ server }) => {
@@ -66,7 +72,7 @@ it('does not bisect a group that failed because MySQL is unavailable', async ({ 
   });
 
   expect(await Promise.allSettled(results)).toMatchObject(Array(3).fill({ status: 'rejected' }));
-  expect(listCalls()).toHaveLength(2);
+  expect(listCalls()).toHaveLength(1);
 });
 
 it('leaves an abandoned request out of its group', async ({ server }) => {
@@ -75,32 +81,55 @@ it('leaves an abandoned request out of its group', async ({ server }) => {
 
   await Promise.allSettled(results);
 
-  expect(listCalls().sort()).toEqual([['a'], ['b', 'd']]);
+  expect(listCalls()).toEqual([['a', 'b', 'd']]);
 });
 
-it('starts the next group while the previous one is stuck', async ({ server }) => {
-  const { results } = submitTogether(server, [['stuck'], ['b']], async (records) => {
-    if (records.includes('stuck')) await results[1];
+it('starts the next group while the previous one is blocked', async ({ server }) => {
+  let laterOutcomes;
+  const { results, submitRecords } = submitTogether(server, [['blocked']], async (records) => {
+    if (records.includes('blocked')) laterOutcomes = await submitRecords(['b']);
   });
 
-  expect(await Promise.all(results)).toEqual([['stuck'], ['b']]);
+  await results[0];
+
+  expect(laterOutcomes).toEqual(['b']);
+});
+
+it('forms one group of the requests that arrive while every slot is taken', async ({ server }) => {
+  let releaseSlots;
+  const release = new Promise((resolve) => (releaseSlots = resolve));
+  const { results, submitRecords, listCalls } = submitTogether(server, [], () => release);
+  for (const index of range(MAX_CONCURRENT_GROUP_COUNT)) {
+    results.push(submitRecords([index]));
+    await expect.poll(listCalls).toHaveLength(index + 1);
+  }
+  fakeDeadlineTimers();
+
+  for (const record of ['a', 'b', 'c']) {
+    results.push(submitRecords([record]));
+    await vi.advanceTimersByTimeAsync(1000);
+  }
+  releaseSlots();
+  await Promise.all(results);
+
+  expect(listCalls().at(-1)).toEqual(['a', 'b', 'c']);
 });
 
 it('commits the rest of a group when one request meets a row lock', async ({ server }) => {
   const releaseLock = await holdChildLock(server.database);
   const { results } = submitTogether(
     server,
-    [['a'], [CHILD.id], [OTHER_CHILD.id]],
+    [[CHILD.id], [OTHER_CHILD.id]],
     (ids, { transaction }) =>
       transaction.selectFrom('children').selectAll().where('id', '=', ids[0]).forUpdate().execute(),
   );
 
   await expect.poll(() => countLockingReads(server.database)).toBe(1);
-  const firstResult = await Promise.race(results.slice(1));
+  const firstResult = await Promise.race(results);
   await releaseLock();
 
   expect(firstResult).toEqual([OTHER_CHILD.id]);
-  expect(await results[1]).toEqual([CHILD.id]);
+  expect(await results[0]).toEqual([CHILD.id]);
 });
 
 it("commits another child's event while 50 requests wait for a locked child", async ({

@@ -1,7 +1,6 @@
 import { MAX_FEED_RECORD_COUNT } from '@balam/contract/limits';
 import { chunk, partition } from 'es-toolkit';
 import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
 import type { ServerContext } from '../context.ts';
 import { DatabaseUnavailableError, LockUnavailableError } from '../database/errors.ts';
 import { noWaitPlugin } from '../database/noWaitPlugin.ts';
@@ -10,10 +9,10 @@ import { commitSubmissions, type Submission } from './commit.ts';
 import type { FeedStream, RecordOutcome } from './stream.ts';
 
 // With the limits on large and slow requests, these leave parents half of the connection pool.
-const MAX_CONCURRENT_GROUP_COUNT = 8;
+export const MAX_CONCURRENT_GROUP_COUNT = 8;
 const MAX_CONCURRENT_LOCK_WAIT_COUNT = 7;
 /** A stream's next group starts when its previous one has committed, or has run for this long. */
-const MAX_GROUP_DELAY_MS = 25;
+const MAX_GROUP_DELAY_MS = 40;
 
 interface Member extends Submission {
   resolve: (outcomes: RecordOutcome[]) => void;
@@ -54,14 +53,23 @@ export class GroupCommitter {
 
   private async drainQueue(stream: FeedStream, queue: Member[]): Promise<void> {
     this.queuesByStream.set(stream, queue);
-    while (queue.length > 0) {
-      const group = takeGroup(queue);
-      await pTimeout(
-        this.limitGroups(() => this.commitGroup(stream, group)),
-        { milliseconds: MAX_GROUP_DELAY_MS, message: false },
-      );
-    }
+    while (queue.length > 0) await this.startGroup(stream, queue);
     this.queuesByStream.delete(stream);
+  }
+
+  /**
+   * Resolves when the stream's next group can start. The group is taken only once it has a slot, so
+   * groups grow as commits slow down.
+   */
+  private startGroup(stream: FeedStream, queue: Member[]): Promise<void> {
+    return new Promise((resolve) => {
+      void this.limitGroups(async () => {
+        const timer = setTimeout(resolve, MAX_GROUP_DELAY_MS);
+        await this.commitGroup(stream, takeGroup(queue));
+        clearTimeout(timer);
+        resolve();
+      });
+    });
   }
 
   private async commitGroup(stream: FeedStream, members: Member[]): Promise<void> {
