@@ -13,8 +13,6 @@ import {
 import { calculateItemsTotal, purchaseItemSchema } from './purchaseItems.ts';
 import { createPageSchema, cursorQuerySchema, idParamsSchema, type Route } from './route.ts';
 
-export { calculateItemsTotal };
-
 export const transactionTypeSchema = z.enum([
   'purchase',
   'transit',
