@@ -15,6 +15,7 @@ export default defineConfig({
   outputDir: '../../test-results/browser',
   reporter: 'list',
   fullyParallel: true,
+  workers: 4,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
