@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { PUSH } from '../../../../tests/support/records.ts';
 import { startLoopbackServer } from '../../../../tests/support/server/loopbackServer.ts';
@@ -21,14 +22,14 @@ function buildErrorBody(errorCode, ...otherDetails) {
   };
 }
 
-async function connectSender(response, timeoutMs) {
+async function connectSender(response, timeoutMs, getAccessToken = async () => 'oauth') {
   const { url, requests } = await startLoopbackServer(response);
   return {
     requests,
     sender: createFcmSender({
       url,
       projectId: 'balam',
-      getAccessToken: async () => 'oauth',
+      getAccessToken,
       timeoutMs,
     }),
   };
@@ -85,5 +86,17 @@ it.each([
 it('rejects when FCM does not answer in time', async () => {
   const { sender } = await connectSender(null, 50);
 
-  await expect(sender.sendPush(PUSH)).rejects.toThrow('timed out');
+  await expect(sender.sendPush(PUSH)).rejects.toMatchObject({ name: 'TimeoutError' });
+});
+
+it('does not send a push that timed out while it waited for the access token', async () => {
+  const accessToken = delay(600).then(() => 'oauth');
+  const response = { body: { name: 'projects/balam/messages/1' } };
+  const { sender, requests } = await connectSender(response, 300, () => accessToken);
+  await sender.sendPush(PUSH).catch(() => null);
+
+  await accessToken;
+  await delay(100);
+
+  expect(requests).toEqual([]);
 });

@@ -70,14 +70,13 @@ export function createFcmSender({
   getAccessToken,
   timeoutMs = PUSH_TIMEOUT_MS,
 }: FcmOptions): PushSender {
-  const pool = new Pool(url, {
-    connections: MAX_CONNECTION_COUNT,
-    headersTimeout: timeoutMs,
-    bodyTimeout: timeoutMs,
-  });
+  const pool = new Pool(url, { connections: MAX_CONNECTION_COUNT });
 
   async function postMessage(push: Push): Promise<PushResult> {
+    // Keeps a request that is still queued at the timeout from being sent after a newer push.
+    const signal = AbortSignal.timeout(timeoutMs);
     const { statusCode, headers, body } = await pool.request({
+      signal,
       method: 'POST',
       path: `/v1/projects/${encodeURIComponent(projectId)}/messages:send`,
       headers: {
