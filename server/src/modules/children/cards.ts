@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
@@ -15,14 +15,15 @@ interface LockedCards {
   assignmentsByCard: Map<string, CardAssignment[]>;
 }
 
-function listAssignments(database: Database, cardNumbers: string[]): Promise<CardAssignment[]> {
-  return database
-    .selectFrom('cards')
-    .selectAll()
-    .where(buildInCondition('cardNumber', cardNumbers))
-    .orderBy('cardNumber')
-    .orderBy('issuedAt')
-    .execute();
+async function listAssignments(
+  database: Database,
+  cardNumbers: string[],
+): Promise<CardAssignment[]> {
+  const { rows } = await sql<CardAssignment>`
+    SELECT * FROM cards FORCE INDEX (PRIMARY)
+    WHERE ${buildInCondition('cardNumber', cardNumbers)}
+    ORDER BY cardNumber, issuedAt`.execute(database);
+  return rows;
 }
 
 /**
