@@ -1,7 +1,7 @@
+import { MAX_FEED_DELAY_MS } from '@balam/contract/health';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 const MAX_DATA_AGE_MS = 2 * millisecondsInMinute;
-const MAX_FEED_DELAY_MS = 10 * millisecondsInMinute;
 
 /** The times of one response about a school's events. */
 export interface DataTimes {
