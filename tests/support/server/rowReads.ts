@@ -9,7 +9,8 @@ async function getReadRowCount(connection) {
 
 /**
  * Calls `callback` with an instance of `server` that uses one MySQL connection. The instance's
- * `countReadRows` resolves with the number of rows that MySQL read during an action.
+ * `countReadRows` resolves with the number of rows that MySQL read during an action. That includes
+ * about 100 data dictionary rows for a table that has left MySQL's cache.
  */
 export function runOnOneConnection(server, callback) {
   return server.database.connection().execute((connection) => {
