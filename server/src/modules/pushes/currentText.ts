@@ -3,6 +3,7 @@ import { getDatePart, shiftDate } from '@balam/contract/wallClock';
 import { memoize } from 'es-toolkit';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { formatInstant } from '../../infrastructure/schoolTime.ts';
+import { hasSameKey } from '../attendance/dayEdit.ts';
 import { loadAttendanceDays, loadEventRows, type SchoolChild } from '../attendance/days.ts';
 import { getEpochMinute, type EventRow } from '../attendance/eventQueries.ts';
 import { sortEventRows } from '../attendance/rules.ts';
@@ -37,7 +38,7 @@ function composeEventText(notification: PendingNotification, rows: EventRow[]): 
   const { type, at, isCorrection = false } = notification.details as EventDetails;
   const direction = type === 'entry' ? 'in' : 'out';
   const epochMinute = getEpochMinute(at);
-  const ownRow = rows.find((row) => row.direction === direction && row.epochMinute === epochMinute);
+  const ownRow = rows.find((row) => hasSameKey(row, { epochMinute, direction }));
   const isObsolete = isCorrection ? ownRow !== undefined : ownRow === undefined;
   if (isObsolete) return null;
 
