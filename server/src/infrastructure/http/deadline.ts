@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, type ErrorDefinition } from './errors.ts';
 import { createUnavailableError } from './unavailable.ts';
 
-/** Below the 10 s after which the app gives a request up. */
+/** Below the 10 s after which the app's request times out. */
 export const RESPONSE_TIMEOUT_MS = 9000;
 
 const UPLOAD_TIMED_OUT: ErrorDefinition = {

@@ -12,7 +12,7 @@ const DATABASE_UNAVAILABLE: ErrorDefinition = {
   },
 };
 
-/** Creates the 503 of a request that can be repeated unchanged. */
+/** Creates the 503 of a request that can be retried unchanged. */
 export function createUnavailableError(cause: unknown): ApiError {
   return new ApiError(DATABASE_UNAVAILABLE, { cause, retryAfterSeconds: RETRY_AFTER_SECONDS });
 }
