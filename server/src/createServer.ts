@@ -1,13 +1,15 @@
-import { EventEmitter } from 'node:events';
 import { registerAccessControl } from './accessControl.ts';
 import { FEATURES, FEED_STREAMS } from './features.ts';
-import type { ServerContext, ServerDependencies } from './infrastructure/context.ts';
+import {
+  createContext,
+  type ServerContext,
+  type ServerDependencies,
+} from './infrastructure/context.ts';
 import { initializeRecordCounts } from './infrastructure/feed/ingestion.ts';
 import { registerFeedRoutes } from './infrastructure/feed/routes.ts';
 import { createHttpApp, type HttpApp } from './infrastructure/http/app.ts';
 import { registerAppVersionCheck } from './infrastructure/http/appVersion.ts';
 import { registerParentRateLimit } from './infrastructure/http/rateLimit.ts';
-import { createMetrics } from './infrastructure/metrics.ts';
 
 export interface Server {
   app: HttpApp;
@@ -21,11 +23,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
 
 /** Builds the API without listening or starting background tasks. */
 export function createServer(dependencies: ServerDependencies): Server {
-  const context: ServerContext = {
-    ...dependencies,
-    events: new EventEmitter(),
-    metrics: createMetrics(),
-  };
+  const context = createContext(dependencies);
   const { trustProxy, minAppVersion } = context.settings;
   const app = createHttpApp(context.logger, context.metrics, trustProxy);
   // Precedes authentication, so that an outdated app with an expired token keeps its session.

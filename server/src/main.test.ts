@@ -1,11 +1,15 @@
 import { attempt } from 'es-toolkit';
 import { execa } from 'execa';
 import getPort from 'get-port';
-import { expect, it, onTestFinished } from 'vitest';
+import { beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabaseUrl, dropDatabases, openDatabase } from '../../dev/databases.ts';
 
+beforeAll(async () => {
+  await execa`npm run build --workspace server`;
+});
+
 function startServer(env) {
-  return execa('node', ['--import', 'tsx', 'server/src/main.ts'], {
+  return execa('node', ['server/dist/main.js'], {
     env: { PATH: process.env.PATH, ...env },
     extendEnv: false,
     reject: false,
@@ -63,6 +67,16 @@ it("serves metrics on METRICS_PORT and not on the API's port", async () => {
 
   expect(await response.text()).toContain('process_resident_memory_bytes');
   expect(await getStatus(`${apiUrl}/metrics`)).toBe(404);
+});
+
+it("includes the background thread's metrics", async () => {
+  const { metricsUrl } = await runStartScript();
+
+  const response = await fetch(`${metricsUrl}/metrics`);
+
+  expect(await response.text()).toContain(
+    'balam_job_failures_total{name="delete-expired-pushes"} 0',
+  );
 });
 
 it('exits with the name of a missing variable', async () => {

@@ -1,6 +1,4 @@
-import { configurePushSenders } from './infrastructure/gateways/configurePushSenders.ts';
-import { createLogger } from './infrastructure/logger.ts';
 import { runServer } from './runServer.ts';
 
-const logger = createLogger('info');
-await runServer(logger, configurePushSenders(logger));
+// `npm run build` puts the bundle of backgroundMain.ts beside this file's.
+await runServer(new URL('./backgroundMain.js', import.meta.url));

@@ -1,52 +1,39 @@
 import closeWithGrace from 'close-with-grace';
-import type { FastifyBaseLogger } from 'fastify';
 import { collectDefaultMetrics } from 'prom-client';
-import { startBackgroundTasks } from './backgroundTasks.ts';
+import { createCommonDependencies, readConfiguration } from './configuration.ts';
 import { createServer } from './createServer.ts';
 import { connectDatabase } from './infrastructure/database/connection.ts';
-import { readEnvironment, serverEnvironmentSchema } from './infrastructure/environment.ts';
-import { createOperatorGateway } from './infrastructure/gateways/operatorGateway.ts';
-import type { PushSenders } from './infrastructure/gateways/pushSender.ts';
-import { createKannelGateway } from './infrastructure/gateways/smsGateway.ts';
+import { createLogger } from './infrastructure/logger.ts';
 import { createMetricsApp } from './modules/metrics/metricsApp.ts';
+import { startBackgroundThread } from './startBackgroundThread.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 /** Configures the server from the environment and runs it until SIGINT or SIGTERM. */
-export async function runServer(
-  logger: FastifyBaseLogger,
-  pushSenders: PushSenders,
-): Promise<void> {
-  const environment = readEnvironment(serverEnvironmentSchema);
-  const database = connectDatabase(environment.DATABASE_URL);
+export async function runServer(backgroundEntryUrl: URL): Promise<void> {
+  const logger = createLogger('info');
+  const configuration = readConfiguration(logger);
+  const { DATABASE_URL, HOST, PORT, METRICS_PORT } = configuration;
+  const backgroundThread = startBackgroundThread(backgroundEntryUrl, configuration);
   const { app, context } = createServer({
-    database,
+    ...createCommonDependencies(configuration),
+    database: connectDatabase(DATABASE_URL),
     logger,
-    pushSenders,
-    clock: { getNow: () => new Date() },
-    smsGateway: createKannelGateway(environment.SMS_GATEWAY_URL),
-    operatorGateway: createOperatorGateway(environment.OPERATOR_URL, environment.OPERATOR_TOKEN),
-    settings: {
-      publicUrl: environment.PUBLIC_URL,
-      authCodeSecret: environment.AUTH_CODE_SECRET,
-      feedToken: environment.FEED_TOKEN,
-      previousFeedToken: environment.PREVIOUS_FEED_TOKEN,
-      trustProxy: environment.TRUST_PROXY,
-      minAppVersion: environment.MIN_APP_VERSION,
-    },
+    pushSenders: {},
   });
+  context.events.on('feedBatchCommitted', backgroundThread.reportFeedCommit);
 
-  await app.listen({ host: environment.HOST, port: environment.PORT });
-  const metricsApp = createMetricsApp(context);
-  if (environment.METRICS_PORT) {
+  await app.listen({ host: HOST, port: PORT });
+  const metricsApp = createMetricsApp(context, backgroundThread.readMetrics);
+  if (METRICS_PORT) {
     collectDefaultMetrics({ register: context.metrics.registry });
-    await metricsApp.listen({ host: environment.HOST, port: environment.METRICS_PORT });
+    await metricsApp.listen({ host: HOST, port: METRICS_PORT });
   }
-  const backgroundTasks = startBackgroundTasks(context);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
     logger[err ? 'fatal' : 'info']({ signal, err }, 'Shutting down');
-    await Promise.all([app.close(), metricsApp.close(), backgroundTasks.stop()]);
-    await database.destroy();
+    // A thread that has crashed rejects `stop`, and the requests in progress must still finish.
+    await Promise.allSettled([app.close(), metricsApp.close(), backgroundThread.stop()]);
+    await context.database.destroy();
   });
 }

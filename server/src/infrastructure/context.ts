@@ -1,10 +1,10 @@
-import type { EventEmitter } from 'node:events';
+import { EventEmitter } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './database/connection.ts';
 import type { OperatorGateway } from './gateways/operatorGateway.ts';
 import type { PushSenders } from './gateways/pushSender.ts';
 import type { SmsGateway } from './gateways/smsGateway.ts';
-import type { Metrics } from './metrics.ts';
+import { createMetrics, type Metrics } from './metrics.ts';
 
 export interface Clock {
   getNow: () => Date;
@@ -31,8 +31,12 @@ export interface ServerDependencies {
   settings: ServerSettings;
 }
 
-/** What routes, feed streams and jobs of one server instance share. */
+/** What routes, feed streams and jobs of one thread share. */
 export interface ServerContext extends ServerDependencies {
   events: EventEmitter<{ feedBatchCommitted: [] }>;
   metrics: Metrics;
+}
+
+export function createContext(dependencies: ServerDependencies): ServerContext {
+  return { ...dependencies, events: new EventEmitter(), metrics: createMetrics() };
 }

@@ -3,7 +3,9 @@ import { Counter, Histogram, Registry } from 'prom-client';
 const REQUEST_BUCKETS_SECONDS = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 5, 10];
 const PUSH_BUCKETS_SECONDS = [1, 2, 5, 10, 30, 60, 300, 900, 3600];
 
-/** What one instance has counted. A label's value is a name from the code, never from a request. */
+export type MetricSamples = Awaited<ReturnType<Registry['getMetricsAsJSON']>>;
+
+/** What one thread has counted. A label's value is a name from the code, never from a request. */
 export interface Metrics {
   registry: Registry;
   requestDuration: Histogram<'method' | 'route' | 'status'>;

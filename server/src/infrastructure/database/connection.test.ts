@@ -5,7 +5,7 @@ import { CHILD } from '../../../../tests/support/records.ts';
 import { getWorkerDatabaseUrl, it as baseIt } from '../../../../tests/support/server/fixtures.ts';
 import { connectThroughProxy } from '../../../../tests/support/server/proxiedDatabase.ts';
 import { lockChildren } from '../../modules/children/locking.ts';
-import { connectWithoutDeadlines, MAX_POOL_QUEUE_LENGTH, POOL_SIZE } from './connection.ts';
+import { API_POOL_SIZE, connectWithoutDeadlines, MAX_POOL_QUEUE_LENGTH } from './connection.ts';
 import { DatabaseUnavailableError, LockUnavailableError } from './errors.ts';
 
 const it = baseIt.extend('seededDatabase', { auto: true }, ({ server }) => server.database);
@@ -17,7 +17,7 @@ async function getConnectionId(database) {
 /** Resolves with a function that returns every connection to the pool. */
 async function exhaustPool(database) {
   const transactions = [];
-  for (let count = 0; count < POOL_SIZE; count++) {
+  for (let count = 0; count < API_POOL_SIZE; count++) {
     transactions.push(await database.startTransaction().execute());
   }
   return () => Promise.all(transactions.map((transaction) => transaction.rollback().execute()));

@@ -6,13 +6,15 @@ import type { Tables } from './tables/index.ts';
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
 
-export const POOL_SIZE = 40;
+export const API_POOL_SIZE = 30;
+export const BACKGROUND_POOL_SIZE = 10;
 export const MAX_POOL_QUEUE_LENGTH = 2000;
 const CONNECT_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 5000;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
-const DEFAULT_TIMEOUTS = {
+const DEFAULT_LIMITS = {
+  poolSize: API_POOL_SIZE,
   /** For a query's result, and for a free connection. */
   queryMs: 8000,
   lockWaitSeconds: 5,
@@ -60,18 +62,18 @@ function createDatabase(openPool: () => MysqlPool, sessionStatements: string[]):
 /** Creates the server's pool, in which every wait has a deadline. */
 export function connectDatabase(
   databaseUrl: string,
-  timeoutOverrides?: Partial<typeof DEFAULT_TIMEOUTS>,
+  limitOverrides?: Partial<typeof DEFAULT_LIMITS>,
 ): Database {
-  const { queryMs, lockWaitSeconds, idleConnectionMs, idleSessionSeconds } = {
-    ...DEFAULT_TIMEOUTS,
-    ...timeoutOverrides,
+  const { poolSize, queryMs, lockWaitSeconds, idleConnectionMs, idleSessionSeconds } = {
+    ...DEFAULT_LIMITS,
+    ...limitOverrides,
   };
   const poolOptions = {
     ...buildConnectionOptions(databaseUrl),
-    connectionLimit: POOL_SIZE,
+    connectionLimit: poolSize,
     queueLimit: MAX_POOL_QUEUE_LENGTH,
     // mysql2 applies `idleTimeout` only when `maxIdle` is below `connectionLimit`.
-    maxIdle: POOL_SIZE - 1,
+    maxIdle: poolSize - 1,
     idleTimeout: idleConnectionMs,
   };
   return createDatabase(

@@ -9,8 +9,8 @@ import { commitSubmissions, type Submission } from './commit.ts';
 import type { FeedStream, RecordOutcome } from './stream.ts';
 
 // With the limits on large and slow requests, these leave parents half of the connection pool.
-export const MAX_CONCURRENT_GROUP_COUNT = 8;
-const MAX_CONCURRENT_LOCK_WAIT_COUNT = 7;
+export const MAX_CONCURRENT_GROUP_COUNT = 6;
+const MAX_CONCURRENT_LOCK_WAIT_COUNT = 4;
 /** A stream's next group starts when its previous one has committed, or has run for this long. */
 const MAX_GROUP_DELAY_MS = 40;
 

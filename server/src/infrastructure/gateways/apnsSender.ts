@@ -5,7 +5,7 @@ import apn, {
   type ResponseFailure,
 } from '@parse/node-apn';
 import { getUnixTime } from 'date-fns';
-import pTimeout from 'p-timeout';
+import { runWithTimeout } from '../timeout.ts';
 import { PUSH_TIMEOUT_MS, type Push, type PushResult, type PushSender } from './pushSender.ts';
 
 interface ApnsOptions extends Pick<ProviderOptions, 'token' | 'ca'> {
@@ -83,12 +83,11 @@ export function createApnsSender({
       try {
         const {
           failed: [failure],
-        } = await pTimeout(
+        } = await runWithTimeout(timeoutMs, () =>
           usedConnection.provider.send(
             buildNotification(push, bundleId),
             encodeURIComponent(push.token),
           ),
-          { milliseconds: timeoutMs },
         );
         usedConnection.timeoutCount = 0;
         return failure ? classifyFailure(failure) : { status: 'sent' };

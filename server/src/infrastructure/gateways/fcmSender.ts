@@ -1,8 +1,8 @@
 import { ANDROID_CHANNEL_ID } from '@balam/contract/notifications';
 import { attempt } from 'es-toolkit';
-import pTimeout from 'p-timeout';
 import { Pool } from 'undici';
 import { z } from 'zod';
+import { runWithTimeout } from '../timeout.ts';
 import { PUSH_TIMEOUT_MS, type Push, type PushResult, type PushSender } from './pushSender.ts';
 
 interface FcmOptions {
@@ -72,9 +72,8 @@ export function createFcmSender({
 }: FcmOptions): PushSender {
   const pool = new Pool(url, { connections: MAX_CONNECTION_COUNT });
 
-  async function postMessage(push: Push): Promise<PushResult> {
-    // Keeps a request that is still queued at the timeout from being sent after a newer push.
-    const signal = AbortSignal.timeout(timeoutMs);
+  /** `signal` keeps a request that is still queued at the timeout from being sent after a newer push. */
+  async function postMessage(push: Push, signal: AbortSignal): Promise<PushResult> {
     const { statusCode, headers, body } = await pool.request({
       signal,
       method: 'POST',
@@ -93,5 +92,5 @@ export function createFcmSender({
       : classifyFailure(statusCode, text, headers['retry-after']);
   }
 
-  return { sendPush: (push) => pTimeout(postMessage(push), { milliseconds: timeoutMs }) };
+  return { sendPush: (push) => runWithTimeout(timeoutMs, (signal) => postMessage(push, signal)) };
 }

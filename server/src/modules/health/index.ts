@@ -1,9 +1,9 @@
 import { getHealthRoute } from '@balam/contract/health';
-import pTimeout from 'p-timeout';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { listPendingMigrations } from '../../infrastructure/database/migrator.ts';
 import type { Feature } from '../../infrastructure/feature.ts';
 import { createUnavailableError } from '../../infrastructure/http/unavailable.ts';
+import { runWithTimeout } from '../../infrastructure/timeout.ts';
 
 const DATABASE_TIMEOUT_MS = 2000;
 
@@ -18,7 +18,7 @@ export const healthFeature: Feature = {
       ...getHealthRoute,
       handler: async () => {
         try {
-          await pTimeout(assertMigrated(database), { milliseconds: DATABASE_TIMEOUT_MS });
+          await runWithTimeout(DATABASE_TIMEOUT_MS, () => assertMigrated(database));
         } catch (error) {
           throw createUnavailableError(error);
         }

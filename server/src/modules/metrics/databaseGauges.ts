@@ -1,10 +1,10 @@
 import { MAX_FEED_DELAY_MS } from '@balam/contract/health';
 import { pushPlatformSchema } from '@balam/contract/notifications';
 import { differenceInSeconds, subMilliseconds } from 'date-fns';
-import pTimeout from 'p-timeout';
 import { Gauge, Registry } from 'prom-client';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import { OPERATOR_CHANNELS } from '../../infrastructure/outbox/operatorOutbox.ts';
+import { runWithTimeout } from '../../infrastructure/timeout.ts';
 import {
   countSchoolsSyncedBefore,
   listChannelBacklogs,
@@ -58,7 +58,7 @@ async function readSamples({ database, clock }: ServerContext): Promise<Sample[]
 
 /** Reads the state that all instances share. Without MySQL, the only gauge is `balam_database_up`. */
 export async function readDatabaseGauges(context: ServerContext): Promise<Registry> {
-  const samples = await pTimeout(readSamples(context), { milliseconds: DATABASE_TIMEOUT_MS }).catch(
+  const samples = await runWithTimeout(DATABASE_TIMEOUT_MS, () => readSamples(context)).catch(
     (error: unknown): Sample[] => {
       context.logger.error({ err: error }, 'Cannot read the database gauges');
       return [['balam_database_up', 0]];

@@ -16,8 +16,10 @@ import { createMetricsApp } from './metricsApp.ts';
 const DEVICE = { platform: 'ios', token: 'token-1' };
 
 /** Returns each sample's value by its name, without the `balam_` prefix, and labels. */
-async function scrapeMetrics({ context }) {
-  const { body } = await createMetricsApp(context).inject('/metrics');
+async function scrapeMetrics({ context }, backgroundSamples = []) {
+  const { body } = await createMetricsApp(context, async () => backgroundSamples).inject(
+    '/metrics',
+  );
   const samples = [...body.matchAll(/^balam_(.+) (\S+)$/gm)];
   return Object.fromEntries(samples.map(([, name, value]) => [name, Number(value)]));
 }

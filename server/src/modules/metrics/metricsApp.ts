@@ -1,12 +1,21 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { Registry } from 'prom-client';
+import { AggregatorRegistry } from 'prom-client';
 import type { ServerContext } from '../../infrastructure/context.ts';
+import type { MetricSamples } from '../../infrastructure/metrics.ts';
 import { readDatabaseGauges } from './databaseGauges.ts';
 
 /** Creates the app of `METRICS_PORT`. It has no authentication, so it is never part of the API. */
-export function createMetricsApp(context: ServerContext): FastifyInstance {
+export function createMetricsApp(
+  context: ServerContext,
+  readBackgroundMetrics: () => Promise<MetricSamples>,
+): FastifyInstance {
   return Fastify().get('/metrics', async (_request, reply) => {
-    const registry = Registry.merge([context.metrics.registry, await readDatabaseGauges(context)]);
+    const databaseGauges = await readDatabaseGauges(context);
+    const registry = AggregatorRegistry.aggregate([
+      await context.metrics.registry.getMetricsAsJSON(),
+      await readBackgroundMetrics(),
+      await databaseGauges.getMetricsAsJSON(),
+    ]);
     reply.type(registry.contentType);
     return registry.metrics();
   });
