@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createDateRangeSchema } from './dateRange.ts';
 import { allowDeletion, optionalTextSchema } from './feed.ts';
+import { groupIntoMap } from './grouping.ts';
 import { foldLetterCase } from './letterCase.ts';
 import { MAX_LESSON_INDEX, MAX_MARK_LENGTH, MAX_RANGE_DAY_COUNT } from './limits.ts';
 import {
@@ -37,14 +38,8 @@ export type Grade = z.infer<typeof gradeSchema>;
 
 /** Groups `grades` under the first spelling of each subject, whose letter case is ignored. */
 export function groupGradesBySubject(grades: Grade[]): Map<string, Grade[]> {
-  const groups = new Map<string, [subject: string, grades: Grade[]]>();
-  for (const grade of grades) {
-    const key = foldLetterCase(grade.subject);
-    const [, subjectGrades] = groups.get(key) ?? [];
-    if (subjectGrades) subjectGrades.push(grade);
-    else groups.set(key, [grade.subject, [grade]]);
-  }
-  return new Map(groups.values());
+  const groups = groupIntoMap(grades, ({ subject }) => foldLetterCase(subject));
+  return new Map([...groups.values()].map((group) => [group[0].subject, group]));
 }
 
 const lessonSchema = z.object({

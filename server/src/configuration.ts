@@ -1,7 +1,11 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { z } from 'zod';
+
 import type { ServerDependencies } from './infrastructure/context.ts';
-import { readEnvironment, serverEnvironmentSchema } from './infrastructure/environment.ts';
+import {
+  readEnvironment,
+  serverEnvironmentSchema,
+  type ServerEnvironment,
+} from './infrastructure/environment.ts';
 import { createOperatorGateway } from './infrastructure/gateways/operatorGateway.ts';
 import {
   readPushCredentials,
@@ -10,7 +14,7 @@ import {
 import { createKannelGateway } from './infrastructure/gateways/smsGateway.ts';
 
 /** The validated environment, as plain data that can be sent to another thread. */
-export interface Configuration extends z.infer<typeof serverEnvironmentSchema> {
+export interface Configuration extends ServerEnvironment {
   pushCredentials: PushCredentials;
 }
 

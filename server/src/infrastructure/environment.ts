@@ -64,6 +64,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   TRUST_PROXY: proxyListSchema.default('loopback'),
   MIN_APP_VERSION: createOptionalSchema(versionSchema),
 });
+export type ServerEnvironment = z.infer<typeof serverEnvironmentSchema>;
 
 /** Parses `process.env`, or exits naming each invalid variable. Values are secret and not printed. */
 export function readEnvironment<Environment>(schema: z.ZodType<Environment>): Environment {

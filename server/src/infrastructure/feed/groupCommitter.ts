@@ -44,7 +44,7 @@ export class GroupCommitter {
   /** Resolves with the outcomes of `submission` after its commit. */
   commitSubmission(stream: FeedStream, submission: Submission): Promise<RecordOutcome[]> {
     return new Promise((resolve, reject) => {
-      const member = { ...submission, resolve, reject };
+      const member = { resolve, reject, ...submission };
       const queue = this.queuesByStream.get(stream);
       if (queue) queue.push(member);
       else void this.drainQueue(stream, [member]);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { groupIntoMap } from '@balam/contract/grouping';
 import { foldLetterCase } from '@balam/contract/letterCase';
-import { groupBy, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { Insertable, Updateable } from 'kysely';
 import type { z } from 'zod';
 import { upsertRows } from '../database/bulkWrite.ts';
@@ -109,7 +110,7 @@ export function createUpsertStream<FeedRecord extends Row, Table extends keyof T
         rows.map((row) => row[reference.column]),
       ));
     const storedRows = await selectRowsByKey(transaction, table, exactKeyColumns, rows);
-    const storedRowsByKey = groupBy(storedRows, serializeKey);
+    const storedRowsByKey = groupIntoMap(storedRows, serializeKey);
     const changedRowsByKey = new Map<string, Row>();
 
     const outcomes = rows.map((row): RecordOutcome => {
@@ -120,7 +121,7 @@ export function createUpsertStream<FeedRecord extends Row, Table extends keyof T
       const changedRow = changedRowsByKey.get(key);
       const [currentRow = ABSENT_ROW, ...otherSpellings] = changedRow
         ? [changedRow]
-        : (storedRowsByKey[key] ?? []);
+        : (storedRowsByKey.get(key) ?? []);
       const nextRow = getNextRow(row, currentRow);
       if (otherSpellings.length === 0 && isAlreadyApplied(nextRow, currentRow)) return 'duplicate';
       changedRowsByKey.set(key, nextRow);

@@ -86,7 +86,7 @@ it.each([
 it('rejects when FCM does not answer in time', async () => {
   const { sender } = await connectSender(null, 50);
 
-  await expect(sender.sendPush(PUSH)).rejects.toMatchObject({ name: 'TimeoutError' });
+  await expect(sender.sendPush(PUSH)).rejects.toThrow('timed out after 50 ms');
 });
 
 it('does not send a push that timed out while it waited for the access token', async () => {

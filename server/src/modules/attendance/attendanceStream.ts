@@ -1,6 +1,7 @@
 import { attendanceRecordSchema, type AttendanceRecord } from '@balam/contract/attendance';
+import { groupIntoMap } from '@balam/contract/grouping';
 import { addMinutes, subYears } from 'date-fns';
-import { compact, difference, differenceWith, groupBy, uniq } from 'es-toolkit';
+import { compact, difference, differenceWith, uniq } from 'es-toolkit';
 import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import {
@@ -16,7 +17,7 @@ import { lockChildren } from '../children/locking.ts';
 import { findChildTimeZones } from '../children/queries.ts';
 import { listLessonHours } from '../diary/queries.ts';
 import { applyRecord, hasSameKey, type DayEdit } from './dayEdit.ts';
-import { getDayKey, groupByDay } from './days.ts';
+import { getDayKey } from './days.ts';
 import { notifyAboutChanges } from './eventNotifications.ts';
 import { listEventRows } from './eventQueries.ts';
 
@@ -44,20 +45,18 @@ async function loadDays(
   addresses: DayAddress[],
 ): Promise<Map<string, DayEdit>> {
   const daysByKey = new Map<string, DayEdit>();
-  for (const group of Object.values(
-    groupBy(addresses, ({ date, timeZone }) => `${date} ${timeZone}`),
-  )) {
-    const { date, timeZone } = group[0] as DayAddress;
+  const groups = groupIntoMap(addresses, ({ date, timeZone }) => `${date} ${timeZone}`);
+  for (const group of groups.values()) {
+    const { date, timeZone } = group[0];
     const childIds = uniq(group.map(({ childId }) => childId));
     const eventRows = await listEventRows(transaction, childIds, getDayRange(date, timeZone));
     const lessonHours = await listLessonHours(transaction, childIds, { from: date, to: date });
-    const rowsByDay = groupByDay(eventRows, () => date);
+    const rowsByChild = groupIntoMap(eventRows, (row) => row.childId);
     const lessonHoursByChild = new Map(lessonHours.map((hours) => [hours.childId, hours]));
 
     for (const childId of childIds) {
-      const key = getDayKey({ childId, date });
-      const storedRows = rowsByDay.get(key) ?? [];
-      daysByKey.set(key, {
+      const storedRows = rowsByChild.get(childId) ?? [];
+      daysByKey.set(getDayKey({ childId, date }), {
         childId,
         date,
         timeZone,

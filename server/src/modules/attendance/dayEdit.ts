@@ -60,11 +60,11 @@ export function applyRecord(day: DayEdit, record: AttendanceRecord): RecordOutco
   }
 
   const row = {
-    ...key,
     childId,
     occurredAt: new Date(at),
     gate: record.gate,
     formerTimeZone: null,
+    ...key,
   };
   if (currentRow) {
     if (isLater(row, currentRow)) mergeRow(day, currentRow, row);

@@ -6,6 +6,7 @@ import {
   buildInstant,
   buildLessonRecords,
   CHILD,
+  SCHOOL,
   TODAY,
   UNRELATED_SCHOOL,
 } from '../../../../tests/support/records.ts';
@@ -72,6 +73,16 @@ describe('a day', () => {
     expect((await parent.getAttendanceDay('2025-03-03')).lastExitAt).toBe(
       '2025-03-03T23:30:00+03:00',
     );
+  });
+
+  it('is not rewritten when the child moves within a time zone', async ({ server }) => {
+    await server.postFeed('attendance', buildAttendanceRecord('in', '07:58'));
+    await server.postFeed('schools', { ...SCHOOL, id: 'nearby-school' });
+    const storedRows = await server.listRows('attendanceEvents');
+
+    await server.postFeed('children', { ...CHILD, schoolId: 'nearby-school' });
+
+    expect(await server.listRows('attendanceEvents')).toEqual(storedRows);
   });
 
   it("is each child's own in the list of children", async ({ server, parent }) => {

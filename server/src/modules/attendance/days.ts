@@ -1,5 +1,6 @@
 import type { AttendanceDay } from '@balam/contract/attendance';
 import type { DateRange } from '@balam/contract/dateRange';
+import { groupIntoMap } from '@balam/contract/grouping';
 import { shiftDate } from '@balam/contract/wallClock';
 import { ReadCoalescer } from '../../infrastructure/coalescer.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
@@ -26,21 +27,6 @@ export function getDayKey({ childId, date }: { childId: string; date: string }):
   return `${date} ${childId}`;
 }
 
-/** Returns a Map, because an object with thousands of new keys a second is slow. */
-export function groupByDay<Row extends { childId: string }>(
-  rows: Row[],
-  getDate: (row: Row) => string,
-): Map<string, Row[]> {
-  const rowsByDay = new Map<string, Row[]>();
-  for (const row of rows) {
-    const key = getDayKey({ childId: row.childId, date: getDate(row) });
-    const dayRows = rowsByDay.get(key);
-    if (dayRows) dayRows.push(row);
-    else rowsByDay.set(key, [row]);
-  }
-  return rowsByDay;
-}
-
 /** Reads the events of `children` in `range`, and returns a function that lists any of those days'. */
 export async function loadEventRows(
   database: Database,
@@ -53,9 +39,10 @@ export async function loadEventRows(
     start: new Date(shiftDate(range.from, -1)),
     end: new Date(shiftDate(range.to, 2)),
   });
-  const rowsByDay = groupByDay(rows, ({ childId, occurredAt, formerTimeZone }) =>
-    getLocalDate(occurredAt, formerTimeZone ?? (timeZonesByChild.get(childId) as string)),
-  );
+  const rowsByDay = groupIntoMap(rows, ({ childId, occurredAt, formerTimeZone }) => {
+    const timeZone = formerTimeZone ?? (timeZonesByChild.get(childId) as string);
+    return getDayKey({ childId, date: getLocalDate(occurredAt, timeZone) });
+  });
   return (childId, date) => rowsByDay.get(getDayKey({ childId, date })) ?? [];
 }
 
@@ -70,8 +57,8 @@ async function loadDayRecords(
     listLessonHours(database, childIds, range),
     listMarks(database, childIds, range),
   ]);
-  const lessonHoursByDay = groupByDay(lessonHours, ({ date }) => date);
-  const marksByDay = groupByDay(marks, ({ date }) => date);
+  const lessonHoursByDay = groupIntoMap(lessonHours, getDayKey);
+  const marksByDay = groupIntoMap(marks, getDayKey);
 
   return (child, date) => {
     const key = getDayKey({ childId: child.id, date });

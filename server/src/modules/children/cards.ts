@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupIntoMap } from '@balam/contract/grouping';
 import { sql, type Selectable } from 'kysely';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
@@ -43,8 +43,8 @@ export async function lockCardHolders(
   if (assignments.some(({ childId }) => !lockedChildIds.has(childId))) {
     return lockCardHolders(transaction, cardNumbers, otherChildIds);
   }
-  const groups = groupBy(assignments, ({ cardNumber }) => cardNumber);
-  return { lockedChildIds, assignmentsByCard: new Map(Object.entries(groups)) };
+  const assignmentsByCard = groupIntoMap(assignments, ({ cardNumber }) => cardNumber);
+  return { lockedChildIds, assignmentsByCard };
 }
 
 /** Returns the id of the child who held a number at `instant`. `assignments` are oldest first. */

@@ -10,7 +10,6 @@ import {
   type FeedStream,
   type RecordOutcome,
 } from '../../infrastructure/feed/stream.ts';
-import { findKnownIds } from '../../infrastructure/feed/upsertQueries.ts';
 import { buildCardAssignment, checkCardAssignment } from './cardAssignment.ts';
 import { lockCardHolders, type CardAssignment } from './cards.ts';
 import {
@@ -18,7 +17,7 @@ import {
   checkOpeningBalancesAt,
   findFirstTransactionTimes,
 } from './openingBalances.ts';
-import { findChildren, saveFormerTimeZones } from './queries.ts';
+import { findChildren, findSchoolTimeZones, saveFormerTimeZones } from './queries.ts';
 
 const MUTABLE_COLUMNS = [
   'cardNumber',
@@ -56,20 +55,20 @@ async function ingestChildren(
     transaction,
     records.filter((record) => record.openingBalancesAt).map((record) => record.id),
   );
-  const schoolIds = await findKnownIds(
+  const timeZonesBySchool = await findSchoolTimeZones(
     transaction,
-    'schools',
-    records.map((record) => record.schoolId),
+    [...records, ...children.values()].map(({ schoolId }) => schoolId),
   );
 
   const newChildren: Tables['children'][] = [];
   const changedChildren: Tables['children'][] = [];
-  const movedChildIds: string[] = [];
+  const childIdsInNewZone: string[] = [];
   const newAssignments: CardAssignment[] = [];
   const newAccounts: Insertable<Tables['accounts']>[] = [];
 
   const outcomes = records.map((record): RecordOutcome => {
-    if (!schoolIds.has(record.schoolId)) return rejectUnknownReference('schoolId', record.schoolId);
+    const timeZone = timeZonesBySchool.get(record.schoolId);
+    if (!timeZone) return rejectUnknownReference('schoolId', record.schoolId);
 
     const storedChild = children.get(record.id);
     const storedOpeningAt = storedChild?.openingBalancesAt ?? null;
@@ -90,7 +89,8 @@ async function ingestChildren(
     children.set(child.id, child);
     if (storedChild) {
       changedChildren.push(child);
-      if (child.schoolId !== storedChild.schoolId) movedChildIds.push(child.id);
+      if (timeZone !== timeZonesBySchool.get(storedChild.schoolId))
+        childIdsInNewZone.push(child.id);
     } else {
       newChildren.push(child);
       newAccounts.push(...buildAccountRows(record, now));
@@ -104,7 +104,7 @@ async function ingestChildren(
     'children',
     newChildren.sort((left, right) => (left.id < right.id ? -1 : 1)),
   );
-  await saveFormerTimeZones(transaction, movedChildIds);
+  await saveFormerTimeZones(transaction, childIdsInNewZone);
   await upsertRows(transaction, 'children', changedChildren, MUTABLE_COLUMNS);
   await insertRows(transaction, 'cards', newAssignments);
   await insertRows(transaction, 'accounts', newAccounts);

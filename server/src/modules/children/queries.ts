@@ -15,7 +15,7 @@ export async function findChildren(
   return new Map(children.map((child) => [child.id, child]));
 }
 
-/** Keeps the children's attendance events on their school's clock. Runs before they change school. */
+/** Keeps the children's attendance events on their school's clock. Runs before they change time zone. */
 export async function saveFormerTimeZones(database: Database, childIds: string[]): Promise<void> {
   await sql`
     UPDATE children
@@ -25,6 +25,19 @@ export async function saveFormerTimeZones(database: Database, childIds: string[]
     WHERE ${buildInCondition('children.id', childIds)} AND formerTimeZone IS NULL`.execute(
     database,
   );
+}
+
+/** Maps each known id among `schoolIds` to that school's time zone. */
+export async function findSchoolTimeZones(
+  database: Database,
+  schoolIds: string[],
+): Promise<Map<string, string>> {
+  const rows = await database
+    .selectFrom('schools')
+    .select(['id', 'timeZone'])
+    .where(buildInCondition('id', schoolIds))
+    .execute();
+  return new Map(rows.map(({ id, timeZone }) => [id, timeZone]));
 }
 
 /** Maps each known id among `childIds` to the time zone of the child's school. */

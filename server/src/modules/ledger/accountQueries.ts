@@ -38,8 +38,8 @@ export async function findAccounts(
 
 export function saveAccounts(database: Database, accounts: Account[], now: Date): Promise<void> {
   const rows = accounts.map(({ openingBalancesAt, ...columns }) => ({
-    ...columns,
     updatedAt: now,
+    ...columns,
   }));
   return upsertRows(database, 'accounts', rows, ['balance', 'isLowFareAlerted', 'updatedAt']);
 }

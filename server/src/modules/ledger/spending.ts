@@ -1,8 +1,5 @@
-import {
-  calculateItemsTotal,
-  calculateTotalQuantity,
-  type PurchaseItem,
-} from '@balam/contract/purchaseItems';
+import { groupIntoMap } from '@balam/contract/grouping';
+import { calculateItemsTotal, calculateTotalQuantity } from '@balam/contract/purchaseItems';
 import type { Spending, TopItem } from '@balam/contract/spending';
 import { groupBy, orderBy, sum } from 'es-toolkit';
 import { getLocalDate, listMonthDates } from '../../infrastructure/schoolTime.ts';
@@ -29,13 +26,7 @@ function groupByDate(
 
 /** `entries` are oldest first, so a renamed dish has its latest name. */
 function listTopItems(entries: LedgerEntry[]): TopItem[] {
-  const linesByDish = new Map<string, PurchaseItem[]>();
-  for (const line of entries.flatMap(parseItems)) {
-    const lines = linesByDish.get(line.menuItemId) ?? [];
-    lines.push(line);
-    linesByDish.set(line.menuItemId, lines);
-  }
-
+  const linesByDish = groupIntoMap(entries.flatMap(parseItems), (line) => line.menuItemId);
   const items = [...linesByDish].map(([menuItemId, lines]) => ({
     menuItemId,
     name: lines.at(-1)?.name ?? '',

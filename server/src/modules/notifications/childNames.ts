@@ -1,6 +1,6 @@
 import { getDisplayName } from '@balam/contract/childNames';
+import { groupIntoMap } from '@balam/contract/grouping';
 import { VISIBLE_DIGIT_COUNT } from '@balam/contract/limits';
-import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
@@ -19,11 +19,11 @@ export async function addChildNames<Row extends LinkKey>(
     .select(sql<string>`RIGHT(cardNumber, ${VISIBLE_DIGIT_COUNT})`.as('cardLastDigits'))
     .where(buildInCondition('parentId', parentIds))
     .execute();
-  const childrenByParent = groupBy(children, ({ parentId }) => parentId);
+  const childrenByParent = groupIntoMap(children, ({ parentId }) => parentId);
 
   return rows.flatMap((row) => {
-    const family = childrenByParent[row.parentId] ?? [];
+    const family = childrenByParent.get(row.parentId) ?? [];
     const child = family.find(({ id }) => id === row.childId);
-    return child ? [{ ...row, childName: getDisplayName(child, family) }] : [];
+    return child ? [{ childName: getDisplayName(child, family), ...row }] : [];
   });
 }

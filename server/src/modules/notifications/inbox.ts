@@ -26,12 +26,12 @@ export async function getInboxPage(
     (row): InboxItem => {
       const notification = renderNotification(row, language, clock.getNow());
       return {
-        ...notification.data,
         title: notification.title,
         detail: notification.detail,
         text: composeText(notification),
         createdAt: formatInstant(row.createdAt, row.timeZone),
         read: Boolean(row.isRead),
+        ...notification.data,
       };
     },
   );

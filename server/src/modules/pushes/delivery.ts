@@ -79,9 +79,9 @@ async function loadPushDeliveries(
   const now = context.clock.getNow();
   const rows = await addChildNames(database, await listQueuedPushes(database, rowIds));
   const notifications = rows.map((row) => ({
-    ...renderNotification(row, row.language, now),
     row,
     child: { id: row.childId, timeZone: row.timeZone, syncedThrough: row.syncedThrough },
+    ...renderNotification(row, row.language, now),
   }));
   const [blockedRowIds, texts] = await Promise.all([
     findBlockedRowIds(database, rows, now),

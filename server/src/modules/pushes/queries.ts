@@ -1,6 +1,7 @@
+import { groupIntoMap } from '@balam/contract/grouping';
 import { pushPlatformSchema } from '@balam/contract/notifications';
 import type { Language } from '@balam/contract/primitives';
-import { compact, groupBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { deleteInBatches } from '../../infrastructure/database/batchedDeletion.ts';
 import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
@@ -60,15 +61,15 @@ export async function findBlockedRowIds(
     .where('isLeased', '=', 1)
     .where('dueAt', '>', now)
     .execute();
-  const rowsBySession = groupBy(
+  const rowsBySession = groupIntoMap(
     leasedRows.filter(({ id }) => !claimedIds.has(id)),
     (row) => row.sessionId,
   );
 
   const blockedPushes = pushes.filter(({ sessionId, orderingKey, outboxRowId }) =>
-    rowsBySession[sessionId]?.some(
-      (row) => row.orderingKey === orderingKey && row.id < outboxRowId,
-    ),
+    rowsBySession
+      .get(sessionId)
+      ?.some((row) => row.orderingKey === orderingKey && row.id < outboxRowId),
   );
   return new Set(blockedPushes.map((push) => push.outboxRowId));
 }
