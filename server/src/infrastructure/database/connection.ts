@@ -28,6 +28,8 @@ const SESSION_STATEMENTS = [
   // Writers lock rows and then read; under REPEATABLE READ they would read a stale snapshot.
   'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
   "SET SESSION sql_mode = 'STRICT_ALL_TABLES,ONLY_FULL_GROUP_BY,NO_ENGINE_SUBSTITUTION'",
+  // By default MySQL probes the index for each of up to 200 values of a list, which doubles a read's cost.
+  'SET SESSION eq_range_index_dive_limit = 10',
 ];
 
 export function buildConnectionOptions(databaseUrl: string): ConnectionOptions {

@@ -24,6 +24,8 @@ export interface OutboxConsumer extends OutboxQueue {
 const POLL_INTERVAL_MS = 250;
 /** Deliveries that finish within this window are recorded with one statement. */
 const RESULT_BATCH_WINDOW_MS = 20;
+/** A backlog is claimed in parts, so that MySQL loads one part while another is being delivered. */
+const MAX_CLAIM_SIZE = 200;
 /** Longer than any delivery's timeout. */
 const MIN_REMAINING_LEASE_MS = LEASE_DURATION_MS / 2;
 
@@ -94,16 +96,18 @@ export class OutboxWorker implements BackgroundTask {
     if (capacity === 0) return;
 
     const leases = await claimOutboxRows(context.database, consumer, {
-      limit: capacity,
+      limit: Math.min(capacity, MAX_CLAIM_SIZE),
       now: context.clock.getNow(),
       activeLeases: [...this.activeDeliveries.keys()],
     });
     if (leases.length === 0) return;
+    if (leases.length === MAX_CLAIM_SIZE) this.wakeLoop();
 
     const rowIds = leases.map(({ id }) => id);
-    const deliveries = await consumer.loadDeliveries(context, rowIds);
+    const loading = consumer.loadDeliveries(context, rowIds).catch(this.logError);
     for (const lease of leases) {
-      const promise = this.runDelivery(lease, deliveries.get(lease.id))
+      const promise = loading
+        .then((deliveries) => deliveries && this.runDelivery(lease, deliveries.get(lease.id)))
         .catch(this.logError)
         .finally(() => this.activeDeliveries.delete(lease));
       this.activeDeliveries.set(lease, promise);

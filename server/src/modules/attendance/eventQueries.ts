@@ -20,16 +20,16 @@ function buildEventCondition(
     AND epochMinute >= ${getEpochMinute(start)} AND epochMinute < ${getEpochMinute(end)}`;
 }
 
-export function listEventRows(
+/** With `FORCE INDEX`, MySQL does not probe the index twice for each child to estimate the rows. */
+export async function listEventRows(
   database: Database,
   childIds: string[],
   range: InstantRange,
 ): Promise<EventRow[]> {
-  return database
-    .selectFrom('attendanceEvents')
-    .selectAll()
-    .where(buildEventCondition(childIds, range))
-    .execute();
+  const { rows } = await sql<EventRow>`
+    SELECT * FROM attendanceEvents FORCE INDEX (PRIMARY)
+    WHERE ${buildEventCondition(childIds, range)}`.execute(database);
+  return rows;
 }
 
 /** Maps each of `childIds` that has an event in `range` to the time of its first. */
