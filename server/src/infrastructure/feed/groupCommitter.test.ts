@@ -10,6 +10,7 @@ import {
 import { it, runConcurrently } from '../../../../tests/support/server/fixtures.ts';
 import { fakeDeadlineTimers } from '../../../../tests/support/server/openRequests.ts';
 import { countLockingReads, holdChildLock } from '../../../../tests/support/server/rowLocks.ts';
+import { FEED_STREAMS } from '../../features.ts';
 import { DatabaseUnavailableError } from '../database/errors.ts';
 import { GroupCommitter, MAX_CONCURRENT_GROUP_COUNT } from './groupCommitter.ts';
 
@@ -150,6 +151,33 @@ it("commits another child's event while 50 requests wait for a locked child", as
   await releaseLock();
   expect(await blockedRequests).toMatchObject(Array(50).fill({ acceptedCount: 1 }));
 });
+
+it.for([
+  [
+    'attendance',
+    (child, index) => buildAttendanceRecord('in', `08:${10 + index}`, { childId: child.id }),
+  ],
+  ['transactions', ({ cardNumber }, index) => buildPurchaseRecord({ id: `t${index}`, cardNumber })],
+])(
+  'commits the unblocked %s requests of a blocked group together',
+  async ([name, buildRecord], { server }) => {
+    const stream = FEED_STREAMS.find((candidate) => candidate.name === name);
+    const committer = new GroupCommitter(server.context);
+    const onCommit = vi.fn();
+    server.context.events.on('feedBatchCommitted', onCommit);
+    const releaseLock = await holdChildLock(server.database);
+
+    const results = range(20).map((index) =>
+      committer.commitSubmission(stream, {
+        records: [buildRecord(index % 2 ? OTHER_CHILD : CHILD, index)],
+      }),
+    );
+    await Promise.all(results.filter((_, index) => index % 2));
+
+    expect(onCommit).toHaveBeenCalledOnce();
+    await Promise.all([releaseLock(), ...results]);
+  },
+);
 
 it('gives each concurrent request its own outcomes and indexes', async ({ server }) => {
   const unknownEvent = buildAttendanceRecord('in', '07:58', { childId: 'unknown' });

@@ -1,5 +1,5 @@
 import { MAX_FEED_RECORD_COUNT } from '@balam/contract/limits';
-import { chunk, partition } from 'es-toolkit';
+import { chunk, difference, partition } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context.ts';
 import { DatabaseUnavailableError, LockUnavailableError } from '../database/errors.ts';
@@ -30,7 +30,7 @@ function takeGroup(queue: Member[]): Member[] {
 
 /**
  * Commits the concurrent requests of a stream in one transaction, which costs about as much as that
- * of one request. A group waits for no row lock, and one that fails is bisected, so a request that
+ * of one request. A group waits for no row lock, and one that fails is split, so a request that
  * is blocked or fails affects no other.
  */
 export class GroupCommitter {
@@ -89,18 +89,40 @@ export class GroupCommitter {
   }
 
   private async isolateFailure(stream: FeedStream, group: Member[], error: unknown): Promise<void> {
-    const isBlocked = error instanceof LockUnavailableError;
-    const isOutage = error instanceof DatabaseUnavailableError && !isBlocked;
-    if (group.length > 1 && !isOutage) {
-      for (const half of chunk(group, Math.ceil(group.length / 2))) {
-        await this.commitGroup(stream, half);
-      }
+    if (error instanceof LockUnavailableError) return this.isolateBlockedMembers(stream, group);
+
+    const isOutage = error instanceof DatabaseUnavailableError;
+    if (group.length > 1 && !isOutage) return this.commitHalves(stream, group);
+    for (const { reject } of group) reject(error);
+  }
+
+  private async isolateBlockedMembers(stream: FeedStream, group: Member[]): Promise<void> {
+    let blockedMembers: Member[];
+    try {
+      blockedMembers = await this.findBlockedMembers(stream, group);
+    } catch (error) {
+      for (const { reject } of group) reject(error);
       return;
     }
+    if (blockedMembers.length === 0) return this.commitHalves(stream, group);
 
-    for (const member of group) {
-      if (isBlocked) this.commitAfterLockWait(stream, member);
-      else member.reject(error);
+    for (const member of blockedMembers) this.commitAfterLockWait(stream, member);
+    await this.commitGroup(stream, difference(group, blockedMembers));
+  }
+
+  private async findBlockedMembers(stream: FeedStream, group: Member[]): Promise<Member[]> {
+    if (group.length === 1) return group;
+
+    const records = group.flatMap((member) => member.records);
+    const blockedRecords = new Set(
+      await stream.findBlockedRecords?.(records, this.context.database),
+    );
+    return group.filter((member) => member.records.some((record) => blockedRecords.has(record)));
+  }
+
+  private async commitHalves(stream: FeedStream, group: Member[]): Promise<void> {
+    for (const half of chunk(group, Math.ceil(group.length / 2))) {
+      await this.commitGroup(stream, half);
     }
   }
 

@@ -2,6 +2,7 @@ import type { RejectionCode } from '@balam/contract/feed';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { FastifyBaseLogger } from 'fastify';
 import type { z } from 'zod';
+import type { Database } from '../database/connection.ts';
 import type { DatabaseTransaction } from '../database/transaction.ts';
 import type { Violation } from '../validation.ts';
 
@@ -31,6 +32,11 @@ export interface FeedStream<FeedRecord = unknown> {
   isSlow?: boolean;
   /** Applies one or more valid records in array order and returns one outcome for each. */
   ingestRecords(records: FeedRecord[], batch: FeedBatch): Promise<RecordOutcome[]>;
+  /**
+   * Returns those of `records` that need a row which another transaction has locked. Set on a stream
+   * with hundreds of requests a second, whose groups are too many to bisect.
+   */
+  findBlockedRecords?(records: FeedRecord[], database: Database): Promise<FeedRecord[]>;
 }
 
 export function rejectUnknownReference(field: string, value: string): Rejection {

@@ -3,6 +3,7 @@ import { groupIntoMap } from '@balam/contract/grouping';
 import { addMinutes, subYears } from 'date-fns';
 import { compact, difference, differenceWith, uniq } from 'es-toolkit';
 import { upsertRows } from '../../infrastructure/database/bulkWrite.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
 import {
   rejectUnknownReference,
@@ -13,7 +14,7 @@ import {
 } from '../../infrastructure/feed/stream.ts';
 import { deleteRowsByKey } from '../../infrastructure/feed/upsertQueries.ts';
 import { getDayRange, getLocalDate } from '../../infrastructure/schoolTime.ts';
-import { lockChildren } from '../children/locking.ts';
+import { findLockedChildIds, lockChildren } from '../children/locking.ts';
 import { findChildTimeZones } from '../children/queries.ts';
 import { listLessonHours } from '../diary/queries.ts';
 import { applyRecord, hasSameKey, type DayEdit } from './dayEdit.ts';
@@ -109,9 +110,19 @@ async function ingestAttendanceEvents(
   return outcomes;
 }
 
+async function findBlockedRecords(
+  records: AttendanceRecord[],
+  database: Database,
+): Promise<AttendanceRecord[]> {
+  const childIds = records.map((record) => record.childId);
+  const lockedIds = await findLockedChildIds(database, childIds);
+  return records.filter(({ childId }) => lockedIds.has(childId));
+}
+
 export const attendanceStream: FeedStream<AttendanceRecord> = {
   name: 'attendance',
   recordSchema: attendanceRecordSchema,
   acceptsDeletions: true,
   ingestRecords: ingestAttendanceEvents,
+  findBlockedRecords,
 };

@@ -4,7 +4,7 @@ import { buildInCondition } from '../../infrastructure/database/conditions.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database/transaction.ts';
-import { lockChildren } from './locking.ts';
+import { findLockedChildIds, lockChildren } from './locking.ts';
 
 /** Gives a card number to a child from `issuedAt` until the number's next assignment. */
 export type CardAssignment = Selectable<Tables['cards']>;
@@ -45,6 +45,19 @@ export async function lockCardHolders(
   }
   const assignmentsByCard = groupIntoMap(assignments, ({ cardNumber }) => cardNumber);
   return { lockedChildIds, assignmentsByCard };
+}
+
+/** Returns those of `cardNumbers` for which `lockCardHolders` would wait. */
+export async function findBlockedCardNumbers(
+  database: Database,
+  cardNumbers: string[],
+): Promise<Set<string>> {
+  const assignments = await listAssignments(database, cardNumbers);
+  const holderIds = assignments.map(({ childId }) => childId);
+  const lockedIds = await findLockedChildIds(database, holderIds);
+  return new Set(
+    assignments.filter(({ childId }) => lockedIds.has(childId)).map(({ cardNumber }) => cardNumber),
+  );
 }
 
 /** Returns the id of the child who held a number at `instant`. `assignments` are oldest first. */

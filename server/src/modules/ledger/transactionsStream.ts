@@ -1,4 +1,5 @@
 import { transactionRecordSchema, type TransactionRecord } from '@balam/contract/transactions';
+import type { Database } from '../../infrastructure/database/connection.ts';
 import {
   isTooFarInFuture,
   rejectConflict,
@@ -9,7 +10,12 @@ import {
   type RecordOutcome,
   type Rejection,
 } from '../../infrastructure/feed/stream.ts';
-import { findCardHolder, lockCardHolders, type CardAssignment } from '../children/cards.ts';
+import {
+  findBlockedCardNumbers,
+  findCardHolder,
+  lockCardHolders,
+  type CardAssignment,
+} from '../children/cards.ts';
 import { recordRefusal, type Refusal } from '../food-bans/refusals.ts';
 import { buildLedgerEntry } from './entries.ts';
 import { appendLedgerEntries } from './ledger.ts';
@@ -113,8 +119,18 @@ async function ingestTransactions(
   return outcomes;
 }
 
+async function findBlockedRecords(
+  records: TransactionRecord[],
+  database: Database,
+): Promise<TransactionRecord[]> {
+  const cardNumbers = records.map((record) => record.cardNumber);
+  const blockedNumbers = await findBlockedCardNumbers(database, cardNumbers);
+  return records.filter(({ cardNumber }) => blockedNumbers.has(cardNumber));
+}
+
 export const transactionsStream: FeedStream<TransactionRecord> = {
   name: 'transactions',
   recordSchema: transactionRecordSchema,
   ingestRecords: ingestTransactions,
+  findBlockedRecords,
 };
