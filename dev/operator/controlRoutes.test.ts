@@ -164,3 +164,17 @@ it('fails calls while the API is down', async ({ stack }) => {
     'OPERATOR_UNAVAILABLE',
   );
 });
+
+it('answers the cancellation of a booking that it has confirmed with a conflict', async ({
+  stack,
+}) => {
+  await postForm(stack, '/booking-answers', { id: 'booking-1', status: 'confirmed' });
+
+  const answer = await stack.context.operatorGateway.sendBooking('booking-1', {
+    slotId: 'slot-1',
+    childId: SAMPLE_CHILD.id,
+    status: 'cancelled',
+  });
+
+  expect(answer).toBe('conflict');
+});

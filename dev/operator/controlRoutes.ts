@@ -77,6 +77,7 @@ export function registerControlRoutes(
     { schema: { body: bookingRecordSchema } },
     async ({ body }, reply) => {
       simulator.unansweredBookings.delete(body.id);
+      if (body.status === 'confirmed') simulator.confirmedBookingIds.add(body.id);
       await simulator.postFeed('bookings', [body]);
       return reply.redirect('/', 303);
     },

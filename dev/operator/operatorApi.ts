@@ -33,6 +33,9 @@ export function registerOperatorApi(app: HttpApp, simulator: Simulator, token: s
     '/bookings/:id',
     { schema: { params: idParamsSchema, body: bookingRequestSchema } },
     ({ params, body }, reply) => {
+      if (simulator.confirmedBookingIds.has(params.id)) {
+        return reply.code(body.status === 'cancelled' ? 409 : 204).send();
+      }
       if (body.status === 'requested') simulator.unansweredBookings.set(params.id, body);
       else simulator.unansweredBookings.delete(params.id);
       return reply.code(204).send();

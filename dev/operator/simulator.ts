@@ -39,6 +39,7 @@ export interface Simulator {
   /** The kopecks that each child's wallet lacks on the server, compared with the operator's books. */
   walletDifferences: Map<string, number>;
   unansweredBookings: Map<string, BookingRequest>;
+  confirmedBookingIds: Set<string>;
 }
 
 export function createSimulator(
@@ -55,5 +56,6 @@ export function createSimulator(
     replacedCards: new Map(),
     walletDifferences: new Map(),
     unansweredBookings: new Map(),
+    confirmedBookingIds: new Set(),
   };
 }
