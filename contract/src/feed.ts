@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { foldLetterCase } from './letterCase.ts';
 import { shortTextSchema } from './primitives.ts';
 
 const rejectionCodeSchema = z.enum(['INVALID_RECORD', 'UNKNOWN_REFERENCE', 'CONFLICT']);
@@ -15,15 +16,15 @@ export type FeedResult = z.infer<typeof feedResultSchema>;
 export const optionalTextSchema = shortTextSchema.nullish().transform((text) => text ?? '');
 
 /** Returns the one of `options` that differs from `value` only in letter case or padding, else `value`. */
-function normalizeLetterCase(value: unknown, options: readonly string[]): unknown {
+function matchOption(value: unknown, options: readonly string[]): unknown {
   if (typeof value !== 'string') return value;
-  return options.find((option) => option.toLowerCase() === value.trim().toLowerCase()) ?? value;
+  return options.find((option) => foldLetterCase(option) === foldLetterCase(value.trim())) ?? value;
 }
 
 export function ignoreLetterCase<Values extends Record<string, string>>(
   enumSchema: z.ZodEnum<Values>,
 ): z.ZodType<Values[keyof Values]> {
-  return z.preprocess((value) => normalizeLetterCase(value, enumSchema.options), enumSchema);
+  return z.preprocess((value) => matchOption(value, enumSchema.options), enumSchema);
 }
 
 /** Lets the `key` that selects a member of `unionSchema` have any letter case. */
@@ -33,7 +34,7 @@ export function ignoreDiscriminatorCase<Output>(
   unionSchema: z.ZodType<Output>,
 ): z.ZodType<Output> {
   return z.preprocess((record: Record<string, unknown> | null) => {
-    const value = normalizeLetterCase(record?.[key], options);
+    const value = matchOption(record?.[key], options);
     return value === record?.[key] ? record : { ...record, [key]: value };
   }, unionSchema);
 }

@@ -25,13 +25,14 @@ export const pushDataSchema = z.object({
   transactionId: z.string().nullable(),
   transactionType: transactionTypeSchema.nullable(),
   accountKind: accountKindSchema.nullable(),
+  isFailedTopUp: z.boolean(),
 });
 export type PushData = z.infer<typeof pushDataSchema>;
 export type NotificationType = PushData['type'];
 
 /** A phone can hold a push from a server of any version, with an unknown type or fewer fields. */
 export const receivedPushDataSchema = pushDataSchema
-  .pick({ occurredAt: true, transactionId: true, accountKind: true })
+  .pick({ occurredAt: true, transactionId: true, accountKind: true, isFailedTopUp: true })
   .partial()
   .extend({
     id: z.string(),

@@ -67,6 +67,14 @@ export const childrenApi = api.injectEndpoints({
   }),
 });
 
+/** Fetches the children now, whether or not a screen shows them. */
+export function reloadChildren(): AppThunk<Promise<{ data?: List<Child>; error?: unknown }>> {
+  return childrenApi.endpoints.listChildren.initiate(undefined, {
+    subscribe: false,
+    forceRefetch: true,
+  });
+}
+
 export const {
   useListChildrenQuery,
   useLinkChildMutation,

@@ -1,7 +1,7 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { getRequestError } from '@/common/services/requestError';
 import type { ApiState, AppDispatch } from '@/common/services/thunks';
-import { childrenApi } from './childrenApi';
+import { childrenApi, reloadChildren } from './childrenApi';
 
 const { listChildren } = childrenApi.endpoints;
 
@@ -12,6 +12,6 @@ linkCheckListener.startListening({
   predicate: (action) =>
     getRequestError(action.payload)?.code === 'NOT_FOUND' && !listChildren.matchRejected(action),
   effect: (_action, { dispatch }) => {
-    void dispatch(listChildren.initiate(undefined, { subscribe: false, forceRefetch: true }));
+    void dispatch(reloadChildren());
   },
 });

@@ -7,7 +7,7 @@ import { useMainNavigation } from '@/common/hooks/useMainNavigation';
 import { useToasts } from '@/common/hooks/useToasts';
 import { api } from '@/common/services/api';
 import { useChildSelection } from '@/modules/children/hooks/useChildSelection';
-import { childrenApi } from '@/modules/children/services/childrenApi';
+import { reloadChildren } from '@/modules/children/services/childrenApi';
 import { markNotificationRead } from '../services/notificationsApi';
 import { getNotificationKind } from '../utils/notificationKinds';
 
@@ -27,12 +27,7 @@ export function useOpenNotification(): (data: ReceivedPushData) => Promise<void>
 
     // The child can have been added on another phone, or removed since.
     if (!linkedChildren.some(isNotifiedChild)) {
-      const result = await dispatch(
-        childrenApi.endpoints.listChildren.initiate(undefined, {
-          subscribe: false,
-          forceRefetch: true,
-        }),
-      );
+      const result = await dispatch(reloadChildren());
       if (!result.data?.items.some(isNotifiedChild)) {
         const text = result.error ? formatError(result.error) : t('childNotLinked');
         showToast({ id: data.id, icon: 'alert', tone: 'warning', text });

@@ -21,6 +21,7 @@ const ITEM = {
   transactionId: null,
   transactionType: 'purchase',
   accountKind: null,
+  isFailedTopUp: false,
   createdAt: NOW,
   read: false,
 };

@@ -79,10 +79,9 @@ const UNKNOWN_KIND: NotificationKind = {
 export function getNotificationKind({
   type,
   transactionType,
-  accountKind,
+  isFailedTopUp,
 }: ReceivedPushData): NotificationKind {
-  // A failed top-up has an account but no transaction.
-  if (type === 'topup' && accountKind && !transactionType) return FAILED_TOP_UP_KIND;
+  if (isFailedTopUp) return FAILED_TOP_UP_KIND;
 
   const kind = getEnumEntry(KINDS, type, UNKNOWN_KIND);
   return transactionType ? { ...kind, ...getTransactionBadge(transactionType) } : kind;

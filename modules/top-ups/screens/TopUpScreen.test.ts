@@ -120,13 +120,15 @@ it('opens from the low-balance banner', async () => {
   expect(await screen.findByLabelText('Amount, ₽')).toBeOnTheScreen();
 });
 
-it.each(['lowBalance', 'topup'])(
-  'opens on Transport from a %s push without a transaction',
-  async (type) => {
+it.each([{ type: 'lowBalance' }, { type: 'topup', isFailedTopUp: true }])(
+  'opens on Transport from the push %j',
+  async (fields) => {
     await openForm();
     await screen.findByLabelText('Amount, ₽');
 
-    act(() => app.services.pushChannel.emitTap({ ...PUSH.data, type, accountKind: 'transport' }));
+    act(() =>
+      app.services.pushChannel.emitTap({ ...PUSH.data, ...fields, accountKind: 'transport' }),
+    );
 
     expect(
       await screen.findByRole('radio', { name: 'Transport', checked: true }),

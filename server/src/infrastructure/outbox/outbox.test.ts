@@ -121,6 +121,18 @@ it.for([
   },
 );
 
+it('keeps the rows whose deliveries could not be loaded', async ({ server }) => {
+  await enqueueCall(server, 'bans', CHILD.id);
+  const consumer = {
+    ...createOperatorConsumer('bans'),
+    loadDeliveries: () => Promise.reject(new Error('Connection lost')),
+  };
+
+  await new OutboxWorker(consumer, server.context).start().stop();
+
+  expect(await server.listRows('operatorOutbox')).toHaveLength(1);
+});
+
 it("does not end another worker's lease with a late retry", async ({ server }) => {
   await enqueueCall(server, 'bans', CHILD.id);
   const stalled = startHangingWorker(server, 'bans');

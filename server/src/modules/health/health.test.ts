@@ -23,9 +23,9 @@ it('answers 503 when MySQL is unreachable', async () => {
   expect(await createTestServer(database).anonymous.get('/health')).toMatchObject(UNAVAILABLE);
 });
 
-it('answers 503 when MySQL is stalled', async ({ server }) => {
+it('answers 503 when MySQL is stalled', async () => {
   const { database, proxy } = await connectThroughProxy();
-  const { anonymous } = createTestServer(database, server.settings);
+  const { anonymous } = createTestServer(database);
   await anonymous.get('/health');
 
   proxy.setStalled(true);

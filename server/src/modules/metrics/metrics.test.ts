@@ -11,6 +11,7 @@ import { connectThroughProxy } from '../../../../tests/support/server/proxiedDat
 import { createTestServer } from '../../../../tests/support/server/testServer.ts';
 import { buildPayment, postTopUp } from '../../../../tests/support/server/topUps.ts';
 import { DAILY, scheduleJob } from '../../infrastructure/jobs/scheduler.ts';
+import { createMetrics } from '../../infrastructure/metrics.ts';
 import { createMetricsApp } from './metricsApp.ts';
 
 const DEVICE = { platform: 'ios', token: 'token-1' };
@@ -138,6 +139,16 @@ it('counts the failures of a job', async ({ server }) => {
   await scheduleJob(job, server.context).stop();
 
   expect(await scrapeMetrics(server)).toMatchObject({ 'job_failures_total{name="failing"}': 1 });
+});
+
+it("adds the background thread's counts to those of the API", async ({ server }) => {
+  const { feedRecords, registry } = createMetrics();
+  feedRecords.inc({ stream: 'payments', outcome: 'UNKNOWN_REFERENCE' }, 2);
+  await server.postFeed('payments', buildPayment({ id: 'unknown' }));
+
+  expect(await scrapeMetrics(server, await registry.getMetricsAsJSON())).toMatchObject({
+    'feed_records_total{stream="payments",outcome="UNKNOWN_REFERENCE"}': 3,
+  });
 });
 
 it('answers a scrape while MySQL is down', async () => {

@@ -29,6 +29,7 @@ it('creates an unread item for an entry', async ({ server, parent }) => {
         transactionId: null,
         transactionType: null,
         accountKind: null,
+        isFailedTopUp: false,
         createdAt: NOW,
         read: false,
       },

@@ -38,6 +38,7 @@ export function renderNotification(
     transactionId: content.transactionId ?? null,
     transactionType: content.transactionType ?? null,
     accountKind: content.accountKind ?? null,
+    isFailedTopUp: content.isFailedTopUp ?? false,
   };
   return { title: content.title, detail: content.detail, data, details, formatter };
 }

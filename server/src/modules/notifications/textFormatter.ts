@@ -1,4 +1,4 @@
-import { formatKopecks } from '@balam/contract/money';
+import { formatKopecks, formatSignedKopecks } from '@balam/contract/money';
 import type { Language } from '@balam/contract/primitives';
 import { getDatePart, getTimePart } from '@balam/contract/wallClock';
 import { mapValues } from 'es-toolkit';
@@ -9,6 +9,7 @@ export interface TextFormatter {
   /** Replaces `{name}` with the child's name, and other placeholders with `values`. */
   fillTemplate: (template: LocalizedText, values?: Record<string, string | number>) => string;
   formatMoney: (amountKopecks: number) => string;
+  formatSignedMoney: (amountKopecks: number) => string;
   formatDate: (date: string) => string;
   /** Returns the wall clock of `instant` with its preposition, and its date unless that is today. */
   formatTime: (instant: string) => string;
@@ -33,6 +34,7 @@ export function createTextFormatter(
         key === 'name' ? childName : String(values[key]),
       ),
     formatMoney: (amountKopecks) => formatKopecks(amountKopecks, language),
+    formatSignedMoney: (amountKopecks) => formatSignedKopecks(amountKopecks, language),
     formatDate: (date) => DATE_FORMATS[language].format(new Date(date)),
     formatTime(instant) {
       const date = getDatePart(instant);

@@ -41,6 +41,7 @@ it("sends the text in the parent's current language", async ({ server, parent })
       transactionId: null,
       transactionType: null,
       accountKind: null,
+      isFailedTopUp: false,
     },
   });
 });

@@ -141,6 +141,18 @@ it('tells only its creator that a declined top-up credited nothing', async ({
   expect(await otherParent.listNotificationTexts('topup')).toEqual([]);
 });
 
+it.for([
+  ['failed', true],
+  ['succeeded', false],
+])(
+  'gives the inbox item of a %s top-up isFailedTopUp %s',
+  async ([status, isFailedTopUp], { server, parent, topUp }) => {
+    await server.postFeed('payments', buildPayment(topUp, { status }));
+
+    expect((await parent.getBody('/notifications')).items).toMatchObject([{ isFailedTopUp }]);
+  },
+);
+
 it('reports no failure that the same request overrides', async ({ server, parent, topUp }) => {
   await server.postFeed('payments', [
     buildPayment(topUp, { status: 'failed' }),

@@ -135,16 +135,31 @@ describe('POST /topups', () => {
     },
   );
 
-  it('limits each parent to 30 new top-ups an hour', async ({ parent, otherParent }) => {
-    for (let index = 0; index < 29; index++) await postTopUp(parent, {}, `key-${index}`);
+  describe('after 30 top-ups within an hour', () => {
+    function exhaustQuota(parent) {
+      return runConcurrently(30, (index) => postTopUp(parent, {}, `key-${index}`));
+    }
 
-    expect((await postTopUp(parent, {}, 'key-29')).status).toBe(201);
-    expect((await postTopUp(parent, {}, 'key-30')).body).toMatchObject({
-      code: 'RATE_LIMITED',
-      retryAfterSeconds: 3600,
+    it('refuses a new one, and states the wait', async ({ parent }) => {
+      expect(await exhaustQuota(parent)).toMatchObject(Array(30).fill({ status: 201 }));
+
+      expect((await postTopUp(parent, {}, 'key-30')).body).toMatchObject({
+        code: 'RATE_LIMITED',
+        retryAfterSeconds: 3600,
+      });
     });
-    expect((await postTopUp(parent, {}, 'key-29')).status).toBe(201);
-    expect((await postTopUp(otherParent)).status).toBe(201);
+
+    it('answers the retry of a known key', async ({ parent }) => {
+      await exhaustQuota(parent);
+
+      expect((await postTopUp(parent, {}, 'key-29')).status).toBe(201);
+    });
+
+    it("accepts another parent's", async ({ parent, otherParent }) => {
+      await exhaustQuota(parent);
+
+      expect((await postTopUp(otherParent)).status).toBe(201);
+    });
   });
 
   it('returns 404 for an unlinked child', async ({ parent }) => {

@@ -14,7 +14,7 @@ export interface BaseDetails {
 }
 
 export interface NotificationContent extends Partial<
-  Pick<PushData, 'transactionId' | 'transactionType' | 'accountKind'>
+  Pick<PushData, 'transactionId' | 'transactionType' | 'accountKind' | 'isFailedTopUp'>
 > {
   title: string;
   detail: string;

@@ -32,24 +32,24 @@ const TITLES = {
 };
 const ADJUSTMENT_TITLES = {
   wallet: {
-    ru: '{name}: корректировка кошелька, {sign}{amount}',
-    tt: '{name}: янчык төзәтмәсе, {sign}{amount}',
-    en: '{name}: wallet adjusted by {sign}{amount}',
+    ru: '{name}: корректировка кошелька, {amount}',
+    tt: '{name}: янчык төзәтмәсе, {amount}',
+    en: '{name}: wallet adjusted by {amount}',
   },
   transport: {
-    ru: '{name}: корректировка транспортного счёта, {sign}{amount}',
-    tt: '{name}: транспорт хисабы төзәтмәсе, {sign}{amount}',
-    en: '{name}: transport balance adjusted by {sign}{amount}',
+    ru: '{name}: корректировка транспортного счёта, {amount}',
+    tt: '{name}: транспорт хисабы төзәтмәсе, {amount}',
+    en: '{name}: transport balance adjusted by {amount}',
   },
 };
 
 function buildTitle(
   { transactionType, accountKind = 'wallet', amount }: SpendDetails,
-  { fillTemplate, formatMoney }: TextFormatter,
+  { fillTemplate, formatMoney, formatSignedMoney }: TextFormatter,
 ): string {
-  const template =
-    transactionType === 'adjustment' ? ADJUSTMENT_TITLES[accountKind] : TITLES[transactionType];
-  return fillTemplate(template, { amount: formatMoney(amount), sign: amount > 0 ? '+' : '' });
+  return transactionType === 'adjustment'
+    ? fillTemplate(ADJUSTMENT_TITLES[accountKind], { amount: formatSignedMoney(amount) })
+    : fillTemplate(TITLES[transactionType], { amount: formatMoney(amount) });
 }
 
 export const spendKind: NotificationKind<SpendDetails> = {

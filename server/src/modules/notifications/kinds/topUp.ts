@@ -56,6 +56,7 @@ export const topUpKind: NotificationKind<TopUpDetails> = {
         title: fillTemplate(FAILURE_TITLES[failureReason], { amount: formatMoney(amount) }),
         detail: fillTemplate(NOTHING_CREDITED),
         accountKind,
+        isFailedTopUp: true,
       };
     }
     return {
