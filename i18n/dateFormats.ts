@@ -45,7 +45,7 @@ export const DATE_PATTERNS = {
   day: 'd',
   shortWeekday: 'EEEEEE',
   shortWeekdayDay: 'EEEEEE, d',
-  dayMonth: 'd MMMM',
+  dayMonth: 'd\u00a0MMMM',
   weekdayDayMonth: 'EEEE, d\u00a0MMMM',
   monthYear: 'LLLL yyyy',
   full: 'd MMMM yyyy',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import {
   Directions,
   Gesture,
@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SendingContext } from '@/common/forms/SendingContext';
 import { useNavigationEvent } from '@/common/hooks/useNavigationEvent';
 import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from '@/common/theme';
+import { GuardedPressable } from './GuardedPressable';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -51,7 +52,7 @@ export function BottomSheet({
       onRequestClose={requestClose}
     >
       <GestureHandlerRootView style={styles.overlay}>
-        <Pressable
+        <GuardedPressable
           role="button"
           aria-label={t('close')}
           onPress={requestClose}

@@ -1,5 +1,5 @@
 import { use, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { SendingContext } from '@/common/forms/SendingContext';
 import {
   createStylesHook,
@@ -9,6 +9,7 @@ import {
   SPACING,
   useColors,
 } from '@/common/theme';
+import { GuardedPressable } from './GuardedPressable';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -46,7 +47,7 @@ export function SwitchRow({
   );
 
   return (
-    <Pressable
+    <GuardedPressable
       role="switch"
       aria-checked={isOn}
       aria-busy={isBusy}
@@ -55,7 +56,7 @@ export function SwitchRow({
       style={({ pressed }) => pressed && styles.pressed}
     >
       <ListRow {...rowProps} trailing={track} />
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -1,7 +1,6 @@
 import { use, type ReactNode } from 'react';
 import {
   Platform,
-  Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
@@ -9,6 +8,7 @@ import {
 } from 'react-native';
 import { SendingContext } from '@/common/forms/SendingContext';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/common/theme';
+import { GuardedPressable } from './GuardedPressable';
 
 /** iOS has no accessibility trait for the `tab` role. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -21,7 +21,7 @@ interface TouchableProps extends PressableProps {
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
   const isDisabled = use(SendingContext) || disabled;
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       disabled={isDisabled}
       style={({ pressed }) => [

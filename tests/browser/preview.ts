@@ -74,11 +74,14 @@ export async function openPreview(page, language, children, afterLinking) {
   return {
     page,
     findText: (key) => page.getByText(buildPattern(key)).first().waitFor(),
-    pressControl: (role, key) =>
-      page
+    async pressControl(role, key) {
+      await page
         .getByRole(role, { name: buildPattern(key) })
         .first()
-        .click(),
+        .click();
+      // The app would take a next click at the same point for the second tap of a double tap.
+      await page.clock.fastForward(500);
+    },
     typeText: (key, text) => page.getByRole('textbox', { name: buildPattern(key) }).fill(text),
   };
 }

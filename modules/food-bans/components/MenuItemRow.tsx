@@ -9,11 +9,7 @@ import { useWrite } from '@/common/hooks/useWrite';
 import { useSetBanMutation } from '../services/foodBansApi';
 import { BanStatus } from './BanStatus';
 
-/** A response can arrive between the taps of a double tap, whose second tap would undo the first. */
-const DOUBLE_TAP_INTERVAL_MS = 600;
-
 interface Tap {
-  time: number;
   isBanned: boolean;
   /** The row keeps at least this height, so the next one cannot move up under the finger. */
   rowHeight: number;
@@ -36,10 +32,7 @@ export function MenuItemRow({ childId, item, onToggle }: MenuItemRowProps): Reac
   const { sendWrite, isSending } = useWrite({ isApplied: lastTap?.isBanned === (ban !== null) });
 
   async function toggleBan(isBanned: boolean): Promise<void> {
-    const time = Date.now();
-    if (lastTap && Math.abs(time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS) return;
-
-    setLastTap({ time, isBanned, rowHeight: heightRef.current });
+    setLastTap({ isBanned, rowHeight: heightRef.current });
     onToggle();
     await sendWrite(() => setBan({ childId, menuItemId: id, isBanned }).unwrap());
   }

@@ -1,13 +1,14 @@
 import { allowMenuItemRoute, banMenuItemRoute, getMenuRoute } from '@balam/contract/foodBans';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/common/theme/colors';
 import {
+  createTouchPoint,
   openFromMoreTab,
   pressButton,
   pressControl,
   typeText,
 } from '@/tests/support/app/interactions';
-import { setPhoneTime } from '@/tests/support/app/phoneTime';
+import { freezePhoneTime, setPhoneTime } from '@/tests/support/app/phoneTime';
 import { DISH, TIMUR } from '@/tests/support/app/responses';
 import { createTestApp } from '@/tests/support/app/testApp';
 import { buildInstant, NOW } from '@/tests/support/records';
@@ -88,18 +89,19 @@ it("switches to the sibling's menu from the header", async () => {
 });
 
 describe('after the first ban under Banned is switched off', () => {
+  let tapElement;
   beforeEach(async () => {
     await openMenu(BANNED_DISH, BANNED_DESSERT);
     await pressControl('tab', 'Banned');
     setMenu(DISH, BANNED_DESSERT);
-    const tapTime = Date.now();
-    Date.now = () => tapTime;
-    await pressControl('switch', DISH.name);
+    freezePhoneTime();
+    tapElement = createTouchPoint();
+    await tapElement(await findDishSwitch());
     await findDishSwitch({ checked: false });
   });
 
   it('changes nothing on the second tap of a double tap', async () => {
-    await fireEventAsync.press(screen.getAllByRole('switch')[0]);
+    await tapElement(screen.getAllByRole('switch')[0]);
 
     expect(app.api.listRequests(allowMenuItemRoute)).toHaveLength(1);
     expect(app.api.listRequests(banMenuItemRoute)).toEqual([]);
@@ -108,7 +110,7 @@ describe('after the first ban under Banned is switched off', () => {
   it('restores the ban on a later tap', async () => {
     setPhoneTime(buildInstant('15:01'));
 
-    await fireEventAsync.press(screen.getAllByRole('switch')[0]);
+    await tapElement(screen.getAllByRole('switch')[0]);
 
     expect(app.api.listRequests(banMenuItemRoute)).toHaveLength(1);
   });

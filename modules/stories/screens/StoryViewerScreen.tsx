@@ -2,9 +2,10 @@ import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GuardedPressable } from '@/common/components/GuardedPressable';
 import { Icon } from '@/common/components/Icon';
 import { IconButton } from '@/common/components/IconButton';
 import { Text } from '@/common/components/Text';
@@ -92,14 +93,14 @@ export function StoryViewerScreen({
             </Text>
           </View>
         )}
-        <Pressable
+        <GuardedPressable
           role="button"
           aria-label={t('previousPage')}
           disabled={pageIndex === 0}
           onPress={() => showPage(pageIndex - 1)}
           style={styles.fill}
         />
-        <Pressable
+        <GuardedPressable
           role="button"
           aria-label={t('nextPage')}
           onPress={showNextPage}
@@ -114,11 +115,11 @@ export function StoryViewerScreen({
           style={styles.caption}
           contentContainerStyle={{ paddingBottom: bottom }}
         >
-          <Pressable role="button" accessibilityHint={t('nextPage')} onPress={showNextPage}>
+          <GuardedPressable role="button" accessibilityHint={t('nextPage')} onPress={showNextPage}>
             <Text variant="heading" color="textOnBrand" style={styles.captionText}>
               {page.text}
             </Text>
-          </Pressable>
+          </GuardedPressable>
         </ScrollView>
       ) : null}
     </View>

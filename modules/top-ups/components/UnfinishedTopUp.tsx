@@ -1,6 +1,7 @@
 import type { TopUp } from '@balam/contract/topUps';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/common/components/Banner';
 import { Button } from '@/common/components/Button';
 import { FormScreen } from '@/common/components/FormScreen';
 import { LastUpdatedBanner } from '@/common/components/LastUpdatedBanner';
@@ -45,7 +46,7 @@ export function UnfinishedTopUp({ topUp, query, paymentUrl }: UnfinishedTopUpPro
         <Button
           variant="text"
           label={t('unfinished.hide')}
-          isDisabled={isOffline}
+          isDisabled={isOffline || topUp.isDismissed}
           isBusy={isSending}
           onPress={() => sendWrite(hideTopUp, t('unfinished.hidden'))}
         />
@@ -60,6 +61,7 @@ export function UnfinishedTopUp({ topUp, query, paymentUrl }: UnfinishedTopUpPro
   return (
     <FormScreen isSending={isSending} footer={footer}>
       <LastUpdatedBanner queries={[query]} />
+      {topUp.isDismissed && <Banner icon="eye-off-outline" text={t('unfinished.hidden')} />}
       <StateMessage
         icon="time-outline"
         tone="warning"

@@ -68,6 +68,14 @@ describe('when the payment page is closed without paying', () => {
     ]);
   });
 
+  it('says that the top-up is hidden when that response was lost', async () => {
+    app.api.setLostResponse(dismissTopUpRoute, () => setTopUp({ isDismissed: true }));
+
+    await pressButton('Hide');
+
+    expect(await screen.findByText(/^Hidden/)).toBeOnTheScreen();
+  });
+
   it('shows a success that the server confirms', async () => {
     setTopUp(SUCCESS);
 

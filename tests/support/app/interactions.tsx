@@ -35,6 +35,17 @@ export async function pressControl(role, name) {
   );
 }
 
+let touchPointCount = 0;
+
+/** Returns a function that taps any element at one point of the screen, which no other test uses. */
+export function createTouchPoint() {
+  const nativeEvent = { pageX: 0, pageY: 100 * touchPointCount++ };
+  return async function tapElement(element) {
+    await fireEventAsync(element, 'pressIn', { nativeEvent });
+    await fireEventAsync.press(element);
+  };
+}
+
 export function pressButton(name) {
   return pressControl('button', name);
 }
