@@ -11,22 +11,23 @@ interface SearchKeys {
   text: string;
 }
 
-const searchKeysByClub = new WeakMap<Club, SearchKeys>();
+const searchKeysByList = new WeakMap<Club[], SearchKeys[]>();
 
 function normalizeText(text: string): string {
   return foldLetterCase(text).normalize('NFD').replace(DIACRITICS, '').normalize();
 }
 
-function getSearchKeys(club: Club): SearchKeys {
-  let keys = searchKeysByClub.get(club);
-  if (!keys) {
-    const text = [club.name, club.category, club.address, club.description].join(' ');
-    keys = {
-      category: normalizeText(club.category),
-      text: normalizeText(text).replace(QUOTATION_MARKS, ''),
-    };
-    searchKeysByClub.set(club, keys);
-  }
+function buildSearchKeys({ name, category, address, description }: Club): SearchKeys {
+  const text = [name, category, address, description].join(' ');
+  return {
+    category: normalizeText(category),
+    text: normalizeText(text).replace(QUOTATION_MARKS, ''),
+  };
+}
+
+function getSearchKeys(clubs: Club[]): SearchKeys[] {
+  const keys = searchKeysByList.get(clubs) ?? clubs.map(buildSearchKeys);
+  searchKeysByList.set(clubs, keys);
   return keys;
 }
 
@@ -40,11 +41,12 @@ export function filterClubs<Item extends Club>(
 ): Item[] {
   const words = normalizeText(search).replace(QUOTATION_MARKS, ' ').match(/\S+/g) ?? [];
   const categoryKey = normalizeText(category);
+  const keys = words.length > 0 || categoryKey !== '' ? getSearchKeys(clubs) : [];
   return clubs.filter(
-    (club) =>
+    (club, index) =>
       (age === undefined || (club.ageMin <= age && age <= club.ageMax)) &&
-      (categoryKey === '' || getSearchKeys(club).category === categoryKey) &&
-      words.every((word) => getSearchKeys(club).text.includes(word)),
+      (categoryKey === '' || keys[index]?.category === categoryKey) &&
+      words.every((word) => keys[index]?.text.includes(word)),
   );
 }
 

@@ -89,8 +89,9 @@ async function ingestChildren(
     children.set(child.id, child);
     if (storedChild) {
       changedChildren.push(child);
-      if (timeZone !== timeZonesBySchool.get(storedChild.schoolId))
+      if (timeZone !== timeZonesBySchool.get(storedChild.schoolId)) {
         childIdsInNewZone.push(child.id);
+      }
     } else {
       newChildren.push(child);
       newAccounts.push(...buildAccountRows(record, now));
