@@ -102,9 +102,13 @@ export async function deleteOutboxRows(
   rowIds: number[],
 ): Promise<void> {
   if (rowIds.length === 0) return;
-  // MySQL would scan a small table, and wait for each row that another transaction has locked.
-  await sql`DELETE /*+ INDEX(${sql.raw(table)} PRIMARY) */ FROM ${sql.table(table)}
-    WHERE ${buildInCondition('id', rowIds)}`.execute(database);
+  // Without the limit, a scan of a small table waits for newer rows that other transactions have locked.
+  await database
+    .deleteFrom(table)
+    .where(buildInCondition('id', rowIds))
+    .orderBy('id')
+    .limit(rowIds.length)
+    .execute();
 }
 
 /** Leaves a row unchanged when another worker has claimed it since its lease. */
