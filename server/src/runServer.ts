@@ -26,7 +26,7 @@ export async function runServer(backgroundEntryUrl: URL): Promise<void> {
   await app.listen({ host: HOST, port: PORT });
   const metricsApp = createMetricsApp(context, backgroundThread.readMetrics);
   if (METRICS_PORT) {
-    collectDefaultMetrics({ register: context.metrics.registry });
+    collectDefaultMetrics();
     await metricsApp.listen({ host: HOST, port: METRICS_PORT });
   }
 

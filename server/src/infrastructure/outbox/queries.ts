@@ -102,7 +102,7 @@ export async function deleteOutboxRows(
   rowIds: number[],
 ): Promise<void> {
   if (rowIds.length === 0) return;
-  // Without the limit, a scan of a small table waits for newer rows that other transactions have locked.
+  // Without the order and limit, MySQL scans a small table and waits for every locked row.
   await database
     .deleteFrom(table)
     .where(buildInCondition('id', rowIds))

@@ -1,5 +1,5 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { AggregatorRegistry } from 'prom-client';
+import { AggregatorRegistry, register as processMetrics, Registry } from 'prom-client';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { MetricSamples } from '../../infrastructure/metrics.ts';
 import { readDatabaseGauges } from './databaseGauges.ts';
@@ -10,11 +10,14 @@ export function createMetricsApp(
   readBackgroundMetrics: () => Promise<MetricSamples>,
 ): FastifyInstance {
   return Fastify().get('/metrics', async (_request, reply) => {
-    const databaseGauges = await readDatabaseGauges(context);
-    const registry = AggregatorRegistry.aggregate([
+    const threadMetrics = AggregatorRegistry.aggregate([
       await context.metrics.registry.getMetricsAsJSON(),
       await readBackgroundMetrics(),
-      await databaseGauges.getMetricsAsJSON(),
+    ]);
+    const registry = Registry.merge([
+      processMetrics,
+      threadMetrics,
+      await readDatabaseGauges(context),
     ]);
     reply.type(registry.contentType);
     return registry.metrics();
