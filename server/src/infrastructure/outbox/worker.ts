@@ -25,7 +25,7 @@ const POLL_INTERVAL_MS = 250;
 /** Deliveries that finish within this window are recorded with one statement. */
 const RESULT_BATCH_WINDOW_MS = 20;
 /** A backlog is claimed in parts, so that MySQL loads one part while another is being delivered. */
-const MAX_CLAIM_SIZE = 200;
+const MAX_CLAIM_SIZE = 500;
 /** Longer than any delivery's timeout. */
 const MIN_REMAINING_LEASE_MS = LEASE_DURATION_MS / 2;
 

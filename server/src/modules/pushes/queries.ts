@@ -10,6 +10,7 @@ import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { runTransaction } from '../../infrastructure/database/transaction.ts';
 import { lockSession } from '../auth/sessionQueries.ts';
 import type { NotificationSource } from '../notifications/rendering.ts';
+import { sql } from 'kysely';
 
 export interface QueuedPush extends NotificationSource {
   outboxRowId: number;
@@ -54,13 +55,13 @@ export async function findBlockedRowIds(
   now: Date,
 ): Promise<Set<number>> {
   const claimedIds = new Set(pushes.map((push) => push.outboxRowId));
-  const leasedRows = await database
-    .selectFrom('pushOutbox')
-    .select(['id', 'sessionId', 'orderingKey'])
-    .where(buildInCondition('orderingKey', compact(pushes.map((push) => push.orderingKey))))
-    .where('isLeased', '=', 1)
-    .where('dueAt', '>', now)
-    .execute();
+  const orderingKeys = compact(pushes.map((push) => push.orderingKey));
+  // MySQL would otherwise scan a backlog of up to several thousand rows.
+  const { rows: leasedRows } = await sql<{ id: number; sessionId: number; orderingKey: string }>`
+    SELECT id, sessionId, orderingKey FROM pushOutbox FORCE INDEX (orderingKey)
+    WHERE ${buildInCondition('orderingKey', orderingKeys)} AND isLeased AND dueAt > ${now}`.execute(
+    database,
+  );
   const rowsBySession = groupIntoMap(
     leasedRows.filter(({ id }) => !claimedIds.has(id)),
     (row) => row.sessionId,
