@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import type { ServerContext } from '../context.ts';
 import type { BackgroundTask } from '../jobs/scheduler.ts';
 import {
@@ -22,8 +23,8 @@ export interface OutboxConsumer extends OutboxQueue {
 
 /** Bounds the delay of retries and of rows that another instance wrote. */
 const POLL_INTERVAL_MS = 250;
-/** Deliveries that finish within this window are recorded with one statement. */
-const RESULT_BATCH_WINDOW_MS = 20;
+/** The rows that become due or finish within this interval share the statements of one pass. */
+const MIN_PASS_INTERVAL_MS = 30;
 /** A backlog is claimed in parts, so that MySQL loads one part while another is being delivered. */
 const MAX_CLAIM_SIZE = 500;
 /** Longer than any delivery's timeout. */
@@ -81,10 +82,12 @@ export class OutboxWorker implements BackgroundTask {
     const pollTimer = setInterval(this.wakeLoop, POLL_INTERVAL_MS);
     while (!this.isStopping) {
       this.isWakeRequested = false;
+      const minIntervalEnd = delay(MIN_PASS_INTERVAL_MS);
       await Promise.all([
         this.saveResults().catch(this.logError),
         this.startDueDeliveries().catch(this.logError),
       ]);
+      if (!this.isStopping) await minIntervalEnd;
       if (!this.isWakeRequested) await new Promise<void>((resolve) => (this.resumeLoop = resolve));
     }
     clearInterval(pollTimer);
@@ -120,11 +123,9 @@ export class OutboxWorker implements BackgroundTask {
     if (remainingLeaseMs < MIN_REMAINING_LEASE_MS) return;
 
     const retryAt = await delivery?.();
-    const isFirstResult = this.finishedRowIds.length + this.retryTimesByLease.size === 0;
-    if (isFirstResult) setTimeout(this.wakeLoop, RESULT_BATCH_WINDOW_MS);
-
     if (retryAt) this.retryTimesByLease.set(lease, retryAt);
     else this.finishedRowIds.push(lease.id);
+    this.wakeLoop();
   }
 
   private async saveResults(): Promise<void> {
