@@ -31,14 +31,12 @@ export async function deleteRowsByKey(
 }
 
 /** Returns those of `ids` that are the `id` of a row in `table`. */
-export async function findKnownIds(
+export async function findKnownIds<Id>(
   database: Database,
   table: keyof Tables,
-  ids: unknown[],
-): Promise<Set<unknown>> {
-  const result =
-    await sql<Row>`SELECT id FROM ${sql.table(table)} WHERE ${buildInCondition('id', ids)}`.execute(
-      database,
-    );
-  return new Set(result.rows.map((row) => row.id));
+  ids: Id[],
+): Promise<Set<Id>> {
+  const { rows } = await sql<{ id: Id }>`
+    SELECT id FROM ${sql.table(table)} WHERE ${buildInCondition('id', ids)}`.execute(database);
+  return new Set(rows.map((row) => row.id));
 }

@@ -23,7 +23,7 @@ export async function lockChildren(
 export async function findLockedChildIds(
   database: Database,
   childIds: string[],
-): Promise<Set<unknown>> {
+): Promise<Set<string>> {
   const { rows: unlockedRows } = await sql<{ id: string }>`
     SELECT id FROM children FORCE INDEX (PRIMARY)
     WHERE ${buildInCondition('id', childIds)} FOR UPDATE SKIP LOCKED`.execute(database);

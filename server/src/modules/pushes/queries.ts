@@ -2,6 +2,7 @@ import { groupIntoMap } from '@balam/contract/grouping';
 import { pushPlatformSchema } from '@balam/contract/notifications';
 import type { Language } from '@balam/contract/primitives';
 import { compact } from 'es-toolkit';
+import { sql } from 'kysely';
 import { deleteInBatches } from '../../infrastructure/database/batchedDeletion.ts';
 import { insertRows } from '../../infrastructure/database/bulkWrite.ts';
 import { buildInCondition } from '../../infrastructure/database/conditions.ts';
@@ -10,7 +11,6 @@ import type { Tables } from '../../infrastructure/database/tables/index.ts';
 import { runTransaction } from '../../infrastructure/database/transaction.ts';
 import { lockSession } from '../auth/sessionQueries.ts';
 import type { NotificationSource } from '../notifications/rendering.ts';
-import { sql } from 'kysely';
 
 export interface QueuedPush extends NotificationSource {
   outboxRowId: number;
