@@ -1,5 +1,10 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { AggregatorRegistry, register as processMetrics, Registry } from 'prom-client';
+import {
+  AggregatorRegistry,
+  register as processMetrics,
+  Registry,
+  type PrometheusContentType,
+} from 'prom-client';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { MetricSamples } from '../../infrastructure/metrics.ts';
 import { readDatabaseGauges } from './databaseGauges.ts';
@@ -10,7 +15,7 @@ export function createMetricsApp(
   readBackgroundMetrics: () => Promise<MetricSamples>,
 ): FastifyInstance {
   return Fastify().get('/metrics', async (_request, reply) => {
-    const threadMetrics = AggregatorRegistry.aggregate([
+    const threadMetrics = AggregatorRegistry.aggregate<PrometheusContentType>([
       await context.metrics.registry.getMetricsAsJSON(),
       await readBackgroundMetrics(),
     ]);
